@@ -14,3 +14,6 @@ export interface UnitPreferences {
 
 export const MM_PER_INCH = 25.4;
 export const MM_PER_FOOT = 304.8;
+export const INCHES_PER_FOOT = 12;
+export const M3_PER_CUBIC_FOOT = 0.028316846592;
+export const M3_PER_CUBIC_YARD = 0.764554857984;

@@ -1,0 +1,12 @@
+export function convertToDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+export function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Lists `count` evenly spaced marks. Each is computed from its index, so no error accumulates. */
+export function listMarks(count: number, firstMarkMm: number, stepMm: number): number[] {
+  return Array.from({ length: count }, (_, index) => firstMarkMm + index * stepMm);
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { createFailure, createSuccess, type Result } from '@/lib/result';
+
+import type { CalculatorModel } from './calculator-model';
+
+/** The JSON columns of a saved calculation, already decoded. */
+export interface SavedCalculationData {
+  inputs: unknown;
+  results: unknown;
+}
+
+export interface SavedCalculationError {
+  code: 'newer_version' | 'invalid';
+}
+
+const versionSchema = z.object({ schemaVersion: z.int().positive() });
+
+/** Gives the `inputs` column of a saved calculation. */
+export function serializeInputs<Inputs, Value>(
+  model: CalculatorModel<Inputs, Value>,
+  inputs: Inputs,
+): Record<string, unknown> {
+  return { ...inputs, schemaVersion: model.schemaVersion };
+}
+
+/** Validates a saved row. The value is recalculated, unless the model has a `valueSchema`. */
+export function readSavedCalculation<Inputs, Value>(
+  model: CalculatorModel<Inputs, Value>,
+  saved: SavedCalculationData,
+): Result<{ inputs: Inputs; value: Value }, SavedCalculationError> {
+  const version = versionSchema.safeParse(saved.inputs);
+  if (!version.success) return createFailure({ code: 'invalid' });
+  if (version.data.schemaVersion > model.schemaVersion) {
+    return createFailure({ code: 'newer_version' });
+  }
+  const inputs = model.inputsSchema.safeParse(saved.inputs);
+  if (!inputs.success) return createFailure({ code: 'invalid' });
+
+  if (model.valueSchema) {
+    const value = model.valueSchema.safeParse(saved.results);
+    if (!value.success) return createFailure({ code: 'invalid' });
+    return createSuccess({ inputs: inputs.data, value: value.data });
+  }
+  const result = model.calculate(inputs.data);
+  if (!result.ok) return createFailure({ code: 'invalid' });
+  return createSuccess({ inputs: inputs.data, value: result.value });
+}
