@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/theme';
+
+import { playSelectionHaptic } from './haptics';
+import { Icon } from './Icon';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+import { createStylesHook } from './theme';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  /** Shows a padlock. `onChange` is still called, so that it can open the paywall. */
+  isLocked?: boolean;
+}
+
+interface Props<Value> {
+  /** Spoken by screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const tone = isSelected ? 'onAccent' : 'muted';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.isLocked ? `${option.label}, needs Pro` : option.label}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {option.isLocked && <Icon name="lock-closed" size={13} tone={tone} />}
+              <Text
+                variant="control"
+                tone={tone}
+                align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, accent }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+  },
+  selected: { backgroundColor: accent },
+  label: { flexShrink: 1 },
+}));

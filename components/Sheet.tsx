@@ -1,0 +1,88 @@
+import { useIsFocused } from 'expo-router';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { AccentContext, createStylesHook } from './theme';
+import { useAndroidBack } from './use-android-back';
+
+const ENTER_DURATION_MS = 160;
+const ENTER_DISTANCE = 32;
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. It waits out of sight while another screen is on top. */
+export function Sheet(props: Props): ReactElement {
+  const accentName = use(AccentContext);
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused, props.onClose);
+  return (
+    <Overlay isHidden={!isFocused}>
+      <AccentContext value={accentName}>
+        <SheetPanel {...props} />
+      </AccentContext>
+    </Overlay>
+  );
+}
+
+function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTER_DISTANCE);
+  const enterStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: ENTER_DURATION_MS })), [offset]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}>
+      <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, enterStyle]}
+      >
+        <View style={styles.header}>
+          <Text variant="title" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" variant="plain" tone="muted" onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.xl,
+    borderTopRightRadius: RADII.xl,
+    backgroundColor: colors.card,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+}));

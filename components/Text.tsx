@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { FONTS } from '@/constants/theme';
+
+import { useToneColor, type Tone } from './tone';
+
+export const TEXT_STYLES = StyleSheet.create({
+  display: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  value: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  control: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  label: {
+    fontFamily: FONTS.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+});
+
+/** Text in a control of fixed size, such as a key or a tab, grows no further than this. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+interface Props extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  tone?: Tone;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', tone = 'default', align, style, ...props }: Props): ReactElement {
+  const color = useToneColor(tone);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
