@@ -1,0 +1,5 @@
+import type { MeasuringServices } from '@/lib/services/measuring-services';
+
+export function createBrowserMeasuringServices(): MeasuringServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingServices } from '@/lib/services/billing-services';
+
+export function createFakeBillingServices(): BillingServices {
+  return {};
+}
