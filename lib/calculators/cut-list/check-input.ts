@@ -1,0 +1,80 @@
+import { MAX_LENGTH_MM } from '@/constants/limits';
+
+import {
+  checkCount,
+  checkEach,
+  checkExclusiveRange,
+  checkInclusiveRange,
+  checkItemLimit,
+  checkLengthOrZero,
+  type OutOfRangeError,
+} from '../validation';
+import { toUnits } from './problem';
+import type {
+  CutListError,
+  CutListInput,
+  CutListPart,
+  PartTooLargeError,
+  SheetSettings,
+  Size,
+} from './types';
+
+/** Smaller sizes are within the tolerance that cut planning compares positions with. */
+const MIN_SIZE_MM = 0.01;
+
+/** Returns the first error in `input`, or undefined when it can be packed. */
+export function checkInput(input: CutListInput): CutListError | undefined {
+  const { sheet, kerfMm, trimMm = 0, parts } = input;
+  const maxTrimMm = Math.min(sheet.widthMm, sheet.heightMm) / 2;
+  return (
+    checkSize('sheet', sheet) ??
+    checkLengthOrZero('kerfMm', kerfMm) ??
+    checkInclusiveRange('trimMm', trimMm, 0, maxTrimMm) ??
+    (parts.length === 0 ? { code: 'no_parts' as const, field: 'parts' as const } : undefined) ??
+    checkItemLimit(parts.length, 'parts') ??
+    checkEach(
+      parts,
+      (part, index) =>
+        checkSize(`parts.${index}`, part) ?? checkCount(`parts.${index}.quantity`, part.quantity),
+    ) ??
+    checkItemLimit(countPieces(parts), 'parts') ??
+    checkEach(parts, (part, index) => checkPartFits(input, part, index))
+  );
+}
+
+export function countPieces(parts: readonly CutListPart[]): number {
+  return parts.reduce((sum, part) => sum + part.quantity, 0);
+}
+
+function checkSize(field: string, { widthMm, heightMm }: Size): OutOfRangeError | undefined {
+  return (
+    checkExclusiveRange(`${field}.widthMm`, widthMm, MIN_SIZE_MM, MAX_LENGTH_MM) ??
+    checkExclusiveRange(`${field}.heightMm`, heightMm, MIN_SIZE_MM, MAX_LENGTH_MM)
+  );
+}
+
+function checkPartFits(
+  { sheet, trimMm = 0 }: SheetSettings,
+  part: CutListPart,
+  partIndex: number,
+): PartTooLargeError | undefined {
+  if (fitsSheet(part, part.canRotate, sheet, trimMm)) return undefined;
+  return {
+    code: 'part_too_large',
+    field: `parts.${partIndex}`,
+    partIndex,
+    partName: part.name,
+    fitsIfRotated: fitsSheet(part, true, sheet, trimMm),
+    fitsWithLessTrim: fitsSheet(part, part.canRotate, sheet, 0),
+  };
+}
+
+function fitsSheet(part: Size, canRotate: boolean, sheet: Size, trimMm: number): boolean {
+  const maxWidth = toUnits(sheet.widthMm) - 2 * toUnits(trimMm);
+  const maxHeight = toUnits(sheet.heightMm) - 2 * toUnits(trimMm);
+  const width = toUnits(part.widthMm);
+  const height = toUnits(part.heightMm);
+  return (
+    (width <= maxWidth && height <= maxHeight) || (canRotate && height <= maxWidth && width <= maxHeight)
+  );
+}

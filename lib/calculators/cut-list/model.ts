@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { MAX_ITEM_COUNT } from '@/constants/limits';
+import { formatCount, formatPercent } from '@/lib/units/format-number';
+
+import type { CalculatorModel } from '../calculator-model';
+import { countPieces } from './check-input';
+import { packFirstFitDecreasing } from './optimize';
+import type { CutListError, CutListInput, CutListValue } from './types';
+
+const sizeSchema = z.object({ widthMm: z.number(), heightMm: z.number() });
+const partSchema = sizeSchema.extend({
+  name: z.string().optional(),
+  quantity: z.number(),
+  canRotate: z.boolean(),
+});
+const placementSchema = sizeSchema.extend({
+  partIndex: z.int().nonnegative(),
+  xMm: z.number(),
+  yMm: z.number(),
+});
+
+export const cutListModel: CalculatorModel<CutListInput, CutListValue, CutListError> = {
+  kind: 'cutlist',
+  schemaVersion: 1,
+  inputsSchema: z.object({
+    sheet: sizeSchema,
+    kerfMm: z.number(),
+    trimMm: z.number().optional(),
+    parts: z.array(partSchema).max(MAX_ITEM_COUNT),
+  }),
+  calculate: packFirstFitDecreasing,
+  valueSchema: z.object({
+    sheets: z
+      .array(z.object({ placements: z.array(placementSchema).max(MAX_ITEM_COUNT) }))
+      .max(MAX_ITEM_COUNT),
+    wastePercent: z.number(),
+    sheetCountLowerBound: z.int().positive(),
+  }),
+  formatSummary: ({ parts }, { sheets, wastePercent }) =>
+    `${formatCount(countPieces(parts), 'part')} on ${formatCount(sheets.length, 'sheet')}, ${formatPercent(wastePercent)} waste`,
+  listMaterials: ({ sheet }, { sheets }) => [
+    { type: 'sheet', widthMm: sheet.widthMm, heightMm: sheet.heightMm, quantity: sheets.length },
+  ],
+};

@@ -1,0 +1,110 @@
+import { createFailure, createSuccess, type Result } from '@/lib/result';
+
+import { checkInput } from './check-input';
+import { createValue } from './create-value';
+import { packFirstFit } from './first-fit';
+import { findLowerBound } from './lower-bound';
+import { createProblem } from './problem';
+import { createRandom } from './random';
+import { restoreLayout } from './restore-layout';
+import type { SearchContext } from './search/context';
+import { removeOneSheet } from './search/reduce-sheets';
+import { runInSlices, runToCompletion, type Task } from './task';
+import type { CutListError, CutListInput, CutListValue } from './types';
+
+export interface SearchProgress {
+  /** The share of the budget that is spent, from 0 to 1. */
+  fraction: number;
+  /** The sheet count of the best layout so far. */
+  sheetCount: number;
+}
+
+export interface OptimizeOptions {
+  /** The search ends earlier when it has nothing left to improve. */
+  timeBudgetMs: number;
+  /** A second budget. With an infinite `timeBudgetMs` it makes the result reproducible. */
+  maxIterationCount?: number;
+  /** Aborting ends the search, which resolves with its best layout so far. */
+  signal?: AbortSignal;
+  /** Called between slices, at most every 100 ms. */
+  onProgress?: (progress: SearchProgress) => void;
+  /** Defaults to 1. Pass another seed with each `initialLayout`, to explore other layouts. */
+  seed?: number;
+  /** An earlier result to continue from. It is ignored if it is not a layout of this input. */
+  initialLayout?: Pick<CutListValue, 'sheets'>;
+}
+
+const PROGRESS_INTERVAL_MS = 100;
+/** The rest of the budget is left for simplifying the cuts. */
+const REDUCTION_BUDGET_FRACTION = 0.85;
+/** Limits on the work for the lower bound. First-fit runs on every keystroke, so it gets less. */
+const FIRST_FIT_BOUND_OPERATION_COUNT = 2_000;
+const SEARCH_BOUND_OPERATION_COUNT = 100_000;
+
+/** The instant layout: guillotine first-fit decreasing by area. */
+export function packFirstFitDecreasing(input: CutListInput): Result<CutListValue, CutListError> {
+  const error = checkInput(input);
+  if (error) return createFailure(error);
+  const problem = createProblem(input);
+  const sheets = runToCompletion(packFirstFit(problem));
+  const lowerBound = runToCompletion(findLowerBound(problem, sheets.length, FIRST_FIT_BOUND_OPERATION_COUNT));
+  return createSuccess(runToCompletion(createValue(input, sheets, lowerBound)));
+}
+
+/**
+ * Searches for the fewest sheets, then for the simplest cuts, without blocking the event loop. The
+ * result never has more sheets than first-fit or `options.initialLayout`.
+ */
+export async function optimizeCutList(
+  input: CutListInput,
+  options: OptimizeOptions,
+): Promise<Result<CutListValue, CutListError>> {
+  const { timeBudgetMs, maxIterationCount = Infinity, signal, onProgress, seed = 1, initialLayout } = options;
+  const startTime = performance.now();
+  const error = checkInput(input);
+  if (error) return createFailure(error);
+
+  let iterationCount = 0;
+  let sheetCount: number | undefined;
+  const getFraction = (): number =>
+    Math.max((performance.now() - startTime) / timeBudgetMs, iterationCount / maxIterationCount);
+
+  function* search(): Task<CutListValue> {
+    const problem = createProblem(input);
+    const context: SearchContext = {
+      problem,
+      random: createRandom(seed),
+      startIteration: (maxProgress) => {
+        iterationCount++;
+        return !signal?.aborted && getFraction() < maxProgress;
+      },
+    };
+    let sheets = yield* packFirstFit(problem);
+    const restoredSheets = initialLayout && (yield* restoreLayout(input, problem, initialLayout.sheets));
+    if (restoredSheets && restoredSheets.length <= sheets.length) sheets = restoredSheets;
+    sheetCount = sheets.length;
+
+    const lowerBound = yield* findLowerBound(problem, sheets.length, SEARCH_BOUND_OPERATION_COUNT);
+    while (sheets.length > lowerBound) {
+      const reducedSheets = yield* removeOneSheet(context, sheets, REDUCTION_BUDGET_FRACTION);
+      if (reducedSheets === undefined) break;
+      sheets = reducedSheets;
+      sheetCount = sheets.length;
+    }
+    return yield* createValue(input, sheets, lowerBound);
+  }
+
+  let lastReportTime = startTime;
+  const value = await runInSlices(search(), () => {
+    const isDue = performance.now() - lastReportTime >= PROGRESS_INTERVAL_MS;
+    if (!isDue || sheetCount === undefined || signal?.aborted) return;
+    lastReportTime = performance.now();
+    onProgress?.({ fraction: Math.min(1, getFraction()), sheetCount });
+  });
+  return createSuccess(value);
+}
+
+/** True only when the lower bound proves that no layout has fewer sheets. */
+export function isFewestPossible(value: CutListValue): boolean {
+  return value.sheets.length <= value.sheetCountLowerBound;
+}
