@@ -67,7 +67,7 @@ export interface Dimension {
   /** `above` and `below` span the horizontal distance; `left` and `right`, the vertical distance. */
   side: Side;
   text: string;
-  /** Replaces `text` when only this fits between the ticks. */
+  /** Replaces `text` when `text` does not fit between the ticks. */
   shortText?: string;
   /** Usually the name of an input field. The dimension lights up when its id is highlighted. */
   id?: string;
@@ -75,6 +75,8 @@ export interface Dimension {
   isAligned?: boolean;
   /** The line sits next to `from` and `to`. By default it lies outside all the shapes. */
   isLocal?: boolean;
+  /** A label that does not fit between the ticks is set level beside the line, not parallel to it. */
+  hasLevelText?: boolean;
   /** The innermost row that the line may use, from 0. Lines that would collide stack outwards. */
   row?: number;
   /** Drawn only while its text fits between its ticks in its own row, so it may appear on zooming. */

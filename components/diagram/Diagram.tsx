@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_FONT_SIZE } from '@/lib/diagram/layout-drawing';
+
+import { Card } from '../Card';
+import { CornerButton } from './CornerButton';
+import { DrawingViewport, type DrawingProps } from './DrawingViewport';
+import { FullScreenDiagram } from './FullScreenDiagram';
+
+interface Props extends DrawingProps {
+  height: number;
+  /** Lets the caller unlock the screen's orientation while the drawing fills the screen. */
+  onFullScreenChange?: (isFullScreen: boolean) => void;
+}
+
+/** A card with a scale drawing that can be zoomed, tapped and expanded to full screen. */
+export function Diagram({ height, onFullScreenChange, ...drawingProps }: Props): ReactElement {
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  return (
+    <Card style={[styles.card, { height }]}>
+      <DrawingViewport {...drawingProps} fontSize={MIN_FONT_SIZE} />
+      {drawingProps.drawing && (
+        <CornerButton icon="expand-outline" label="Expand drawing" onPress={() => setIsFullScreen(true)} />
+      )}
+      {isFullScreen && (
+        <FullScreenDiagram
+          {...drawingProps}
+          onClose={() => setIsFullScreen(false)}
+          onFullScreenChange={onFullScreenChange}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 0, gap: 0, overflow: 'hidden' } });
