@@ -10,3 +10,13 @@ export function convertToRadians(degrees: number): number {
 export function listMarks(count: number, firstMarkMm: number, stepMm: number): number[] {
   return Array.from({ length: count }, (_, index) => firstMarkMm + index * stepMm);
 }
+
+/** A pitch of "x in 12" as an angle. */
+export function convertPitchToDegrees(risePer12: number): number {
+  return convertToDegrees(Math.atan(risePer12 / 12));
+}
+
+/** An angle as the x of a pitch of "x in 12". */
+export function convertDegreesToPitch(angleDegrees: number): number {
+  return 12 * Math.tan(convertToRadians(angleDegrees));
+}
