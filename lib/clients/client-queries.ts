@@ -1,0 +1,59 @@
+import { and, asc, eq, isNull, sql } from 'drizzle-orm';
+
+import type { Queries } from '@/lib/database/local-database';
+import type { Client } from '@/lib/database/rows';
+import { clients } from '@/lib/database/schema';
+import { matchEveryWord, PAGE_SIZE } from '@/lib/jobs/page';
+
+export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'phone' | 'email'> {
+  searchText: string;
+  jobCount: number;
+  /** The names of the two most recently updated jobs, joined by commas. */
+  latestJobNames: string | null;
+}
+
+const IS_LIVE = isNull(clients.deletedAt);
+
+// Drizzle omits table names from the selection of a single-table query, so this subquery spells them out.
+const CLIENT_JOBS = sql`from jobs where jobs.client_id = clients.id and jobs.deleted_at is null`;
+
+/** One page in alphabetical order. Each word of `searchText` must occur in the name. */
+export async function listClients(
+  queries: Queries,
+  searchText: string,
+  lastRow: ClientListItem | null,
+): Promise<ClientListItem[]> {
+  const isAfterLastRow = lastRow
+    ? sql`(${clients.searchText}, ${clients.id}) > (${lastRow.searchText}, ${lastRow.id})`
+    : undefined;
+  return queries
+    .select({
+      id: clients.id,
+      name: clients.name,
+      phone: clients.phone,
+      email: clients.email,
+      searchText: clients.searchText,
+      jobCount: sql<number>`(select count(*) ${CLIENT_JOBS})`,
+      latestJobNames: sql<string | null>`(select group_concat(name, ', ') from
+        (select jobs.name ${CLIENT_JOBS} order by jobs.updated_at desc limit 2))`,
+    })
+    .from(clients)
+    .where(
+      and(
+        IS_LIVE,
+        matchEveryWord(searchText, (word) => sql`instr(${clients.searchText}, ${word})`),
+        isAfterLastRow,
+      ),
+    )
+    .orderBy(asc(clients.searchText), asc(clients.id))
+    .limit(PAGE_SIZE);
+}
+
+/** Null if the client does not exist or is deleted. */
+export async function getClient(queries: Queries, id: string): Promise<Client | null> {
+  const [client] = await queries
+    .select()
+    .from(clients)
+    .where(and(IS_LIVE, eq(clients.id, id)));
+  return client ?? null;
+}
