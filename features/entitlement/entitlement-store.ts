@@ -1,15 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import type { Entitlement } from '@/lib/entitlement/entitlement';
+import type { Entitlement } from '@/lib/api/api-types';
+import { entitlementSchema } from '@/lib/api/response-schemas';
+import type { BillingService } from '@/lib/billing/billing-service';
 
 export interface EntitlementState {
-  /** The signed-in account's last known entitlement. */
+  /** The signed-in account. An entitlement of any other account is discarded. */
+  userId: string | undefined;
+  /** The last known entitlement. It never expires on the device. */
   entitlement: Entitlement | undefined;
   /** True until the cache gives an entitlement or, without a cache, the first request settles. */
   isLoading: boolean;
 }
 
-export const useEntitlementStore = create<EntitlementState>(() => ({
-  entitlement: undefined,
-  isLoading: true,
-}));
+const INITIAL_STATE: EntitlementState = { userId: undefined, entitlement: undefined, isLoading: true };
+
+export const useEntitlementStore = create<EntitlementState>(() => INITIAL_STATE);
+
+/** Incremented by each request and each change, so that a late response cannot undo a purchase. */
+let latestRevision = 0;
+
+function getCacheKey(userId: string): string {
+  return `account:${userId}:entitlement`;
+}
+
+/** The cache is a copy of the server's state, so a failed or invalid read counts as a miss. */
+async function readCache(userId: string): Promise<Entitlement | undefined> {
+  try {
+    const json = await AsyncStorage.getItem(getCacheKey(userId));
+    return entitlementSchema.parse(JSON.parse(json ?? 'null'));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Makes `userId` the signed-in account, and loads its cached entitlement. */
+export async function loadEntitlement(userId: string): Promise<void> {
+  useEntitlementStore.setState({ ...INITIAL_STATE, userId });
+  const entitlement = await readCache(userId);
+  const state = useEntitlementStore.getState();
+  if (entitlement && state.userId === userId && !state.entitlement) {
+    useEntitlementStore.setState({ entitlement, isLoading: false });
+  }
+}
+
+export function unloadEntitlement(): void {
+  latestRevision += 1;
+  useEntitlementStore.setState(INITIAL_STATE);
+}
+
+/** Applies and caches an entitlement that the server returned. */
+export function saveEntitlement(entitlement: Entitlement): void {
+  if (entitlement.userId !== useEntitlementStore.getState().userId) return;
+  latestRevision += 1;
+  useEntitlementStore.setState({ entitlement, isLoading: false });
+  // The next refresh repeats a failed write.
+  AsyncStorage.setItem(getCacheKey(entitlement.userId), JSON.stringify(entitlement)).catch(() => undefined);
+}
+
+async function fetchEntitlement(billing: BillingService): Promise<void> {
+  latestRevision += 1;
+  const revision = latestRevision;
+  const entitlement = await billing.getEntitlement().catch(() => undefined);
+  if (revision !== latestRevision) return;
+  if (entitlement) saveEntitlement(entitlement);
+  else useEntitlementStore.setState({ isLoading: false });
+}
+
+async function confirmPurchases(billing: BillingService): Promise<void> {
+  const entitlement = await billing.retryUnconfirmedPurchases().catch(() => undefined);
+  if (entitlement) saveEntitlement(entitlement);
+}
+
+/** Reads the server's entitlement and retries unconfirmed purchases. A failure keeps the last known tier. */
+export async function refreshEntitlement(billing: BillingService): Promise<void> {
+  await Promise.all([fetchEntitlement(billing), confirmPurchases(billing)]);
+}

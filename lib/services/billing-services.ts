@@ -1,1 +1,5 @@
-export type BillingServices = object;
+import type { BillingStore } from '@/lib/billing/billing-store';
+
+export interface BillingServices {
+  billingStore: BillingStore;
+}
