@@ -7,6 +7,7 @@ import { getLocales } from 'expo-localization';
 import * as ScreenOrientation from 'expo-screen-orientation';
 import * as SecureStore from 'expo-secure-store';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Appearance } from 'react-native';
 
 import type { CoreServices } from '@/lib/services/core-services';
 
@@ -49,8 +50,14 @@ export function createCoreServices(apiBaseUrl: string): CoreServices {
     orientation: {
       setRotationAllowed: (isAllowed) =>
         ScreenOrientation.lockAsync(
-          isAllowed ? ScreenOrientation.OrientationLock.DEFAULT : ScreenOrientation.OrientationLock.PORTRAIT_UP,
+          isAllowed
+            ? ScreenOrientation.OrientationLock.DEFAULT
+            : ScreenOrientation.OrientationLock.PORTRAIT_UP,
         ),
+    },
+    appearance: {
+      setColorScheme: (preference) =>
+        Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     },
     generateId: () => randomUUID(),
   };

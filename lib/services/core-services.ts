@@ -1,3 +1,4 @@
+import type { ApiTransport } from '@/lib/api/api-client';
 import type { DatabaseService } from '@/lib/database/database-service';
 import type { UnitSystem } from '@/lib/units/unit-preferences';
 
@@ -41,8 +42,17 @@ export interface OrientationService {
   setRotationAllowed(isAllowed: boolean): Promise<void>;
 }
 
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface AppearanceService {
+  /** Sets the scheme of what the system draws for the app, such as pickers and the share sheet. */
+  setColorScheme(preference: ThemePreference): void;
+}
+
 export interface CoreServices {
   config: AppConfig;
+  /** Omitted to use the platform's HTTP and WebSocket. */
+  transport?: ApiTransport;
   databases: DatabaseService;
   secrets: SecretStore;
   network: NetworkService;
@@ -50,5 +60,6 @@ export interface CoreServices {
   links: LinkService;
   locale: LocaleService;
   orientation: OrientationService;
+  appearance: AppearanceService;
   generateId(): string;
 }

@@ -1,0 +1,34 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { OverlayHost } from '@/components/Overlay';
+import { usePreferenceSync } from '@/features/preferences/use-preference-sync';
+import { AccountProvider } from '@/features/session/AccountProvider';
+import { useAccount } from '@/features/session/use-account';
+import { useSessionState } from '@/features/session/use-session';
+import { useSyncTriggers } from '@/features/sync/use-sync-triggers';
+
+/** What runs in the background while an account is open. */
+function AccountTasks(): ReactElement | null {
+  const { token } = useAccount();
+  useSyncTriggers();
+  usePreferenceSync();
+  useEffect(() => {
+    if (token === null) router.push('/sign-in');
+  }, [token]);
+  return null;
+}
+
+export function AccountLayout(): ReactElement | null {
+  const { account } = useSessionState();
+  if (!account) return null;
+  // Sheets render in the host, so it sits inside the account's providers and closes with them.
+  return (
+    <AccountProvider key={account.user.id} account={account}>
+      <AccountTasks />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false }} />
+      </OverlayHost>
+    </AccountProvider>
+  );
+}

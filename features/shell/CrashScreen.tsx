@@ -1,0 +1,34 @@
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Text } from '@/components/Text';
+
+import { AppTheme } from './AppTheme';
+
+/** Shown when rendering throws. It replaces the root layout, so it relies on none of its providers. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <AppTheme>
+      <SafeAreaView style={styles.fill}>
+        <ScreenScrollView>
+          <EmptyState
+            icon="construct-outline"
+            title="Something went wrong"
+            hint="Everything you saved is still on this phone, and a running timer keeps counting."
+            action={{ label: 'Restart Storypole', icon: 'refresh', onPress: retry }}
+          />
+          <Text variant="caption" tone="muted" align="center" numberOfLines={3} selectable>
+            For support: {error.message}
+          </Text>
+        </ScreenScrollView>
+      </SafeAreaView>
+    </AppTheme>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

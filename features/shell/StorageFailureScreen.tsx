@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { showError } from '@/components/flash';
+import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Wordmark } from '@/components/Wordmark';
+import { useSessionManager } from '@/features/session/use-session';
+import { DatabaseError, type DatabaseErrorReason } from '@/lib/database/database-error';
+import { describeWriteError } from '@/lib/session/describe-failure';
+
+interface Explanation {
+  title: string;
+  hint: string;
+}
+
+const DEFAULT_EXPLANATION: Explanation = {
+  title: 'Couldn’t open your jobs',
+  hint: 'Storypole could not read its storage, and has changed nothing. Try again, or restart your phone. Don’t uninstall the app: that would erase anything not yet synced.',
+};
+
+const EXPLANATIONS: Partial<Record<DatabaseErrorReason, Explanation>> = {
+  disk_full: {
+    title: 'Your phone is out of storage',
+    hint: 'Your jobs and hours are safe. Free up some space, such as old videos, then try again.',
+  },
+  migration_failed: {
+    title: 'The update didn’t finish',
+    hint: 'Storypole could not update its storage, so it left your jobs and hours as they were. Try again, or install the next update. Don’t uninstall the app: that would erase anything not yet synced.',
+  },
+  newer_schema: {
+    title: 'Update Storypole',
+    hint: 'Your jobs were saved by a newer version of Storypole, and are safe. Install the latest version to open them.',
+  },
+};
+
+/** Replaces the app while the account's files cannot be opened. */
+export function StorageFailureScreen({ error }: { error: unknown }): ReactElement {
+  const manager = useSessionManager();
+  const [isRetrying, setIsRetrying] = useState(false);
+  const explanation = (error instanceof DatabaseError && EXPLANATIONS[error.reason]) || DEFAULT_EXPLANATION;
+
+  async function retryOpen(): Promise<void> {
+    setIsRetrying(true);
+    await manager.restore();
+    setIsRetrying(false);
+    if (manager.store.getState().openFailure) showError('That didn’t work. Nothing has been lost.');
+  }
+
+  function signOut(): void {
+    manager.signOut().catch((cause: unknown) => showError(describeWriteError(cause)));
+  }
+
+  return (
+    <Screen
+      title={<Wordmark />}
+      navigation="none"
+      footer={
+        <>
+          <Button label="Sign out" variant="secondary" onPress={signOut} />
+          <Button label="Try again" isLoading={isRetrying} onPress={retryOpen} style={SCREEN_STYLES.fill} />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        <EmptyState icon="file-tray-full-outline" {...explanation} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
