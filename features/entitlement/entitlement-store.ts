@@ -20,6 +20,7 @@ export const useEntitlementStore = create<EntitlementState>(() => INITIAL_STATE)
 
 /** Incremented by each request and each change, so that a late response cannot undo a purchase. */
 let latestRevision = 0;
+let cacheRead: Promise<Entitlement | undefined> | undefined;
 
 function getCacheKey(userId: string): string {
   return `account:${userId}:entitlement`;
@@ -38,7 +39,8 @@ async function readCache(userId: string): Promise<Entitlement | undefined> {
 /** Makes `userId` the signed-in account, and loads its cached entitlement. */
 export async function loadEntitlement(userId: string): Promise<void> {
   useEntitlementStore.setState({ ...INITIAL_STATE, userId });
-  const entitlement = await readCache(userId);
+  cacheRead = readCache(userId);
+  const entitlement = await cacheRead;
   const state = useEntitlementStore.getState();
   if (entitlement && state.userId === userId && !state.entitlement) {
     useEntitlementStore.setState({ entitlement, isLoading: false });
@@ -63,6 +65,8 @@ async function fetchEntitlement(billing: BillingService): Promise<void> {
   latestRevision += 1;
   const revision = latestRevision;
   const entitlement = await billing.getEntitlement().catch(() => undefined);
+  // Offline, the request can fail before the cache is read, which would show locks in between.
+  if (!entitlement) await cacheRead;
   if (revision !== latestRevision) return;
   if (entitlement) saveEntitlement(entitlement);
   else useEntitlementStore.setState({ isLoading: false });

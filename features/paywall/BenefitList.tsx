@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { FONTS, SPACING } from '@/constants/theme';
+
+const BENEFITS: { icon: IconName; text: string }[] = [
+  { icon: 'construct-outline', text: 'Every calculator and cut list' },
+  { icon: 'briefcase-outline', text: 'Unlimited jobs, clients and hours' },
+  { icon: 'bookmark-outline', text: 'Save and share your calculations' },
+  { icon: 'volume-high-outline', text: 'Marks read aloud, hands free' },
+];
+
+export function BenefitList(): ReactElement {
+  return (
+    <Card>
+      {BENEFITS.map(({ icon, text }) => (
+        <View key={icon} style={styles.row}>
+          <Icon name={icon} tone="accent" />
+          <Text style={styles.text}>{text}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, fontFamily: FONTS.medium },
+});

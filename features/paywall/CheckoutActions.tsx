@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+import type { PaidPlan, PlanPrices } from '@/lib/billing/plans';
+import { TRIAL_DAY_COUNT } from '@/lib/entitlement/entitlement';
+
+import { PLAN_TEXT } from './paywall-text';
+import type { Checkout } from './use-checkout';
+import { WaitingRow } from './WaitingRow';
+
+interface Props {
+  checkout: Checkout;
+  plan: PaidPlan;
+  /** Undefined until the store gives its prices. */
+  prices: PlanPrices | undefined;
+  isTrialAvailable: boolean;
+}
+
+export function CheckoutActions({ checkout, plan, prices, isTrialAvailable }: Props): ReactElement {
+  const { waitingMessage, notice, submitRequest, cancelRequest } = checkout;
+  if (waitingMessage !== undefined) {
+    return (
+      <View style={styles.actions}>
+        <WaitingRow message={waitingMessage} onCancel={cancelRequest} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.actions}>
+      {notice && <Notice {...notice} />}
+      {isTrialAvailable && (
+        <>
+          <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            The trial needs no card and does not renew.
+          </Text>
+          <Button
+            label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
+            onPress={() => submitRequest({ type: 'trial' })}
+          />
+        </>
+      )}
+      <Button
+        label={
+          prices ? `Subscribe for ${prices[plan].displayPrice} a ${PLAN_TEXT[plan].period}` : 'Subscribe'
+        }
+        variant={isTrialAvailable ? 'secondary' : 'primary'}
+        isDisabled={!prices}
+        onPress={() => submitRequest({ type: 'purchase', plan })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flex: 1, gap: SPACING.sm } });

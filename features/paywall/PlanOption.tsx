@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { createStylesHook } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import { RADII, SPACING } from '@/constants/theme';
+
+interface Props {
+  name: string;
+  price: string;
+  detail: string;
+  badge?: string;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: () => void;
+}
+
+export function PlanOption({
+  name,
+  price,
+  detail,
+  badge,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[name, price, detail, badge].filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={() => onSelect()}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        tone={isSelected ? 'accent' : 'muted'}
+      />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Text variant="heading">{name}</Text>
+          {badge !== undefined && <Badge label={badge} tone="success" />}
+          <Text variant="title" align="right" style={styles.price}>
+            {price}
+          </Text>
+        </View>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, accent }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADII.lg,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: accent },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  price: { flexGrow: 1 },
+}));
