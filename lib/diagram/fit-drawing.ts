@@ -1,6 +1,7 @@
 import { LabelSpace, type LayoutContext } from './annotations/annotation';
+import { getDimensionFrame, getFramePoint } from './annotations/dimension-frame';
 import { placeAngle } from './annotations/place-angle';
-import { getDimensionFrame, getFramePoint, placeDimension } from './annotations/place-dimension';
+import { placeDimension } from './annotations/place-dimension';
 import { createNoteLabel, measureNoteExtents } from './annotations/place-note';
 import type { Dimension, Drawing, Note, Point } from './drawing';
 import { type Bounds, getBounds, getCorners, insetBounds } from './geometry';

@@ -99,7 +99,7 @@ const PAINTS: Record<PathStyle, Paint> = {
   dimension: { stroke: 'textMuted' },
   labelBackground: { fill: 'card' },
   highlightShape: { fill: 'accent', stroke: 'accent', strokeWidth: 2 },
-  highlightLine: { stroke: 'accent', strokeWidth: 2 },
+  highlightLine: { stroke: 'accent', strokeWidth: 1.5 },
   pill: { fill: 'accent' },
 };
 

@@ -1,14 +1,18 @@
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
-import type { AngleMark, Callout, Dimension, Drawing, Point, Shape, Side } from '@/lib/diagram/drawing';
+import type { AngleMark, Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { addScaled } from '@/lib/diagram/geometry';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
-import { drawTrimmer, getStepCorner, type StringerGeometry, traceStringer } from './stringer-geometry';
-
-/** How much of each floor is drawn beyond the stair. */
-const FLOOR_LENGTH_MM = 280;
+import { listInputCallouts } from './input-callouts';
+import {
+  drawTrimmer,
+  FLOOR_LENGTH_MM,
+  getStepCorner,
+  type StringerGeometry,
+  traceStringer,
+} from './stringer-geometry';
 
 function drawSteps(inputs: StairsInputs, stairs: StairsValue): Shape[] {
   const { nosingMm, treadThicknessMm, riserThicknessMm } = inputs;
@@ -112,9 +116,10 @@ function listDimensions(inputs: StairsInputs, stairs: StairsValue, units: UnitPr
   ];
 }
 
-/** The pitch is marked under the stringer, unless the stringer lies on the floor all the way. */
+/** The pitch is marked under the stringer, or at the first nosing if the stringer never leaves the floor. */
 function markPitch(inputs: StairsInputs, stairs: StairsValue, stringer: StringerGeometry): AngleMark {
-  const vertex = stringer.plumbCutBottom.y > 0 ? stringer.heel : getStepCorner(inputs, stairs, 0);
+  const firstNosing = { x: 0, y: inputs.bottomFloorThicknessMm + stairs.riserHeightMm };
+  const vertex = stringer.plumbCutBottom.y > 0 ? stringer.heel : firstNosing;
   const armLength = stringer.trimmerX - vertex.x;
   return {
     id: 'angleDegrees',
@@ -125,44 +130,6 @@ function markPitch(inputs: StairsInputs, stairs: StairsValue, stringer: Stringer
   };
 }
 
-/** The inputs that are too small to dimension at this scale, each pointed out while it is edited. */
-function listInputCallouts(
-  inputs: StairsInputs,
-  stairs: StairsValue,
-  stringer: StringerGeometry,
-  units: UnitPreferences,
-): Callout[] {
-  const { nosingMm, treadThicknessMm, riserThicknessMm, stringerWidthMm } = inputs;
-  const corner = getStepCorner(inputs, stairs, Math.floor(stairs.treadCount / 4));
-  const riser = { x: corner.x - riserThicknessMm, y: corner.y - stairs.firstRiserCutMm / 2 };
-  const treadY = corner.y + treadThicknessMm;
-  const createCallout = (id: string, name: string, lengthMm: number, at: Point, side: Side): Callout => ({
-    id,
-    at,
-    side,
-    text: `${name} ${formatLengthValue(lengthMm, { ...units, precision: 'fine' })}`,
-  });
-  const middleCorner = getStepCorner(inputs, stairs, stairs.treadCount / 2);
-  const lowerEdge = addScaled(middleCorner, stringer.across, stringerWidthMm);
-  const lowerFloor = { x: nosingMm - FLOOR_LENGTH_MM / 2, y: inputs.bottomFloorThicknessMm };
-  const upperFloor = { x: stringer.trimmerX + FLOOR_LENGTH_MM / 2, y: stringer.upperFloorY };
-  return [
-    createCallout('maxRiserMm', 'Each riser', stairs.riserHeightMm, riser, 'left'),
-    createCallout('nosingMm', 'Nosing', nosingMm, { x: riser.x - nosingMm, y: treadY }, 'left'),
-    createCallout(
-      'treadThicknessMm',
-      'Tread',
-      treadThicknessMm,
-      { x: corner.x + stairs.goingMm / 2, y: treadY },
-      'above',
-    ),
-    createCallout('riserThicknessMm', 'Riser board', riserThicknessMm, riser, 'left'),
-    createCallout('stringerWidthMm', 'Stringer', stringerWidthMm, lowerEdge, 'below'),
-    createCallout('bottomFloorThicknessMm', 'Flooring', inputs.bottomFloorThicknessMm, lowerFloor, 'above'),
-    createCallout('topFloorThicknessMm', 'Flooring', inputs.topFloorThicknessMm, upperFloor, 'below'),
-  ];
-}
-
 /** The whole flight from the side. Tread `index` has the id `mark-<index>`; the trimmer has the last mark. */
 export function drawStairElevation(
   inputs: StairsInputs,
@@ -170,6 +137,8 @@ export function drawStairElevation(
   units: UnitPreferences,
 ): Drawing {
   const stringer = traceStringer(inputs, stairs, stairs.treadCount);
+  const pitch = markPitch(inputs, stairs, stringer);
+  const pitchLine: Shape = { kind: 'line', style: 'guide', points: [pitch.vertex, pitch.to] };
   const markCallouts = stairs.marksMm.map((markMm, index) => ({
     id: `mark-${index}`,
     at: getStepCorner(inputs, stairs, index),
@@ -185,13 +154,14 @@ export function drawStairElevation(
       `stringer ${formatLength(stairs.stringerLengthMm, units)}.`,
     groundY: 0,
     shapes: [
+      ...(pitch.vertex === stringer.heel ? [] : [pitchLine]),
       { ...drawTrimmer(stringer, FLOOR_LENGTH_MM), id: `mark-${stairs.treadCount}` },
       { kind: 'polygon', style: 'timber', points: stringer.outline },
       ...drawFloorFinishes(inputs),
       ...drawSteps(inputs, stairs),
     ],
     dimensions: listDimensions(inputs, stairs, units),
-    angles: [markPitch(inputs, stairs, stringer)],
+    angles: [pitch],
     callouts: [...listInputCallouts(inputs, stairs, stringer, units), ...markCallouts],
   };
 }

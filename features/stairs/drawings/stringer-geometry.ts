@@ -4,6 +4,9 @@ import type { Point, Shape } from '@/lib/diagram/drawing';
 import { addScaled, getDotProduct } from '@/lib/diagram/geometry';
 import { clipPolygon } from '@/lib/diagram/polygon';
 
+/** How much of each floor the elevation shows beyond the stair. */
+export const FLOOR_LENGTH_MM = 280;
+
 /** The origin is on the unfinished lower floor, under the tip of the first nosing. */
 export interface StringerGeometry {
   outline: Point[];

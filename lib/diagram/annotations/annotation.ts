@@ -1,7 +1,7 @@
 import type { Point } from '../drawing';
 import { type Bounds, containsBounds, getDotProduct } from '../geometry';
 import { createBox, doBoxesOverlap, LEVEL_AXIS, type OrientedBox } from '../oriented-box';
-import type { Projection } from '../projection';
+import { type Projection, unprojectBounds } from '../projection';
 import type { Silhouette } from '../silhouette';
 import { measureText } from '../text-metrics';
 
@@ -42,6 +42,20 @@ export function getLabelWidth(text: string, fontSize: number): number {
 
 export function createLabel(text: string, center: Point, fontSize: number, axis = LEVEL_AXIS): Label {
   return { text, box: createBox(center, getLabelWidth(text, fontSize), getLabelHeight(fontSize), axis) };
+}
+
+/** The first of `labels` that is free, preferring one that covers no shape. */
+export function selectFreeLabel(
+  labels: Label[],
+  { space, silhouette, projection }: LayoutContext,
+): Label | undefined {
+  let firstFree: Label | undefined;
+  for (const label of labels) {
+    if (!space.isFreeForLabel(label.box)) continue;
+    if (!silhouette.overlapsArea(unprojectBounds(label.box.bounds, projection))) return label;
+    firstFree ??= label;
+  }
+  return firstFree;
 }
 
 /** Records which parts of the view are taken. */

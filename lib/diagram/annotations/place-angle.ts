@@ -12,7 +12,7 @@ import {
 } from '../geometry';
 import { getBoxRadius } from '../oriented-box';
 import { projectPoint } from '../projection';
-import { type Annotation, createLabel, type LayoutContext } from './annotation';
+import { type Annotation, createLabel, type Label, type LayoutContext, selectFreeLabel } from './annotation';
 
 const SQUARE_SIZE = 10;
 const MIN_RADIUS = 26;
@@ -20,10 +20,8 @@ const MAX_RADIUS = 90;
 const LABEL_GAP = 2;
 
 /** Puts the label between the arms where they are far enough apart, and otherwise outside them. */
-export function placeAngle(
-  angle: AngleMark,
-  { projection, fontSize, space }: LayoutContext,
-): Annotation | undefined {
+export function placeAngle(angle: AngleMark, context: LayoutContext): Annotation | undefined {
+  const { projection, fontSize, space } = context;
   const vertex = projectPoint(angle.vertex, projection);
   const from = projectPoint(angle.from, projection);
   const to = projectPoint(angle.to, projection);
@@ -55,29 +53,30 @@ export function placeAngle(
   const clearDistance = armClearance / Math.sin(convertToRadians(Math.abs(sweepDegrees) / 2));
   const insideDistance = Math.max(clearDistance, minRadius + labelRadius);
 
-  const candidates: { center: Point; radius: number }[] = [];
+  const createAnnotation = (label: Label, radius: number): Annotation => ({
+    id,
+    label,
+    strokes: [traceArc(vertex, radius, radius, startDegrees, startDegrees + sweepDegrees)],
+  });
   if (insideDistance + labelRadius <= armLength) {
+    const label = createLabel(text, addScaled(vertex, bisector, insideDistance), fontSize);
     const radius = clamp(insideDistance - labelRadius, minRadius, MAX_RADIUS);
-    candidates.push({ center: addScaled(vertex, bisector, insideDistance), radius });
-  }
-  const outwards = -Math.sign(sweepDegrees);
-  const besideFromArm = addScaled(
-    addScaled(vertex, fromDirection, minRadius),
-    fromNormal,
-    outwards * (getBoxRadius(box, fromNormal) + LABEL_GAP),
-  );
-  for (const center of [besideFromArm, addScaled(vertex, bisector, -labelRadius - LABEL_GAP)]) {
-    candidates.push({ center, radius: minRadius });
+    if (space.isFreeForLabel(label.box)) return createAnnotation(label, radius);
   }
 
-  for (const { center, radius } of candidates) {
-    const label = createLabel(text, center, fontSize);
-    if (!space.isFreeForLabel(label.box)) continue;
-    return {
-      id,
-      label,
-      strokes: [traceArc(vertex, radius, radius, startDegrees, startDegrees + sweepDegrees)],
-    };
-  }
-  return undefined;
+  const getCenterBeside = (direction: Point, sign: number): Point => {
+    const normal = getPerpendicular(direction);
+    return addScaled(
+      addScaled(vertex, direction, minRadius),
+      normal,
+      sign * (getBoxRadius(box, normal) + LABEL_GAP),
+    );
+  };
+  const outsideLabels = [
+    getCenterBeside(fromDirection, -Math.sign(sweepDegrees)),
+    addScaled(vertex, bisector, -labelRadius - LABEL_GAP),
+    getCenterBeside(toDirection, Math.sign(sweepDegrees)),
+  ].map((center) => createLabel(text, center, fontSize));
+  const label = selectFreeLabel(outsideLabels, context);
+  return label && createAnnotation(label, minRadius);
 }
