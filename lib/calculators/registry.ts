@@ -1,6 +1,7 @@
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import type { CalculationKind, CalculatorModel, Material } from './calculator-model';
+import { cutListModel } from './cut-list/model';
 import { concreteModel } from './models/concrete';
 import { deckModel } from './models/deck';
 import { flooringModel } from './models/flooring';
@@ -25,6 +26,7 @@ const MODELS: CalculatorModel<unknown, unknown>[] = [
   stairsModel,
   wallModel,
   concreteModel,
+  cutListModel,
   deckModel,
   flooringModel,
   triangleModel,

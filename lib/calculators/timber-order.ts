@@ -88,7 +88,7 @@ function checkInputs(inputs: TimberInputs): TimberError | undefined {
     (thicknessMm === undefined ? undefined : checkLength('thicknessMm', thicknessMm)) ??
     (widthMm === undefined ? undefined : checkLength('widthMm', widthMm)) ??
     checkEach(pieces, ({ lengthMm }, pieceIndex): TimberError | undefined => {
-      if (lengthMm <= longestStockMm + LENGTH_TOLERANCE_MM / 2) return undefined;
+      if (lengthMm <= longestStockMm + LENGTH_TOLERANCE_MM) return undefined;
       const field = `pieces.${pieceIndex}.lengthMm`;
       return { code: 'piece_too_long', field, pieceIndex, longestStockMm };
     })

@@ -3,15 +3,18 @@ export interface Demand {
   lengthMm: number;
   /** The length and one kerf. A bar's capacity also gains one kerf, since its last piece needs none. */
   sizeMm: number;
-  /** How much the search wants to place one piece; it rises for pieces that caused waste. */
+  /** How much the search wants to place one piece; about its size. */
   value: number;
-  quantity: number;
   remainingCount: number;
+  /** The input row of each piece. */
+  pieceIndices: number[];
 }
 
 export interface Stock {
   lengthMm: number;
   capacityMm: number;
+  /** What the search pays for one; about its length. */
+  price: number;
 }
 
 export interface Pattern {
@@ -21,8 +24,10 @@ export interface Pattern {
   usedMm: number;
 }
 
-/** Counts search nodes, which bounds the time without reading a clock. */
-export interface WorkCounter {
+export interface Search {
+  /** Shortest first. */
+  stocks: Stock[];
+  /** Counting nodes bounds the time without reading a clock. */
   nodeCount: number;
 }
 
@@ -39,13 +44,14 @@ function findFirstFit(demands: Demand[], startIndex: number, spaceMm: number): n
 }
 
 /**
- * Searches, depth first, for the bar with the most value per millimetre bought that holds the
- * longest remaining piece. `stocks` are sorted shortest first. The first descent always finishes;
+ * Searches, depth first, for the bar with the most value for its price that holds the
+ * longest remaining piece. The first descent always finishes;
  * backtracking stops after `nodeLimit` nodes.
  */
-export function fillBar(demands: Demand[], stocks: Stock[], nodeLimit: number, work: WorkCounter): Pattern {
+export function fillBar(demands: Demand[], search: Search, nodeLimit: number): Pattern {
+  const { stocks } = search;
   const longestStock = stocks[stocks.length - 1] as Stock;
-  const lastNode = work.nodeCount + nodeLimit;
+  const lastNode = search.nodeCount + nodeLimit;
   const chosen: Demand[] = [];
   let best: Pattern = { stock: longestStock, demands: [], usedMm: 0 };
   let bestScore = 0;
@@ -58,18 +64,18 @@ export function fillBar(demands: Demand[], stocks: Stock[], nodeLimit: number, w
     while (stock.capacityMm < nextUsedMm && stock !== longestStock) {
       stock = stocks[++stockIndex] as Stock;
     }
-    work.nodeCount++;
+    search.nodeCount++;
     chosen.push(demand);
     demand.remainingCount--;
-    if (nextValue / stock.lengthMm >= bestScore) {
-      bestScore = nextValue / stock.lengthMm;
+    if (nextValue / stock.price >= bestScore) {
+      bestScore = nextValue / stock.price;
       best = { stock, demands: chosen.slice(), usedMm: nextUsedMm };
     }
     const startIndex = demand.remainingCount > 0 ? index : index + 1;
     let nextIndex = findFirstFit(demands, startIndex, longestStock.capacityMm - nextUsedMm);
     while (nextIndex < demands.length) {
       addPiece(nextIndex++, nextUsedMm, nextValue, stockIndex);
-      if (work.nodeCount >= lastNode) break;
+      if (search.nodeCount >= lastNode) break;
     }
     demand.remainingCount++;
     chosen.pop();
