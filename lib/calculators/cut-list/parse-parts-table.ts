@@ -36,7 +36,7 @@ export type PartsTableError =
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** The header is looked for in this many rows. */
 const MAX_HEADER_LINE = 100;
-const TOTAL_PATTERN = /^(grand |sub ?)?totals?\b/i;
+const TOTAL_PATTERN = /^(grand |sub ?)?totals?:?$/i;
 
 /** Reads the parts of a pasted or imported table. A table with any bad cell imports nothing. */
 export function parsePartsTable(
@@ -88,10 +88,9 @@ function readParts(
   return parts.length === 0 ? createFailure({ code: 'no_parts' }) : createSuccess(parts);
 }
 
-/** True for an empty row, a repeat of the header, and a totals row without sizes. */
+/** True for an empty row, a repeat of the header, and a totals row. */
 function isIgnoredRow(cells: string[], { width, height }: TableHeader): boolean {
   if (cells[width.index] === width.title && cells[height.index] === height.title) return true;
-  if (cells[width.index] || cells[height.index]) return false;
   const firstText = cells.find((cell) => cell !== '');
   return firstText === undefined || TOTAL_PATTERN.test(firstText);
 }

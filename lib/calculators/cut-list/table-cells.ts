@@ -23,16 +23,19 @@ export interface CellError {
 const TYPED_UNIT_PATTERN = /[a-z'"‘’“”′″]/i;
 /** `1.200` millimetres: a thousands separator in much of Europe, or metres, but hardly 1.2 mm. */
 const DOT_GROUPED_PATTERN = /^[1-9]\.\d{3}$/;
+/** A spreadsheet's scientific format, such as `2.1E+03`. */
+const EXPONENT_PATTERN = /^\d(\.\d+)?e[+-]?\d{1,2}$/i;
 const YES_PATTERN = /^(yes|y|true|1|x|✓|✔)$/i;
 const NO_PATTERN = /^(no|n|false|0|none)$/i;
 
 /** A bare number is in `columnUnit`, or else in the default unit of `unitSystem`. */
 export function parseSizeCell(
-  text: string,
+  cell: string,
   columnUnit: LengthUnit | undefined,
   unitSystem: UnitSystem,
 ): Result<number, CellError> {
-  if (text === '') return createFailure({ reason: 'missing_size' });
+  if (cell === '') return createFailure({ reason: 'missing_size' });
+  const text = EXPONENT_PATTERN.test(cell) ? Number(cell).toFixed(6) : cell;
   const isImperial = isImperialUnit(columnUnit, unitSystem);
   const defaultUnit = isImperial ? '"' : 'mm';
   const isBare = !TYPED_UNIT_PATTERN.test(text);
