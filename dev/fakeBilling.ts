@@ -1,13 +1,19 @@
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/api-client';
+import type { Entitlement } from '@/lib/api/api-types';
 import { BillingError } from '@/lib/billing/billing-error';
 import type { BillingStore, StorePurchase } from '@/lib/billing/billing-store';
 import type { PaidPlan, PlanPrices } from '@/lib/billing/plans';
 import type { BillingServices } from '@/lib/services/billing-services';
+import { create as createAxios } from 'axios';
 
 /** How the fake store answers. `slow` never answers; `unreachable` and `unavailable` fail every call. */
 export type FakeStoreMode = 'success' | 'cancelled' | 'pending' | 'unreachable' | 'unavailable' | 'slow';
 
 export interface FakeStore extends BillingStore {
   mode: FakeStoreMode;
+  setMode(mode: FakeStoreMode): void;
+  /** Reports a store event, which makes the app refresh its entitlement. */
+  notifyListeners(): void;
   /** Completes the purchases that were made in `pending` mode. */
   approvePendingPurchases(): void;
   /** Adds a subscription that only Restore finds, as if it was bought on another phone. */
@@ -79,8 +85,16 @@ export function createFakeStore(): FakeStore {
       return () => listeners.delete(listener);
     },
 
+    setMode(mode) {
+      store.mode = mode;
+    },
+
     approvePendingPurchases() {
       pendingPurchases.splice(0).forEach(completePurchase);
+      store.notifyListeners();
+    },
+
+    notifyListeners() {
       listeners.forEach((listener) => listener());
     },
 
@@ -96,4 +110,15 @@ export const devStore = createFakeStore();
 
 export function createDevBillingServices(): BillingServices {
   return { billingStore: devStore };
+}
+
+/** Replaces the entitlement of the account of `token` on the dev server, and makes the app refresh it. */
+export async function grantEntitlement(
+  baseUrl: string,
+  token: string,
+  entitlement: Partial<Entitlement>,
+): Promise<void> {
+  const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
+  await http.put('/dev/entitlement', entitlement, { headers: { Authorization: `Bearer ${token}` } });
+  devStore.notifyListeners();
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -7,7 +8,6 @@ import { useServices } from '@/features/services/services-context';
 import { STORES } from '@/lib/billing/billing-store';
 import { describeEntitlement, type EntitlementDescription } from '@/lib/entitlement/describe-entitlement';
 import { hasSubscription } from '@/lib/entitlement/entitlement';
-import { StyleSheet } from 'react-native';
 
 import { refreshEntitlement, useEntitlementStore } from './entitlement-store';
 import { openPaywall } from './open-paywall';

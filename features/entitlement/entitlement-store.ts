@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { readStoredJson, writeStoredJson } from '@/features/session/stored-json';
 import type { Entitlement } from '@/lib/api/api-types';
 import { entitlementSchema } from '@/lib/api/response-schemas';
 import type { BillingService } from '@/lib/billing/billing-service';
+import { getAccountKey } from '@/lib/session/storage-keys';
 
 export interface EntitlementState {
   /** The signed-in account. An entitlement of any other account is discarded. */
@@ -14,6 +15,7 @@ export interface EntitlementState {
   isLoading: boolean;
 }
 
+const CACHE_NAME = 'entitlement';
 const INITIAL_STATE: EntitlementState = { userId: undefined, entitlement: undefined, isLoading: true };
 
 export const useEntitlementStore = create<EntitlementState>(() => INITIAL_STATE);
@@ -22,24 +24,11 @@ export const useEntitlementStore = create<EntitlementState>(() => INITIAL_STATE)
 let latestRevision = 0;
 let cacheRead: Promise<Entitlement | undefined> | undefined;
 
-function getCacheKey(userId: string): string {
-  return `account:${userId}:entitlement`;
-}
-
-/** The cache is a copy of the server's state, so a failed or invalid read counts as a miss. */
-async function readCache(userId: string): Promise<Entitlement | undefined> {
-  try {
-    const json = await AsyncStorage.getItem(getCacheKey(userId));
-    return entitlementSchema.parse(JSON.parse(json ?? 'null'));
-  } catch {
-    return undefined;
-  }
-}
-
 /** Makes `userId` the signed-in account, and loads its cached entitlement. */
 export async function loadEntitlement(userId: string): Promise<void> {
   useEntitlementStore.setState({ ...INITIAL_STATE, userId });
-  cacheRead = readCache(userId);
+  // The cache is a copy of the server's state, so a failed read counts as a miss.
+  cacheRead = readStoredJson(getAccountKey(userId, CACHE_NAME), entitlementSchema).catch(() => undefined);
   const entitlement = await cacheRead;
   const state = useEntitlementStore.getState();
   if (entitlement && state.userId === userId && !state.entitlement) {
@@ -58,7 +47,7 @@ export function saveEntitlement(entitlement: Entitlement): void {
   latestRevision += 1;
   useEntitlementStore.setState({ entitlement, isLoading: false });
   // The next refresh repeats a failed write.
-  AsyncStorage.setItem(getCacheKey(entitlement.userId), JSON.stringify(entitlement)).catch(() => undefined);
+  writeStoredJson(getAccountKey(entitlement.userId, CACHE_NAME), entitlement).catch(() => undefined);
 }
 
 async function fetchEntitlement(billing: BillingService): Promise<void> {

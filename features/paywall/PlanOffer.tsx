@@ -37,8 +37,6 @@ export function PlanOffer({ headline, isTrialAvailable, checkout }: Props): Reac
   } = useQuery({
     queryKey: ['plan-prices'],
     queryFn: () => billing.getPlans(),
-    networkMode: 'always',
-    retry: false,
     // Prices change with the store account, so each Paywall loads its own.
     gcTime: 0,
   });

@@ -50,7 +50,6 @@ export function useCheckout(): Checkout {
   const [notice, setNotice] = useState<PaywallNotice>();
   const mutation = useMutation({
     mutationFn: (request: CheckoutRequest) => sendRequest(billing, request),
-    networkMode: 'always',
     onSuccess: saveEntitlement,
     // The server may have applied a request whose response was lost, or another device may have.
     onError: () => void refreshEntitlement(billing),

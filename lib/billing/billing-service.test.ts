@@ -49,7 +49,7 @@ describe('startPurchase', () => {
     ['unavailable', 'billing_unavailable'],
   ])('submits nothing when the store is in mode %s', async (mode, code) => {
     const { billing, store, api } = createService();
-    store.mode = mode;
+    store.setMode(mode);
     await expect(billing.startPurchase('monthly')).rejects.toMatchObject({ code });
     expect(api.submitPurchase).not.toHaveBeenCalled();
   });
