@@ -1,11 +1,11 @@
 import {
+  ceilWithTolerance,
   checkEach,
   checkInteger,
   checkItemLimit,
   checkLength,
   checkLengthOrZero,
   createRangeError,
-  floorWithTolerance,
   LENGTH_TOLERANCE_MM,
 } from '../validation';
 import { checkOpenings } from './check-openings';
@@ -46,12 +46,12 @@ function checkFrame(wall: Wall): WallError | undefined {
     return { code: 'spacing_too_small', field: 'studSpacingMm' };
   }
 
-  const centreCount = floorWithTolerance(wall.lengthMm / wall.studSpacingMm);
+  const bayCount = ceilWithTolerance(wall.lengthMm / wall.studSpacingMm);
   const studCount =
-    (centreCount + 1) * studsPerCentre + 2 * wall.intersections.length + 4 * wall.openings.length;
+    (bayCount + 1) * studsPerCentre + 2 * wall.intersections.length + 4 * wall.openings.length;
   return (
     checkItemLimit(studCount, 'studSpacingMm') ??
-    checkItemLimit(centreCount * wall.noggingRowCount, 'noggingRowCount')
+    checkItemLimit(bayCount * wall.noggingRowCount, 'noggingRowCount')
   );
 }
 
