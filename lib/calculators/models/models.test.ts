@@ -1,6 +1,5 @@
 import { getError, getValue } from '@/test/calculator-assertions';
 
-import SAVED_ROWS from '../fixtures/saved-calculations.json';
 import { concreteModel } from './concrete';
 import { deckModel } from './deck';
 import { flooringModel } from './flooring';
@@ -11,6 +10,7 @@ import { stairsModel } from './stairs';
 import { timberModel } from './timber';
 import { setGivenValue, triangleModel } from './triangle';
 import { listWallPieces, wallModel } from './wall';
+import SAVED_ROWS from '../fixtures/saved-calculations.json';
 
 const MODELS = [
   stairsModel,
