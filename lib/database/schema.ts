@@ -31,7 +31,7 @@ export const clients = sqliteTable(
     /** Local only: `foldSearchText` of the name. */
     searchText: text('search_text').notNull(),
   },
-  (table) => [index('clients_by_name').on(table.searchText).where(isLive)],
+  (table) => [index('clients_by_name').on(table.searchText, table.id).where(isLive)],
 );
 
 export const jobs = sqliteTable(
@@ -49,7 +49,10 @@ export const jobs = sqliteTable(
   (table) => [
     index('jobs_by_update').on(table.updatedAt, table.id).where(isLive),
     index('jobs_by_status').on(table.status, table.updatedAt, table.id).where(isLive),
-    index('jobs_by_client').on(table.clientId).where(isLive),
+    index('jobs_current')
+      .on(table.updatedAt, table.id)
+      .where(sql`${isLive} and status <> 'archived'`),
+    index('jobs_by_client').on(table.clientId, table.updatedAt, table.id).where(isLive),
   ],
 );
 
@@ -86,6 +89,9 @@ export const timeEntries = sqliteTable(
   (table) => [
     index('time_entries_by_job').on(table.jobId, table.date, table.minutes).where(isLive),
     index('time_entries_by_date').on(table.date, table.startAt).where(isLive),
+    index('time_entries_without_minutes')
+      .on(table.date)
+      .where(sql`${isLive} and minutes = 0`),
     index('time_entries_running')
       .on(table.startAt)
       .where(sql`running = 1`),

@@ -22,7 +22,7 @@ CREATE TABLE `clients` (
 	`search_text` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `clients_by_name` ON `clients` (`search_text`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `clients_by_name` ON `clients` (`search_text`,`id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -49,7 +49,8 @@ CREATE TABLE `jobs` (
 --> statement-breakpoint
 CREATE INDEX `jobs_by_update` ON `jobs` (`updated_at`,`id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`updated_at`,`id`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `jobs_current` ON `jobs` (`updated_at`,`id`) WHERE deleted_at is null and status <> 'archived';--> statement-breakpoint
+CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`updated_at`,`id`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`mutation_id` text NOT NULL,
@@ -88,4 +89,5 @@ CREATE TABLE `time_entries` (
 --> statement-breakpoint
 CREATE INDEX `time_entries_by_job` ON `time_entries` (`job_id`,`date`,`minutes`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `time_entries_by_date` ON `time_entries` (`date`,`start_at`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `time_entries_without_minutes` ON `time_entries` (`date`) WHERE deleted_at is null and minutes = 0;--> statement-breakpoint
 CREATE INDEX `time_entries_running` ON `time_entries` (`start_at`) WHERE running = 1;
