@@ -57,3 +57,7 @@ export async function getClient(queries: Queries, id: string): Promise<Client | 
     .where(and(IS_LIVE, eq(clients.id, id)));
   return client ?? null;
 }
+
+export async function countClients(queries: Queries): Promise<number> {
+  return queries.$count(clients, IS_LIVE);
+}

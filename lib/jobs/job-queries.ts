@@ -16,6 +16,8 @@ export interface JobFilter {
   clientId?: string;
 }
 
+export type JobReference = Pick<Job, 'id' | 'name'>;
+
 export interface JobListItem extends Pick<Job, 'id' | 'name' | 'siteAddress' | 'status' | 'updatedAt'> {
   clientName: string | null;
   minutes: number;
@@ -74,10 +76,33 @@ export async function getJobWithClient(queries: Queries, id: string): Promise<Jo
   return row ?? null;
 }
 
-/** Archived jobs count. */
-export async function hasAnyJob(queries: Queries): Promise<boolean> {
-  const rows = await queries.select({ id: jobs.id }).from(jobs).where(IS_LIVE).limit(1);
-  return rows.length > 0;
+/** Archived jobs count, and deleted ones do not. */
+export async function countJobs(queries: Queries): Promise<number> {
+  return queries.$count(jobs, IS_LIVE);
+}
+
+/**
+ * The job with the latest time entry, or else the most recently updated one. With `status` `all`, it is
+ * the one job on which a free user logs hours.
+ */
+export async function getLatestJob(queries: Queries, status: StatusFilter): Promise<JobReference | null> {
+  const isCandidate = and(IS_LIVE, matchStatus(status));
+  // A cross join makes SQLite walk the entries by date and stop at the first match.
+  const [workedJob] = await queries
+    .select({ id: jobs.id, name: jobs.name })
+    .from(timeEntries)
+    .crossJoin(jobs)
+    .where(and(isNull(timeEntries.deletedAt), eq(jobs.id, timeEntries.jobId), isCandidate))
+    .orderBy(desc(timeEntries.date), desc(timeEntries.startAt))
+    .limit(1);
+  if (workedJob) return workedJob;
+  const [updatedJob] = await queries
+    .select({ id: jobs.id, name: jobs.name })
+    .from(jobs)
+    .where(isCandidate)
+    .orderBy(desc(jobs.updatedAt), desc(jobs.id))
+    .limit(1);
+  return updatedJob ?? null;
 }
 
 function matchStatus(status: StatusFilter): SQL | undefined {

@@ -7,9 +7,6 @@ export const PAGE_SIZE = 40;
 /** Further words only slow the query, and SQLite limits the depth of an expression. */
 const MAX_SEARCH_WORD_COUNT = 12;
 
-/** Loads the `PAGE_SIZE` rows that follow `lastRow`, or the first ones if it is null. */
-export type PageQuery<Source, Row> = (source: Source, lastRow: Row | null) => Promise<Row[]>;
-
 /** A condition that holds if `matchWord` holds for every word of `searchText`; undefined if it has none. */
 export function matchEveryWord(searchText: string, matchWord: (word: string) => SQL): SQL | undefined {
   const words = foldSearchText(searchText)

@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
 import type { TimeEntry } from '@/lib/database/rows';
@@ -31,6 +31,11 @@ const NEWEST_FIRST = [desc(timeEntries.date), desc(START_SORT_KEY), desc(timeEnt
 export async function getTimeEntry(queries: Queries, id: string): Promise<TimeEntry | null> {
   const [entry] = await queries.select().from(timeEntries).where(eq(timeEntries.id, id));
   return entry ?? null;
+}
+
+export async function hasAnyEntry(queries: Queries): Promise<boolean> {
+  const rows = await queries.select({ id: timeEntries.id }).from(timeEntries).where(IS_LIVE).limit(1);
+  return rows.length > 0;
 }
 
 export async function getRunningTimer(queries: Queries): Promise<EntryWithJob | null> {
@@ -78,18 +83,6 @@ export async function getJobTimeTotal(queries: Queries, jobId: string): Promise<
     .from(timeEntries)
     .where(and(IS_LIVE, eq(timeEntries.jobId, jobId)));
   return total ?? { minutes: 0, entryCount: 0 };
-}
-
-/** The live job that was last worked on. */
-export async function getLastWorkedJob(queries: Queries): Promise<{ id: string; name: string } | null> {
-  const [job] = await queries
-    .select({ id: jobs.id, name: jobs.name })
-    .from(timeEntries)
-    .crossJoin(jobs)
-    .where(and(IS_LIVE, eq(jobs.id, timeEntries.jobId), isNull(jobs.deletedAt), ne(jobs.status, 'archived')))
-    .orderBy(desc(timeEntries.date), desc(timeEntries.startAt))
-    .limit(1);
-  return job ?? null;
 }
 
 /** Tasks of the latest entries, those of `jobId` first. They may repeat. */

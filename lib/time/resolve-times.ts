@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { TimeEntry } from '@/lib/database/rows';
 import { createFailure, createSuccess, type Result } from '@/lib/result';
@@ -114,6 +114,8 @@ function resolveInstants(
 
 /** Drops the seconds of `storedInstant`, so that the total agrees with the two clock times shown. */
 function selectInstant(storedInstant: Date | null, date: string, clockTime: string | null): Date | null {
-  if (storedInstant) return startOfMinute(storedInstant);
+  // `startOfMinute` works in local time, and would move an instant in a repeated hour.
+  if (storedInstant)
+    return new Date(storedInstant.getTime() - (storedInstant.getTime() % millisecondsInMinute));
   return clockTime === null ? null : createInstant(date, clockTime);
 }

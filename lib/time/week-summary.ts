@@ -12,6 +12,7 @@ export interface JobSummary extends Pick<EntryWithJob, 'jobId' | 'jobName' | 'jo
 }
 
 export interface WeekSummary {
+  weekStart: string;
   minutes: number;
   /** All seven, in calendar order. */
   days: DaySummary[];
@@ -31,7 +32,7 @@ export function summarizeWeek(weekStart: string, entries: readonly EntryWithJob[
     jobsById.set(jobId, { jobId, jobName, jobDeletedAt, minutes: previousMinutes + minutes });
   }
   const jobs = [...jobsById.values()].sort((left, right) => right.minutes - left.minutes);
-  return { minutes: sumMinutes(days), days, jobs };
+  return { weekStart, minutes: sumMinutes(days), days, jobs };
 }
 
 function sumMinutes(items: readonly { minutes: number }[]): number {

@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SearchField } from '@/components/SearchField';
+import { SPACING } from '@/constants/theme';
+import { useRunningTimer } from '@/features/time/use-timer';
+import type { StatusFilter } from '@/lib/jobs/job-queries';
+
+import { STATUS_OPTIONS } from './job-status';
+import { JobRow } from './JobRow';
+import { ListToolbar } from './shared/ListToolbar';
+import { QueryFallback } from './shared/QueryFallback';
+import { SectionedList } from './shared/SectionedList';
+import { useJobCount } from './shared/use-gated-actions';
+import { useJobs } from './use-job-queries';
+import { useNewJobButton } from './use-new-job-button';
+
+const FILTERS: { value: StatusFilter; label: string }[] = [
+  { value: 'current', label: 'Current' },
+  ...STATUS_OPTIONS,
+];
+
+export function JobsScreen(): ReactElement {
+  const jobCount = useJobCount();
+  const newJobButton = useNewJobButton();
+  return (
+    <Screen
+      title="Jobs"
+      navigation="none"
+      hasBottomInset={false}
+      headerAction={
+        <Button
+          label="Clients"
+          icon="people-outline"
+          variant="tinted"
+          onPress={() => router.navigate('/clients')}
+        />
+      }
+      footer={jobCount ? <Button {...newJobButton} style={SCREEN_STYLES.fill} /> : null}
+    >
+      {jobCount === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon="briefcase-outline"
+            title="No jobs yet"
+            hint="A job keeps a client’s details, your hours, notes and calculations together."
+            action={newJobButton}
+          />
+        </ScreenScrollView>
+      ) : (
+        <JobList />
+      )}
+    </Screen>
+  );
+}
+
+function JobList(): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<StatusFilter>('current');
+  const jobs = useJobs({ status, searchText });
+  const timer = useRunningTimer();
+  if (!jobs.rows) return <QueryFallback query={jobs} subject="your jobs" />;
+
+  const rows = jobs.rows.map((job) => (
+    <JobRow key={job.id} job={job} isTimerRunning={job.id === timer?.jobId} />
+  ));
+  const emptyState =
+    searchText.trim() === '' ? (
+      <EmptyState
+        icon="file-tray-outline"
+        title={`No ${status} jobs`}
+        hint="Choose another status above, or add a new job."
+      />
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title="No matching jobs"
+        hint="Search by job, client or address. Try fewer words."
+        action={{
+          label: 'Clear search and filter',
+          onPress() {
+            setSearchText('');
+            setStatus('current');
+          },
+        }}
+      />
+    );
+  return (
+    <>
+      <ListToolbar>
+        <SearchField
+          placeholder="Search job, client or address"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Status"
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.filters}
+          contentContainerStyle={styles.filtersContent}
+        >
+          {FILTERS.map(({ value, label }) => (
+            <Chip key={value} label={label} isSelected={value === status} onPress={() => setStatus(value)} />
+          ))}
+        </ScrollView>
+      </ListToolbar>
+      <SectionedList
+        // A new filter starts at the top of its list.
+        key={`${status}:${searchText}`}
+        sections={[{ key: 'jobs', rows }]}
+        emptyState={emptyState}
+        onEndReached={jobs.loadNextPage}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { marginHorizontal: -SPACING.lg },
+  filtersContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

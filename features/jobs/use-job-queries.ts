@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useLocalQuery } from '@/features/session/use-local-query';
+import {
+  getJobWithClient,
+  listJobs,
+  type JobFilter,
+  type JobListItem,
+  type JobWithClient,
+} from '@/lib/jobs/job-queries';
+
+import { usePagedQuery, type PagedQuery } from './shared/use-paged-query';
+
+/** A search of the current jobs also finds archived ones, so that no job seems to be missing. */
+export function useJobs(requestedFilter: JobFilter): PagedQuery<JobListItem> {
+  const includesArchived = requestedFilter.status === 'current' && !!requestedFilter.searchText?.trim();
+  const filter: JobFilter = includesArchived ? { ...requestedFilter, status: 'all' } : requestedFilter;
+  return usePagedQuery<JobListItem>({
+    key: ['jobs', filter],
+    tables: ['jobs', 'clients', 'time_entries'],
+    query: (queries, lastRow) => listJobs(queries, filter, lastRow),
+  });
+}
+
+export function useJob(id: string | null): UseQueryResult<JobWithClient | null> {
+  return useLocalQuery({
+    key: ['job', id],
+    tables: ['jobs', 'clients'],
+    query: async (database) =>
+      id === null ? null : database.read((queries) => getJobWithClient(queries, id)),
+  });
+}
