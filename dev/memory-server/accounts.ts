@@ -3,7 +3,6 @@ import { FRACTION_DENOMINATORS, UNIT_SYSTEMS } from '@/lib/units/unit-preference
 import type { Context } from 'hono';
 import { z } from 'zod';
 
-
 import { ApiError, parseValue } from './api-error';
 import { FREE_ENTITLEMENT } from './entitlements';
 import { CLOSE_CODES } from './event-hub';

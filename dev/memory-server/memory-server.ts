@@ -9,6 +9,7 @@ import { ApiError, readBody } from './api-error';
 import { createAudioRoutes } from './audio-routes';
 import { createAuthRoutes } from './auth-routes';
 import { createBillingRoutes } from './billing-routes';
+import { createDevRoutes } from './dev-routes';
 import { CLOSE_CODES, EventHub, type ServerSocket } from './event-hub';
 import type { MagicLink, ServerContext, ServerData } from './server-context';
 import { createSyncRoutes } from './sync-routes';
@@ -39,6 +40,7 @@ export interface MemoryServer {
   getSwitches(): Switches;
   /** Also available as `PUT /dev/switches`. */
   setSwitches(changes: Partial<Switches>): void;
+  /** Covers the whole server, so a restore also removes later accounts and sessions. */
   createBackup(): ServerData;
   restoreBackup(backup: ServerData): void;
 }
@@ -107,6 +109,7 @@ function createApp(server: ServerContext, getSwitches: () => Switches): Hono {
     createBillingRoutes,
     createSyncRoutes,
     createAudioRoutes,
+    createDevRoutes,
   ]) {
     app.route('/', createRoutes(server));
   }

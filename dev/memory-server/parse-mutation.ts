@@ -1,4 +1,3 @@
-
 import { normalizeJson } from '@/lib/database/normalize-json';
 import type { SyncRow, SyncTableName } from '@/lib/database/rows';
 import { SYNC_TABLE_NAMES, type JsonObject } from '@/lib/database/schema';

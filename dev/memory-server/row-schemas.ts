@@ -1,4 +1,3 @@
-
 import type { SyncRow, SyncTableName } from '@/lib/database/rows';
 import { CONTENT_TABLE_NAMES, JOB_STATUSES } from '@/lib/database/schema';
 import { UNIT_SYSTEMS } from '@/lib/units/unit-preferences';

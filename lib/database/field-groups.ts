@@ -31,6 +31,12 @@ export function pickFields(source: JsonObject, fields: readonly string[]): JsonO
   return Object.fromEntries(fields.map((field) => [field, source[field]]));
 }
 
+/** Like `pickFields`, without the fields that a conflict never holds. */
+export function pickContentFields(source: JsonObject, fields: readonly string[]): JsonObject {
+  const contentFields = fields.filter((field) => field !== 'createdAt' && field !== 'deletedAt');
+  return pickFields(source, contentFields);
+}
+
 /** Ignores key order, which the server does not preserve. */
 function isJsonEqual(left: unknown, right: unknown): boolean {
   if (typeof left !== 'object' || typeof right !== 'object' || left === null || right === null) {

@@ -1,6 +1,7 @@
 import { findDifferingFields, pickFields } from './field-groups';
+import { appendEdit } from './fold-edits';
 import { normalizeJson } from './normalize-json';
-import { appendEdit, appendMutations } from './outbox-store';
+import { appendMutations } from './outbox-store';
 import { selectRows, upsertRows } from './row-store';
 import { getSyncedFields, type RowByTable, type RowValues, type SyncRow, type SyncTableName } from './rows';
 import type { JsonObject } from './schema';
