@@ -2,10 +2,17 @@ import { z } from 'zod';
 
 import { formatLength } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import type { CalculatorModel, Material } from '../calculator-model';
 import { STAIR_REGION_IDS } from '../stair-regions';
-import { calculateStairs, type StairsError, type StairsInputs, type StairsValue } from '../stairs';
+import {
+  calculateStairs,
+  type Risers,
+  type StairsError,
+  type StairsInputs,
+  type StairsValue,
+} from '../stairs';
 
 export type { StairsInputs };
 
@@ -36,6 +43,10 @@ function listStairsMaterials(inputs: StairsInputs, stairs: StairsValue): Materia
   ];
 }
 
+export function formatRisers({ riserCount, riserHeightMm }: Risers, units: UnitPreferences): string {
+  return `${formatCount(riserCount, 'riser')} at ${formatLength(riserHeightMm, { ...units, precision: 'fine' })}`;
+}
+
 export const stairsModel: CalculatorModel<StairsInputs, StairsValue, StairsError> = {
   kind: 'stairs',
   schemaVersion: 1,
@@ -52,9 +63,6 @@ export const stairsModel: CalculatorModel<StairsInputs, StairsValue, StairsError
     region: z.enum(STAIR_REGION_IDS).optional(),
   }),
   calculate: calculateStairs,
-  formatSummary: (_inputs, stairs, units) => {
-    const riserHeight = formatLength(stairs.riserHeightMm, { ...units, precision: 'fine' });
-    return `${formatCount(stairs.riserCount, 'riser')} at ${riserHeight}`;
-  },
+  formatSummary: (_inputs, stairs, units) => formatRisers(stairs, units),
   listMaterials: listStairsMaterials,
 };

@@ -1,0 +1,109 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/theme';
+
+import { playSelectionHaptic } from '../haptics';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { applyOpacity, createStylesHook } from '../theme';
+import { Touchable } from '../Touchable';
+import { KEYPAD_LAYOUTS, type KeyDefinition } from './keypad-layouts';
+import { getActiveTarget, useKeypad } from './keypad-store';
+
+interface KeyProps {
+  definition: KeyDefinition;
+  onAction: (action: KeyDefinition['action']) => void;
+}
+
+function Key({
+  definition: { label, spokenLabel, icon, action, isDigit },
+  onAction,
+}: KeyProps): ReactElement {
+  const styles = useStyles();
+  const isNext = action.type === 'next';
+  const functionTone = isNext ? 'onAccent' : 'accent';
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      onPress={() => onAction(action)}
+      onLongPress={action.type === 'backspace' ? () => onAction({ type: 'clear' }) : undefined}
+      style={[styles.key, isDigit && styles.digitKey, isNext && styles.nextKey]}
+    >
+      {icon ? (
+        <Icon name={icon} size={24} tone="accent" />
+      ) : (
+        <Text
+          variant="value"
+          tone={isDigit ? 'default' : functionTone}
+          allowFontScaling={false}
+          selectable={false}
+          style={isDigit ? styles.digit : styles.functionLabel}
+        >
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** The measurement keypad, shown while a `KeypadInput` is active. */
+export const Keypad = memo(function Keypad(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const target = useKeypad(getActiveTarget);
+  const focusNextField = useKeypad((state) => state.focusNextField);
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  if (!target) return null;
+
+  function handleAction(action: KeyDefinition['action']): void {
+    playSelectionHaptic();
+    if (action.type === 'next') focusNextField();
+    else if (action.type === 'hide') closeKeypad();
+    else target?.pressKey(action);
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label="Keypad"
+      style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
+    >
+      {KEYPAD_LAYOUTS[target.layoutName].map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((definition) => (
+            <Key key={definition.label} definition={definition} onAction={handleAction} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const KEY_GAP = 6;
+
+const useStyles = createStylesHook(({ colors, accent }) => ({
+  panel: {
+    gap: KEY_GAP,
+    padding: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  row: { width: '100%', maxWidth: 560, alignSelf: 'center', flexDirection: 'row', gap: KEY_GAP },
+  key: {
+    flex: 1,
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    borderColor: applyOpacity(accent, 0.18),
+    backgroundColor: applyOpacity(accent, 0.08),
+  },
+  digitKey: { borderColor: colors.border, backgroundColor: colors.input },
+  nextKey: { borderColor: accent, backgroundColor: accent },
+  digit: { fontSize: 24, lineHeight: 30 },
+  functionLabel: { fontSize: 17 },
+}));

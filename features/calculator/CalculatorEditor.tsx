@@ -1,0 +1,111 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { showError, showUndo } from '@/components/flash';
+import { SCREEN_STYLES } from '@/components/Screen';
+import { TOOLS } from '@/constants/tools';
+import { useGate } from '@/features/entitlement/use-gate';
+import { SaveToJobSheet } from '@/features/jobs/SaveToJobSheet';
+import { useUnits } from '@/features/preferences/use-units';
+import type { CalculationError } from '@/lib/calculators/calculator-model';
+import { serializeInputs } from '@/lib/calculators/saved-calculation';
+import { createSuccess } from '@/lib/result';
+
+import { buildOutcome, type Outcome } from './build-outcome';
+import type { Solution } from './calculator-definition';
+import type { CalculatorProps } from './calculator-props';
+import { CalculatorView } from './CalculatorView';
+
+interface Props<Inputs, Value, Failure extends CalculationError> extends CalculatorProps<
+  Inputs,
+  Value,
+  Failure
+> {
+  initialInputs: Inputs;
+  onEdit: (inputs: Inputs) => void;
+}
+
+/** Holds the inputs being edited, and resets and saves them. */
+export function CalculatorEditor<Inputs, Value, Failure extends CalculationError>({
+  initialInputs,
+  onEdit,
+  ...props
+}: Props<Inputs, Value, Failure>): ReactElement {
+  const { definition } = props;
+  const { model } = definition;
+  const units = useUnits();
+  const { isAllowed, requireAccess } = useGate();
+  const [openingInputs] = useState(initialInputs);
+  const [inputs, setInputs] = useState(openingInputs);
+  const [hasEdits, setHasEdits] = useState(false);
+  const [replacement, replaceSolution] = useState<Solution<Inputs, Value>>();
+  const [solutionToSave, setSolutionToSave] = useState<Solution<Inputs, Value>>();
+
+  // Opening a copy or an example leaves the stored inputs alone until the user changes something.
+  if (!hasEdits && inputs !== openingInputs) setHasEdits(true);
+  useEffect(() => {
+    if (hasEdits) onEdit(inputs);
+  }, [hasEdits, inputs, onEdit]);
+
+  const result = useMemo(
+    () => (replacement?.inputs === inputs ? createSuccess(replacement.value) : model.calculate(inputs)),
+    [model, inputs, replacement],
+  );
+  const outcome = useMemo((): Outcome<Inputs, Value> => {
+    const gatedAction = definition.findGatedAction?.(inputs);
+    if (gatedAction && !isAllowed(gatedAction)) return { status: 'locked', gatedAction };
+    return buildOutcome(definition, inputs, result, units);
+  }, [definition, inputs, result, units, isAllowed]);
+
+  function resetInputs(): void {
+    setInputs(definition.createExample(units.unitSystem));
+    showUndo('Inputs reset', () => {
+      setInputs(inputs);
+      // The message outlives the screen, so an undo after leaving must still reach storage.
+      onEdit(inputs);
+    });
+  }
+
+  function openSaveSheet(): void {
+    if (!requireAccess({ type: 'saveCalculation' })) return;
+    if (outcome.status === 'solved' && model.inputsSchema.safeParse(inputs).success) {
+      setSolutionToSave(outcome.solution);
+    } else {
+      showError('There is no result to save yet. Check the measurements.');
+    }
+  }
+
+  return (
+    <>
+      <CalculatorView
+        {...props}
+        title={TOOLS[model.kind].name}
+        inputs={inputs}
+        outcome={outcome}
+        editing={{ setInputs, replaceSolution }}
+        secondaryAction={<Button label="Reset" variant="secondary" onPress={resetInputs} />}
+        primaryAction={
+          <Button
+            label="Save to job"
+            icon="bookmark-outline"
+            isLocked={!isAllowed({ type: 'saveCalculation' })}
+            onPress={openSaveSheet}
+            style={SCREEN_STYLES.fill}
+          />
+        }
+      />
+      {solutionToSave && (
+        <SaveToJobSheet
+          calculation={{
+            kind: model.kind,
+            inputs: serializeInputs(model, solutionToSave.inputs),
+            results: { ...solutionToSave.value },
+            unitsAtSave: units.unitSystem,
+          }}
+          defaultTitle={TOOLS[model.kind].name}
+          onClose={() => setSolutionToSave(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { MAX_ITEM_COUNT, MAX_LENGTH_MM } from '@/constants/limits';
+import type { CalculationError } from '@/lib/calculators/calculator-model';
+import type { OutOfRangeError } from '@/lib/calculators/validation';
+import { formatLength } from '@/lib/units/format-length';
+import { formatDecimal } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import type { ErrorText } from './calculator-definition';
+
+/** A field's name ends in its unit, as in `nosingMm` and `angleDegrees`. */
+function describeRange({ field, minimum, maximum }: OutOfRangeError, units: UnitPreferences): string {
+  if (/(count|quantity|rowsPer\w+)$/i.test(field)) return `Use a whole number from ${minimum} to ${maximum}.`;
+  if (!/Mm(\.\d+)?$/.test(field)) {
+    return `Use a number between ${formatDecimal(minimum, 1)} and ${formatDecimal(maximum, 1)}.`;
+  }
+  const formatBound = (lengthMm: number): string => formatLength(lengthMm, { ...units, precision: 'fine' });
+  if (maximum < MAX_LENGTH_MM)
+    return `Use a length between ${formatBound(minimum)} and ${formatBound(maximum)}.`;
+  const limit = units.unitSystem === 'metric' ? '100 m' : '328′';
+  return `Use a length over ${minimum === 0 ? '0' : formatBound(minimum)} and under ${limit}.`;
+}
+
+function isRangeError(error: CalculationError): error is OutOfRangeError {
+  return error.code === 'out_of_range';
+}
+
+/** Words the errors that every calculator shares. */
+export function describeCommonError(error: CalculationError, units: UnitPreferences): ErrorText {
+  if (isRangeError(error)) return { title: 'Check the marked field', message: describeRange(error, units) };
+  if (error.code === 'too_many_items') {
+    return {
+      title: 'Too many pieces',
+      message: `That makes more than ${MAX_ITEM_COUNT} pieces. Check the sizes, or split the work.`,
+    };
+  }
+  return { title: 'No result yet', message: 'Check the measurements.' };
+}

@@ -1,0 +1,66 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { Text } from '@/components/Text';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+
+import { FormContext } from './form-context';
+
+interface Props {
+  title: string;
+  /** A result of this item, such as its volume. */
+  value?: string;
+  /** Absent when the list may not get shorter. */
+  onRemove?: () => void;
+  children: ReactNode;
+}
+
+/** The fields of one item in a list of inputs, such as a slab or an opening. */
+export function ItemCard({ title, value, onRemove, children }: Props): ReactElement {
+  const { isReadOnly } = use(FormContext);
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {value !== undefined && (
+          <Text variant="value" tone="accent">
+            {value}
+          </Text>
+        )}
+        {onRemove && !isReadOnly && (
+          <IconButton
+            icon="trash-outline"
+            label={`Remove ${title}`}
+            variant="plain"
+            tone="muted"
+            onPress={() => {
+              closeKeypad();
+              onRemove();
+            }}
+            style={styles.removeButton}
+          />
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs },
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
+  title: { flex: 1 },
+  removeButton: { marginRight: -SPACING.md },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { useUnits } from '@/features/preferences/use-units';
+import { readLengthText } from '@/lib/keypad/read-field-text';
+import { formatLengthInput } from '@/lib/units/format-length';
+
+import { MeasurementField, type MeasurementFieldProps } from './MeasurementField';
+
+/** No rise, span or wall is this few millimetres. */
+const MIN_PLAUSIBLE_LONG_LENGTH_MM = 100;
+
+interface Props extends MeasurementFieldProps {
+  /** The length is usually metres long, so `2.4` gets the offer "2.4 m?". */
+  isLong?: boolean;
+}
+
+/** A length in millimetres, typed and shown in the user's units. */
+export function LengthField({ isLong = false, ...props }: Props): ReactElement {
+  const units = useUnits();
+  return (
+    <MeasurementField
+      {...props}
+      layoutName={units.unitSystem}
+      formattedText={formatLengthInput(props.value, units)}
+      readText={(text) => readLengthText(text, units, isLong ? MIN_PLAUSIBLE_LONG_LENGTH_MM : 0)}
+      suffix={units.unitSystem === 'metric' ? 'mm' : 'in'}
+    />
+  );
+}

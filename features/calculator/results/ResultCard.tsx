@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GradientCard } from '@/components/GradientCard';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { applyOpacity } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING } from '@/constants/theme';
+import { useGate } from '@/features/entitlement/use-gate';
+import type { GatedAction } from '@/lib/entitlement/gates';
+import type { Report } from '@/lib/reports/report';
+
+import type { InvalidOutcome, Outcome } from '../build-outcome';
+import { useCopyResult } from './use-copy-result';
+
+/** Longer headlines and stats are set smaller, so that they keep to one line on a phone. */
+const LARGE_HEADLINE_MAX_LENGTH = 21;
+const LARGE_STAT_MAX_LENGTH = 8;
+
+function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): ReactElement {
+  return (
+    <>
+      <Text variant="label" tone="onGradient">
+        {caption}
+      </Text>
+      <Text
+        variant="display"
+        tone="onGradient"
+        style={headline.length > LARGE_HEADLINE_MAX_LENGTH && styles.longHeadline}
+      >
+        {headline}
+      </Text>
+    </>
+  );
+}
+
+function SolvedCard({ report }: { report: Report }): ReactElement {
+  const copyResult = useCopyResult();
+  const hasLongStat = report.stats.some(({ value }) => value.length > LARGE_STAT_MAX_LENGTH);
+  return (
+    <>
+      <GradientCard>
+        <Touchable accessibilityHint="Copies the result" onPress={() => copyResult(report.headline)}>
+          <Heading {...report} />
+        </Touchable>
+        <View style={styles.stats}>
+          {report.stats.map(({ label, value }) => (
+            <Touchable
+              key={label}
+              aria-label={`${label}: ${value}`}
+              accessibilityHint="Copies the result"
+              onPress={() => copyResult(value)}
+              style={styles.stat}
+            >
+              <Text variant={hasLongStat ? 'heading' : 'value'} tone="onGradient">
+                {value}
+              </Text>
+              <Text variant="label" tone="onGradient">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </GradientCard>
+      {report.notices.map((notice) => (
+        <Notice key={notice.message} {...notice} />
+      ))}
+    </>
+  );
+}
+
+function InvalidCard({ title, message, isFieldError, partialHeadline }: InvalidOutcome): ReactElement {
+  return (
+    <GradientCard>
+      <Heading caption={partialHeadline ? 'So far' : 'No result'} headline={partialHeadline ?? title} />
+      <Text tone="onGradient">
+        {isFieldError ? 'A measurement below is missing or out of range.' : message}
+      </Text>
+    </GradientCard>
+  );
+}
+
+function LockedCard({ gatedAction }: { gatedAction: GatedAction }): ReactElement {
+  const { requireAccess } = useGate();
+  return (
+    <GradientCard>
+      <Heading caption="Storypole Pro" headline="This needs Pro" />
+      <Text tone="onGradient">
+        These inputs use a Pro feature. Change them, or Reset, to carry on for free.
+      </Text>
+      <Button
+        label="See Pro"
+        variant="onGradient"
+        isLocked
+        onPress={() => requireAccess(gatedAction)}
+        style={styles.action}
+      />
+    </GradientCard>
+  );
+}
+
+/** The answer with its stats and notices, or why there is none. */
+export function ResultCard({ outcome }: { outcome: Outcome<unknown, unknown> }): ReactElement {
+  switch (outcome.status) {
+    case 'solved':
+      return <SolvedCard report={outcome.report} />;
+    case 'invalid':
+      return <InvalidCard {...outcome} />;
+    case 'locked':
+      return <LockedCard gatedAction={outcome.gatedAction} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  longHeadline: { fontSize: 23, lineHeight: 30 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  stat: {
+    flexGrow: 1,
+    minWidth: 72,
+    gap: 2,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    borderColor: applyOpacity(COLOR_ON_GRADIENT, 0.2),
+    backgroundColor: applyOpacity(COLORS.dark.background, 0.22),
+  },
+  action: { marginTop: SPACING.sm },
+});

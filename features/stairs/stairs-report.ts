@@ -1,0 +1,85 @@
+import type { Solution } from '@/features/calculator/calculator-definition';
+import { stairsModel } from '@/lib/calculators/models/stairs';
+import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
+import { createMarksTable } from '@/lib/reports/marks-table';
+import type { Report, ReportRow } from '@/lib/reports/report';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatAngle, formatCount } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { listStairsNotices } from './stairs-notices';
+
+const CUTS_TABLE_ID = 'cuts';
+
+/** The tab, rows and field that the stringer drawing shows better than the elevation does. */
+export const STRINGER_FOCUS_IDS = [
+  CUTS_TABLE_ID,
+  'riserHeightMm',
+  'goingMm',
+  'firstRiserCutMm',
+  'topTreadCutMm',
+  'topDropMm',
+  'throatMm',
+  'stringerWidthMm',
+];
+
+function listCutRows(stairs: StairsValue, units: UnitPreferences): ReportRow[] {
+  const fineUnits = { ...units, precision: 'fine' } as const;
+  const createRow = (
+    id: keyof StairsValue & `${string}Mm`,
+    label: string,
+    detail: string,
+    format = units,
+  ): ReportRow => ({
+    id,
+    cells: [label, formatLength(stairs[id] as number, format)],
+    detail,
+  });
+  return [
+    createRow('riserHeightMm', 'Riser', `${formatCount(stairs.riserCount, 'riser')}, finished`, fineUnits),
+    createRow('goingMm', 'Going', `${formatCount(stairs.treadCount, 'tread')}, nosing to nosing`, fineUnits),
+    createRow(
+      'firstRiserCutMm',
+      'First riser cut',
+      'Allows for the tread and the bottom flooring',
+      fineUnits,
+    ),
+    createRow('topTreadCutMm', 'Top tread cut', 'The trimmer face is the top riser', fineUnits),
+    createRow('topDropMm', 'Top drop', 'From the unfinished upper floor down to the top seat', fineUnits),
+    createRow('throatMm', 'Throat', 'Timber left under the notches'),
+    createRow('stringerLengthMm', 'Stringer length', 'Along the pitch line, first nosing to last'),
+    createRow('boardLengthMm', 'Board to buy', 'The shortest board for one stringer'),
+    createRow('finishedRiseMm', 'Finished rise', 'From finished floor to finished floor'),
+  ];
+}
+
+export function buildStairsReport(
+  { inputs, value: stairs }: Solution<StairsInputs, StairsValue>,
+  units: UnitPreferences,
+): Report {
+  return {
+    caption: 'Your stair',
+    headline: stairsModel.formatSummary(inputs, stairs, units),
+    stats: [
+      { label: 'Going', value: formatLengthValue(stairs.goingMm, { ...units, precision: 'fine' }) },
+      { label: 'Stringer', value: formatLengthValue(stairs.stringerLengthMm, units) },
+      { label: 'Angle', value: formatAngle(stairs.angleDegrees) },
+    ],
+    notices: listStairsNotices(inputs, stairs, units),
+    tables: [
+      {
+        id: CUTS_TABLE_ID,
+        title: 'Cuts',
+        note: 'Tap a line to copy it and see it on the drawing.',
+        listRows: () => listCutRows(stairs, units),
+      },
+      createMarksTable({
+        itemName: 'Step',
+        marksMm: stairs.marksMm,
+        origin: 'from the first step',
+        note: 'Along the stringer’s top edge, from the first step’s point.',
+        units,
+      }),
+    ],
+  };
+}
