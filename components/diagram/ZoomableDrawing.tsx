@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Drawing } from '@/lib/diagram/drawing';
 import { findTargetId } from '@/lib/diagram/hit-test';
 import { layoutDrawing } from '@/lib/diagram/layout-drawing';
+import type { PathStyle } from '@/lib/diagram/scene';
 
 import { createStylesHook } from '../theme';
 import { DotGrid } from './DotGrid';
@@ -24,6 +25,14 @@ interface Props extends Size, SelectionProps {
   drawing: Drawing;
   fontSize: number;
 }
+
+const ANNOTATION_STYLES = new Set<PathStyle>([
+  'extension',
+  'dimension',
+  'highlightLine',
+  'labelBackground',
+  'pill',
+]);
 
 /**
  * The outer layer follows a gesture on the UI thread. The inner layer holds the scene laid out for the
@@ -54,6 +63,10 @@ export function ZoomableDrawing({
         : fittedScene,
     [drawing, width, height, fontSize, highlightId, isZoomed, settledView, fittedScene],
   );
+  const backdropPaths = useMemo(
+    () => fittedScene.paths.filter(({ style }) => !ANNOTATION_STYLES.has(style)),
+    [fittedScene],
+  );
 
   const tap = Gesture.Tap()
     .withTestId('diagram-tap')
@@ -71,7 +84,7 @@ export function ZoomableDrawing({
       <View style={StyleSheet.absoluteFill} collapsable={false}>
         <Animated.View style={[styles.layer, liveStyle]}>
           {/* Shows the parts that a gesture brings into view, until the next layout. */}
-          {isZoomed && <SceneView width={width} height={height} paths={fittedScene.paths} />}
+          {isZoomed && <SceneView width={width} height={height} paths={backdropPaths} />}
           <View style={[styles.layer, styles.opaque, getTransformStyle(invertView(settledView))]}>
             <DotGrid width={width} height={height} />
             <View>

@@ -16,6 +16,8 @@ interface ZoomGesture {
   settledView: ViewTransform;
 }
 
+/** A smaller zoom looks fitted but would still capture drags, so it snaps back. */
+const MIN_SETTLED_ZOOM = 1.1;
 const DOUBLE_TAP_ZOOM = 3;
 const DOUBLE_TAP_DELAY_MS = 250;
 const ANIMATION_DURATION_MS = 200;
@@ -31,6 +33,7 @@ export function useZoomGesture(width: number, height: number): ZoomGesture {
     const size = { width, height };
     const settleView = (): void => {
       'worklet';
+      if (liveView.get().zoom < MIN_SETTLED_ZOOM) liveView.set(FITTED_VIEW);
       scheduleOnRN(setSettledView, liveView.get());
     };
 

@@ -1,5 +1,5 @@
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
-import type { AngleMark, Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
+import type { AngleMark, Callout, Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { addScaled } from '@/lib/diagram/geometry';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
@@ -139,7 +139,8 @@ export function drawStairElevation(
   const stringer = traceStringer(inputs, stairs, stairs.treadCount);
   const pitch = markPitch(inputs, stairs, stringer);
   const pitchLine: Shape = { kind: 'line', style: 'guide', points: [pitch.vertex, pitch.to] };
-  const markCallouts = stairs.marksMm.map((markMm, index) => ({
+  const markCallouts = stairs.marksMm.map((markMm, index): Callout => ({
+    side: 'below',
     id: `mark-${index}`,
     at: getStepCorner(inputs, stairs, index),
     text: `Mark ${index + 1} · ${formatLengthValue(markMm, units)}`,

@@ -3,9 +3,15 @@ import { addScaled, clamp, containsPoint, getMidpoint, insetBounds } from '../ge
 import { createBox } from '../oriented-box';
 import { projectPoint, SIDE_NORMALS } from '../projection';
 import { truncateText } from '../text-metrics';
-import { getLabelHeight, getLabelWidth, LABEL_PADDING_X, type LayoutContext } from './annotation';
+import {
+  getLabelHeight,
+  getLabelWidth,
+  LABEL_PADDING_X,
+  type LayoutContext,
+  selectFreeLabel,
+} from './annotation';
 
-const LEADER_LENGTHS = [14, 30, 48];
+const LEADER_LENGTHS = [14, 30, 48, 66];
 const SIDES: Side[] = ['above', 'below', 'right', 'left'];
 const EXTRA_PADDING = 3;
 const EDGE_MARGIN = 2;
@@ -27,7 +33,8 @@ export function findCallout(drawing: Drawing, id: string, isLabelled: boolean): 
 }
 
 /** Adds the callout in free space near its anchor, or in place of other labels when there is none. */
-export function addCallout(callout: Callout, { projection, fontSize, space }: LayoutContext): void {
+export function addCallout(callout: Callout, context: LayoutContext): void {
+  const { projection, fontSize, space } = context;
   const anchor = projectPoint(callout.at, projection);
   if (!containsPoint(space.bounds, anchor)) return;
 
@@ -52,9 +59,11 @@ export function addCallout(callout: Callout, { projection, fontSize, space }: La
     .map((center) => createBox(center, width, height))
     .filter((box) => space.isVisible(box) && !containsPoint(insetBounds(box.bounds, -EXTRA_PADDING), anchor));
 
-  const box = candidates.find((candidate) => space.isFreeForLabel(candidate)) ?? candidates[0];
-  if (!box) return;
+  const labels = candidates.map((box) => ({ text, box }));
+  const label = selectFreeLabel(labels, context) ?? labels[0];
+  if (!label) return;
+  const { box } = label;
   const leaderEnd = { x: clamp(anchor.x, box.center.x - maxShift, box.center.x + maxShift), y: box.center.y };
   space.evict(box);
-  space.add({ id: callout.id, label: { text, box }, strokes: [[anchor, leaderEnd]] });
+  space.add({ id: callout.id, label, strokes: [[anchor, leaderEnd]] });
 }
