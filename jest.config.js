@@ -10,6 +10,8 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // SQLite and the in-memory server run on real microtasks.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-screens.ts'],
     transformIgnorePatterns: [

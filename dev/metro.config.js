@@ -4,6 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// Test runs and the dev server write here.
+config.resolver.blockList.push(/[\\/](\.data|test-results|playwright-report)[\\/]/);
 config.resolver.sourceExts.push('sql');
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');

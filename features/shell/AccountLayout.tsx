@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/Overlay';
+import { EntitlementRefresher } from '@/features/entitlement/EntitlementRefresher';
 import { usePreferenceSync } from '@/features/preferences/use-preference-sync';
 import { AccountProvider } from '@/features/session/AccountProvider';
 import { useAccount } from '@/features/session/use-account';
@@ -9,14 +10,14 @@ import { useSessionState } from '@/features/session/use-session';
 import { useSyncTriggers } from '@/features/sync/use-sync-triggers';
 
 /** What runs in the background while an account is open. */
-function AccountTasks(): ReactElement | null {
+function AccountTasks(): ReactElement {
   const { token } = useAccount();
   useSyncTriggers();
   usePreferenceSync();
   useEffect(() => {
     if (token === null) router.push('/sign-in');
   }, [token]);
-  return null;
+  return <EntitlementRefresher />;
 }
 
 export function AccountLayout(): ReactElement | null {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { LogInRequest } from '@/lib/api/api-types';
+
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 const MAX_EMAIL_LENGTH = 254;
@@ -31,4 +33,13 @@ export const passwordSchema = z
 /** The message of the first rule of `schema` that `text` breaks. */
 export function findCredentialError(schema: z.ZodType<string>, text: string): string | undefined {
   return schema.safeParse(text).error?.issues[0]?.message;
+}
+
+export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export function validateCredentials({ email, password }: LogInRequest): Partial<LogInRequest> {
+  return {
+    email: findCredentialError(emailSchema, email),
+    password: findCredentialError(passwordSchema, password),
+  };
 }

@@ -1,0 +1,62 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test, type AppFixtures } from './fixtures';
+
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 820, height: 1180 },
+  { width: 390, height: 844 },
+];
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+/** The width at which axe runs, once per colour scheme. */
+const AXE_WIDTH = 390;
+/** Time for `onLayout` and the render after it. */
+const LAYOUT_DELAY_MS = 200;
+
+export interface ScenarioTools extends AppFixtures {
+  page: Page;
+  /** Saves the page as it is now to `screenshots/<feature>/<state>-<scheme>-<width>.png`, and runs axe. */
+  capture(state: string): Promise<void>;
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+async function captureState(page: Page, feature: string, state: string): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: `screenshots/${feature}/${state}-${colorScheme}-${viewport.width}.png`,
+        style: '[data-testid="billing-panel"] { display: none }',
+      });
+      if (viewport.width === AXE_WIDTH) {
+        expect.soft(await findSeriousViolations(page), `axe on ${state}, ${colorScheme}`).toEqual([]);
+      }
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Declares one test per scenario. A scenario drives the app, and calls `capture` at each state. */
+export function defineScreenshots(
+  feature: string,
+  scenarios: Record<string, (tools: ScenarioTools) => Promise<void>>,
+): void {
+  for (const [title, runScenario] of Object.entries(scenarios)) {
+    test(`${feature}: ${title}`, ({ page, openApp, openSecondDevice }) =>
+      runScenario({
+        page,
+        openApp,
+        openSecondDevice,
+        capture: (state) => captureState(page, feature, state),
+      }));
+  }
+}

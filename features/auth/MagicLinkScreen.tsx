@@ -1,0 +1,137 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
+import { useSessionManager, useSessionState } from '@/features/session/use-session';
+import type { ApiFailure } from '@/lib/api/api-failure';
+import type { ErrorCode, Session } from '@/lib/api/api-types';
+import { describeApiFailure, describeWriteError } from '@/lib/session/describe-failure';
+
+import { AuthFrame } from './AuthFrame';
+import { useMagicLink } from './use-magic-link';
+
+const DEAD_LINKS: Partial<Record<ErrorCode, { title: string; hint: string }>> = {
+  magic_link_expired: {
+    title: 'This link has expired',
+    hint: 'A sign-in link lasts 15 minutes. Ask for a new one.',
+  },
+  magic_link_used: {
+    title: 'This link was already used',
+    hint: 'A sign-in link works once. Ask for a new one.',
+  },
+  magic_link_invalid: {
+    title: 'This link doesn’t work',
+    hint: 'Part of it may be missing. Open it from the email again, or ask for a new one.',
+  },
+};
+
+function openHome(): void {
+  router.dismissTo('/');
+}
+
+function openPasswordReset(): void {
+  openHome();
+  router.push({ pathname: '/password', params: { isReset: 'true' } });
+}
+
+function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () => void }): ReactElement {
+  const isSignedIn = !!useSessionState().account?.token;
+  const deadLink = failure.kind === 'server' ? DEAD_LINKS[failure.code] : undefined;
+  return (
+    <>
+      {deadLink ? (
+        <EmptyState isCompact icon="unlink-outline" {...deadLink} />
+      ) : (
+        <>
+          <EmptyState
+            isCompact
+            icon="cloud-offline-outline"
+            title="Couldn’t check this link"
+            hint={describeApiFailure(failure)}
+          />
+          <Button label="Try again" onPress={onRetry} />
+        </>
+      )}
+      <Button
+        label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
+        variant={deadLink ? 'primary' : 'secondary'}
+        onPress={isSignedIn ? openHome : () => router.dismissTo('/sign-in')}
+      />
+    </>
+  );
+}
+
+function LinkProgress({ token }: { token: string }): ReactElement {
+  const { api } = useSessionManager();
+  const { state, verifyLink, acceptSession } = useMagicLink(token);
+
+  function declineSession(session: Session): void {
+    void api.withToken(session.token).logOut();
+    openHome();
+  }
+
+  switch (state.step) {
+    case 'verifying':
+      return <LoadingState message="Signing you in…" />;
+    case 'failed':
+      return <LinkFailure failure={state.failure} onRetry={verifyLink} />;
+    case 'unsaved':
+      return (
+        <>
+          <EmptyState
+            isCompact
+            icon="alert-circle-outline"
+            title="Couldn’t sign you in"
+            hint={describeWriteError(state.error)}
+          />
+          <Button label="Try again" onPress={() => acceptSession(state.session)} />
+        </>
+      );
+    case 'confirming':
+      return (
+        <>
+          <EmptyState
+            isCompact
+            icon="swap-horizontal-outline"
+            title="Switch account?"
+            hint={`This link is for ${state.session.user.email}, and you’re using ${state.currentUser.email}. Anything not yet synced waits on this phone until you switch back.`}
+          />
+          <Button label="Switch account" onPress={() => acceptSession(state.session)} />
+          <Button
+            label="Keep this account"
+            variant="secondary"
+            onPress={() => declineSession(state.session)}
+          />
+        </>
+      );
+    case 'signedIn':
+      return (
+        <>
+          <EmptyState
+            isCompact
+            icon="checkmark-done-outline"
+            title="You’re signed in"
+            hint={state.user.email}
+          />
+          <Button label="Open Storypole" onPress={openHome} />
+          <Button
+            label={state.user.hasPassword ? 'Set a new password' : 'Set a password'}
+            variant="secondary"
+            onPress={openPasswordReset}
+          />
+        </>
+      );
+  }
+}
+
+/** Opened by `storypole://magic?token=…`, whether or not anyone is signed in. */
+export function MagicLinkScreen(): ReactElement {
+  const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  return (
+    <AuthFrame>
+      <LinkProgress key={token} token={token} />
+    </AuthFrame>
+  );
+}
