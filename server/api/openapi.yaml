@@ -230,7 +230,7 @@ paths:
       responses:
         '204': { description: Applied or ignored. }
         default:
-          description: 400 `notification_invalid`; 503 `store_not_configured`.
+          description: 400 `notification_invalid`; 503 `store_unavailable` or `store_not_configured`.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Error' }

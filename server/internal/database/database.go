@@ -1,0 +1,88 @@
+// Package database opens and migrates the PostgreSQL database.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"database/sql/driver"
+	"errors"
+	"fmt"
+	"io"
+	"log/slog"
+	"net"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	gormlogger "gorm.io/gorm/logger"
+
+	"storypole/server/migrations"
+)
+
+const (
+	maxConnections     = 20
+	maxIdleTime        = 5 * time.Minute
+	slowQueryThreshold = time.Second
+)
+
+// Open connects to databaseURL and applies pending migrations. The caller closes the returned pool.
+func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.DB, *sql.DB, error) {
+	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+		SkipDefaultTransaction: true,
+		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+			LogLevel:                  gormlogger.Warn,
+			SlowThreshold:             slowQueryThreshold,
+			IgnoreRecordNotFoundError: true,
+			// Keeps notes and emails out of the logs.
+			ParameterizedQueries: true,
+		}),
+	})
+	if err != nil {
+		return nil, nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(maxIdleTime)
+
+	if err := migrate(ctx, pool); err != nil {
+		return nil, nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
+	}
+	return db, pool, nil
+}
+
+// migrate holds an advisory lock, so that instances can start at the same time.
+func migrate(ctx context.Context, pool *sql.DB) error {
+	const retrySeconds, maxAttempts = 1, 600
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(retrySeconds, maxAttempts))
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded.
+func IsUnavailable(err error) bool {
+	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		const connectionException, insufficientResources, operatorIntervention = "08", "53", "57"
+		return strings.HasPrefix(serverError.Code, connectionException) ||
+			strings.HasPrefix(serverError.Code, insufficientResources) ||
+			strings.HasPrefix(serverError.Code, operatorIntervention)
+	}
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
+}

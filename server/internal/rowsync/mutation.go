@@ -1,0 +1,86 @@
+package rowsync
+
+import (
+	"encoding/json"
+	"errors"
+
+	"storypole/server/api"
+	"storypole/server/internal/apperror"
+)
+
+// mutation is a validated outbox entry.
+type mutation struct {
+	id      string
+	table   *table
+	payload row
+	// baseValues holds the previous value of each changed field. If it is nil, every field counts
+	// as changed and none has a known previous value.
+	baseValues row
+}
+
+// parseMutation validates one element of a push. A rejected mutation still has its id, if it had one.
+func parseMutation(encoded json.RawMessage) (mutation, *apperror.Error) {
+	var decoded map[string]any
+	// A number beyond float64 is an error, but the other members are still decoded.
+	err := json.Unmarshal(encoded, &decoded)
+	parsed := mutation{id: row(decoded).getText("mutationId")}
+	if err != nil {
+		return parsed, apperror.New(api.ErrorCodeInvalidMutation, "the mutation must be an object whose numbers fit a double")
+	}
+	envelope, _ := replaceNUL(decoded).(map[string]any)
+	if err := validateEnvelope(envelope); err != nil {
+		return parsed, apperror.New(api.ErrorCodeInvalidMutation, "%v", err)
+	}
+	if parsed.table = findTable(envelope["table"]); parsed.table == nil {
+		return parsed, apperror.New(api.ErrorCodeUnknownTable, "table is not a synced table")
+	}
+	parsed.baseValues, _ = envelope["baseValues"].(map[string]any)
+	parsed.payload, _ = envelope["payload"].(map[string]any)
+
+	if rowError := validatePayload(parsed.table, parsed.payload); rowError != nil {
+		return parsed, rowError
+	}
+	if parsed.payload["id"] != envelope["rowId"] {
+		return parsed, apperror.New(api.ErrorCodeInvalidRow, "payload.id must equal rowId")
+	}
+	return parsed, nil
+}
+
+func validateEnvelope(envelope map[string]any) error {
+	payload, hasPayload := envelope["payload"].(map[string]any)
+	_, hasBaseValues := envelope["baseValues"].(map[string]any)
+	switch {
+	case uuidType.validate(envelope["mutationId"]) != nil:
+		return errors.New("mutationId must be a lower-case UUID")
+	case uuidType.validate(envelope["rowId"]) != nil:
+		return errors.New("rowId must be a lower-case UUID")
+	case envelope["op"] != "upsert" && envelope["op"] != "delete":
+		return errors.New("op must be upsert or delete")
+	case !hasPayload:
+		return errors.New("payload must be an object")
+	case !hasBaseValues && envelope["baseValues"] != nil:
+		return errors.New("baseValues must be an object or null")
+	case envelope["op"] == "delete" && !row(payload).isDeleted():
+		return errors.New("the payload of a delete must have a deletedAt")
+	default:
+		return nil
+	}
+}
+
+func validatePayload(target *table, payload row) *apperror.Error {
+	for _, field := range target.listFields() {
+		err := field.valueType.validate(payload[field.name])
+		if errors.Is(err, errTooLarge) {
+			return apperror.New(api.ErrorCodeRowTooLarge, "%s %v", field.name, err)
+		}
+		if err != nil {
+			return apperror.New(api.ErrorCodeInvalidRow, "%s %v", field.name, err)
+		}
+	}
+	if target.validateRow != nil {
+		if err := target.validateRow(payload); err != nil {
+			return apperror.New(api.ErrorCodeInvalidRow, "%v", err)
+		}
+	}
+	return nil
+}

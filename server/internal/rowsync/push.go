@@ -1,0 +1,97 @@
+// Package rowsync implements push and pull for the synced tables. api/openapi.yaml states the rules.
+package rowsync
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"time"
+
+	"gorm.io/gorm"
+
+	"storypole/server/api"
+	"storypole/server/internal/apperror"
+	"storypole/server/internal/database"
+	"storypole/server/internal/events"
+)
+
+// MaxMutationCount is the size limit of a push.
+const MaxMutationCount = 500
+
+// Service holds the dependencies of push and pull.
+type Service struct {
+	DB  *gorm.DB
+	Now func() time.Time
+}
+
+// Push applies the valid mutations in one transaction, and reports each invalid one in its result.
+func (s *Service) Push(ctx context.Context, userID string, request api.PushRequest) (api.PushResponse, error) {
+	if request.Mutations == nil {
+		return api.PushResponse{}, apperror.New(api.ErrorCodeInvalidRequest, "mutations must be an array")
+	}
+	if len(request.Mutations) > MaxMutationCount {
+		return api.PushResponse{}, apperror.New(api.ErrorCodeTooManyMutations,
+			"the push has %d mutations, and the limit is %d", len(request.Mutations), MaxMutationCount)
+	}
+	mutations, results := parseMutations(request.Mutations)
+
+	response := api.PushResponse{Results: results}
+	err := database.RunWithUserLock(ctx, s.DB, userID, func(tx *gorm.DB) (err error) {
+		response.HeadVersion, err = readHeadVersion(tx, userID, request.LastHeadVersion)
+		if err != nil || len(mutations) == 0 {
+			return err
+		}
+		response.HeadVersion, err = s.applyMutations(tx, userID, response.HeadVersion, mutations)
+		return err
+	})
+	return response, err
+}
+
+func parseMutations(encodedMutations []api.Mutation) (valid []mutation, results []api.MutationResult) {
+	results = make([]api.MutationResult, len(encodedMutations))
+	for index, encoded := range encodedMutations {
+		parsed, rejection := parseMutation(encoded)
+		if rejection != nil {
+			results[index] = api.MutationResult{
+				MutationID: parsed.id, Status: rejection.Status(), Code: &rejection.Code, Message: &rejection.Message,
+			}
+			continue
+		}
+		results[index] = api.MutationResult{MutationID: parsed.id, Status: http.StatusOK}
+		valid = append(valid, parsed)
+	}
+	return valid, results
+}
+
+// applyMutations returns the new head version. tx holds the user's row lock.
+func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, mutations []mutation) (int64, error) {
+	isApplied, err := readAppliedMutations(tx, userID, mutations)
+	if err != nil {
+		return 0, err
+	}
+	rows, err := readAffectedRows(tx, userID, mutations)
+	if err != nil {
+		return 0, err
+	}
+
+	changes := &batch{
+		now: s.Now(), headVersion: headVersion, rows: rows, newVersions: map[rowKey]int64{}, isApplied: isApplied,
+	}
+	for _, change := range mutations {
+		changes.applyMutation(change)
+	}
+	if err := changes.stopEarlierTimers(); err != nil {
+		return 0, fmt.Errorf("stop earlier timers: %w", err)
+	}
+	if changes.headVersion == headVersion {
+		return headVersion, nil
+	}
+
+	if err := writeRows(tx, userID, changes); err != nil {
+		return 0, err
+	}
+	if err := logBatch(tx, userID, changes); err != nil {
+		return 0, err
+	}
+	return changes.headVersion, events.PublishRowsChanged(tx, userID)
+}
