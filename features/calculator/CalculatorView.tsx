@@ -74,7 +74,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
     ...forms.map((candidate) => ({ value: candidate.title, label: candidate.title })),
     ...tables.map((item) => ({ value: item.id, label: item.title, isLocked: isTableLocked(item) })),
   ];
-  const TableAction = visibleTable && props.tableActions?.[visibleTable.id];
+  const tableAction = props.tableActions?.find(({ tableId }) => tableId === visibleTable?.id);
 
   function selectShape(id: string | undefined): void {
     focus.setSelectedId(id);
@@ -151,7 +151,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
                 onChange={selectTab}
               />
             )}
-            {TableAction && <TableAction {...partProps} />}
+            {tableAction && <tableAction.Action {...partProps} />}
             {table ? (
               <TableHeader table={table} calculationTitle={title} isLocked={isTableLocked(table)} />
             ) : (

@@ -27,8 +27,8 @@ export interface CalculatorProps<Inputs, Value, Failure extends CalculationError
   forms: readonly [CalculatorForm<Inputs, Value>, ...CalculatorForm<Inputs, Value>[]];
   /** Shown under the result, and mounted for as long as the screen is. */
   Status?: CalculatorPart<Inputs, Value>;
-  /** Shown above a table, by the table's id. */
-  tableActions?: Record<string, CalculatorPart<Inputs, Value>>;
+  /** Each is shown above its table. */
+  tableActions?: readonly { tableId: string; Action: CalculatorPart<Inputs, Value> }[];
 }
 
 export interface CalculatorForm<Inputs, Value> {
