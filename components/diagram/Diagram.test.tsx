@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { layoutDrawing } from '@/lib/diagram/layout-drawing';
 import { createStudDrawing } from '@/test/diagram/sample-drawings';
@@ -9,10 +10,18 @@ import { createStudDrawing } from '@/test/diagram/sample-drawings';
 import { Diagram } from './Diagram';
 
 const SIZE = { width: 358, height: 215 };
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
 const DRAWING = createStudDrawing(7);
 
 async function renderDiagram(props?: Partial<ComponentProps<typeof Diagram>>) {
-  await render(<Diagram drawing={DRAWING} height={SIZE.height} {...props} />);
+  await render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <Diagram drawing={DRAWING} height={SIZE.height} {...props} />
+    </SafeAreaProvider>,
+  );
   await fireEvent(screen.getByTestId('diagram'), 'layout', { nativeEvent: { layout: SIZE } });
 }
 
