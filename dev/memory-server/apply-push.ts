@@ -1,5 +1,5 @@
 import type { MutationResult, PushResponse } from '@/lib/api/api-types';
-import type { SyncRow, SyncTableName, TimeEntry } from '@/lib/database/rows';
+import { getConflictTarget, type SyncRow, type SyncTableName, type TimeEntry } from '@/lib/database/rows';
 
 import { ApiError } from './api-error';
 import { mergeRow } from './merge-row';
@@ -41,7 +41,7 @@ function applyMutation(server: ServerContext, account: Account, mutation: ValidM
   if (!stored) return writeRow(server, account, table, payload);
 
   const { merged, conflicts } = mergeRow(stored, { ...mutation, payload });
-  const target = { table, rowId: merged.id, jobId: table === 'jobs' ? merged.id : (merged.jobId ?? null) };
+  const target = getConflictTarget(table, merged);
   // Conflicts come first, so that no page replaces a value without delivering its conflict.
   for (const conflict of conflicts) {
     const row = { id: server.createId(), ...target, ...conflict, updatedAt: now, deletedAt: null };

@@ -1,11 +1,4 @@
-import {
-  areFieldsEqual,
-  findDifferingFields,
-  getFieldGroups,
-  pickContentFields,
-  pickFields,
-} from '@/lib/database/field-groups';
-import { isGroupEdited } from '@/lib/database/fold-edits';
+import { areFieldsEqual, findDifferingFields, getFieldGroups, pickFields } from '@/lib/database/field-groups';
 import type { Conflict, SyncRow } from '@/lib/database/rows';
 import type { JsonObject } from '@/lib/database/schema';
 
@@ -23,7 +16,8 @@ export function mergeRow(stored: SyncRow, { table, payload, baseValues }: ValidM
   const overwritten: JsonObject = {};
 
   for (const group of getFieldGroups(table)) {
-    if (!isGroupEdited({ payload, baseValues }, group) || areFieldsEqual(group, stored, payload)) continue;
+    const isEdited = baseValues === null || group.some((field) => field in baseValues);
+    if (!isEdited || areFieldsEqual(group, stored, payload)) continue;
     const isConcurrent = baseValues === null || !areFieldsEqual(group, stored, { ...payload, ...baseValues });
     if (!isConcurrent || isIncomingLater) Object.assign(merged, pickFields(payload, group));
     if (isConcurrent)
@@ -42,4 +36,10 @@ export function mergeRow(stored: SyncRow, { table, payload, baseValues }: ValidM
       ({ losingValues }) => table !== 'conflicts' && Object.keys(losingValues).length > 0,
     ),
   };
+}
+
+/** `createdAt` and `deletedAt` merge like other fields, but are never written to a conflict. */
+function pickContentFields(row: SyncRow, fields: string[]): JsonObject {
+  const contentFields = fields.filter((field) => field !== 'createdAt' && field !== 'deletedAt');
+  return pickFields(row, contentFields);
 }

@@ -23,18 +23,25 @@ export function findDifferingFields(table: SyncTableName, left: JsonObject, righ
     .flat();
 }
 
+/** The fields whose `stored` value would be replaced by an edit from `base` to `edited` that never saw it. */
+export function findUnseenFields(
+  table: SyncTableName,
+  base: JsonObject,
+  stored: JsonObject,
+  edited: JsonObject,
+): string[] {
+  return getFieldGroups(table)
+    .filter((group) => !areFieldsEqual(group, base, edited))
+    .filter((group) => !areFieldsEqual(group, stored, base) && !areFieldsEqual(group, stored, edited))
+    .flat();
+}
+
 export function areFieldsEqual(fields: string[], left: JsonObject, right: JsonObject): boolean {
   return fields.every((field) => isJsonEqual(left[field], right[field]));
 }
 
 export function pickFields(source: JsonObject, fields: readonly string[]): JsonObject {
   return Object.fromEntries(fields.map((field) => [field, source[field]]));
-}
-
-/** Like `pickFields`, without the fields that a conflict never holds. */
-export function pickContentFields(source: JsonObject, fields: readonly string[]): JsonObject {
-  const contentFields = fields.filter((field) => field !== 'createdAt' && field !== 'deletedAt');
-  return pickFields(source, contentFields);
 }
 
 /** Ignores key order, which the server does not preserve. */

@@ -1,7 +1,7 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { SyncRow, SyncTableName } from './rows';
+import type { OutboxEntry, SyncRow, SyncTableName } from './rows';
 import { outbox, type JsonObject } from './schema';
 import type { TransactionContext } from './transaction-context';
 
@@ -25,4 +25,26 @@ export async function appendMutations(
     from json_each(${JSON.stringify(tuples)})`);
   context.changedTables.add('outbox');
   context.hasNewMutations = true;
+}
+
+/** Appends an edit of an existing row, and folds the row's failed entry into it, if there is one. */
+export async function appendEdit(
+  context: TransactionContext,
+  table: SyncTableName,
+  row: SyncRow,
+  baseValues: JsonObject,
+): Promise<void> {
+  const failedEdits = await context.drizzle
+    .delete(outbox)
+    .where(and(eq(outbox.rowId, row.id), eq(outbox.table, table), isNotNull(outbox.failedAt)))
+    .returning({ baseValues: outbox.baseValues });
+  await appendMutations(context, table, [row], combineBaseValues([...failedEdits, { baseValues }]));
+}
+
+/** The base values of consecutive `edits` taken as one edit: each field keeps its earliest base. */
+export function combineBaseValues(edits: Pick<OutboxEntry, 'baseValues'>[]): JsonObject | null {
+  return edits.reduce<JsonObject | null>(
+    (combined, { baseValues }) => combined && baseValues && { ...baseValues, ...combined },
+    {},
+  );
 }

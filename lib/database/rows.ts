@@ -48,3 +48,12 @@ export const SYNC_TABLES = { clients, jobs, calculations, time_entries: timeEntr
 export function getSyncedFields(table: SyncTableName): string[] {
   return Object.keys(getTableColumns(SYNC_TABLES[table])).filter((field) => field !== 'searchText');
 }
+
+/** The fields of a conflict that identify `row` and the job on which the conflict is shown. */
+export function getConflictTarget(
+  table: SyncTableName,
+  row: SyncRow,
+): Pick<Conflict, 'table' | 'rowId' | 'jobId'> {
+  const jobId = table === 'jobs' ? row.id : ((row.jobId as string | undefined) ?? null);
+  return { table: table as ContentTableName, rowId: row.id, jobId };
+}

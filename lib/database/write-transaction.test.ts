@@ -3,7 +3,7 @@ import { SAMPLE_CALCULATION, SAMPLE_JOB, SAMPLE_TIME_ENTRY } from '@/test/databa
 
 import type { LocalDatabase } from './local-database';
 import type { Job } from './rows';
-import { jobs, outbox } from './schema';
+import { conflicts, jobs, outbox } from './schema';
 
 let database: LocalDatabase;
 let job: Job;
@@ -16,6 +16,7 @@ beforeEach(async () => {
 });
 
 const listEntries = () => database.read((queries) => queries.select().from(outbox).orderBy(outbox.id));
+const listConflicts = () => database.read((queries) => queries.select().from(conflicts));
 const getLastEntry = async () => (await listEntries()).at(-1);
 const updateJob = (changes: Partial<Job>) =>
   database.write((transaction) => transaction.update('jobs', job, changes));
@@ -36,12 +37,29 @@ test('JSON columns survive a round trip', async () => {
   expect(stored).toMatchObject({ ...values, createdAt: now.toISOString() });
 });
 
-test('update takes base values from the editor, not from the stored row', async () => {
+test('update enqueues the previous value of each changed field', async () => {
+  await updateJob({ ...SAMPLE_JOB, notes: 'Order screws' });
+
+  expect((await getLastEntry())?.baseValues).toEqual({ notes: '' });
+  expect(await listConflicts()).toEqual([]);
+});
+
+test('a value that an editor replaces without having loaded it becomes a conflict', async () => {
   await updateJob({ notes: 'Written meanwhile' });
 
   await updateJob({ notes: 'From a stale editor' });
 
-  expect((await getLastEntry())?.baseValues).toEqual({ notes: '' });
+  expect(await listConflicts()).toMatchObject([
+    { jobId: job.id, losingValues: { notes: 'Written meanwhile' } },
+  ]);
+});
+
+test('saving the value that another edit already stored causes no conflict', async () => {
+  await updateJob({ status: 'done' });
+
+  await updateJob({ status: 'done' });
+
+  expect(await listConflicts()).toEqual([]);
 });
 
 test('update keeps a concurrent change to a field that the editor left alone', async () => {

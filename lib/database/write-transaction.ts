@@ -1,9 +1,15 @@
-import { findDifferingFields, pickFields } from './field-groups';
-import { appendEdit } from './fold-edits';
+import { findDifferingFields, findUnseenFields, pickFields } from './field-groups';
 import { normalizeJson } from './normalize-json';
-import { appendMutations } from './outbox-store';
+import { appendEdit, appendMutations } from './outbox-store';
 import { selectRows, upsertRows } from './row-store';
-import { getSyncedFields, type RowByTable, type RowValues, type SyncRow, type SyncTableName } from './rows';
+import {
+  getConflictTarget,
+  getSyncedFields,
+  type RowByTable,
+  type RowValues,
+  type SyncRow,
+  type SyncTableName,
+} from './rows';
 import type { JsonObject } from './schema';
 import type { Queries, TransactionContext } from './transaction-context';
 
@@ -46,8 +52,8 @@ export class WriteTransaction {
    * Saves the fields in which `changes` differs from `baseRow`, and undeletes the row.
    *
    * `baseRow` is the row as the editor last loaded or saved it, not a fresh read. Fields that the
-   * user did not change then keep what another device wrote meanwhile, and the server can detect
-   * a value that this save replaces unseen. An editor that stays open uses
+   * user did not change then keep what another device wrote meanwhile, and a value that this save
+   * replaces unseen is kept in `conflicts`. An editor that stays open uses
    * `{ ...baseRow, ...changes }` as its next `baseRow`.
    */
   async update<Table extends SyncTableName>(
@@ -60,23 +66,32 @@ export class WriteTransaction {
     const edited = { ...base, ...normalizeJson(changes), deletedAt: base.deletedAt };
     const changedFields = findDifferingFields(table, base, edited);
     if (changedFields.length === 0) return stored as RowByTable[Table];
-    const baseValues = pickFields(base, changedFields);
-    if (stored.deletedAt !== null) baseValues.deletedAt = stored.deletedAt;
-    const values = { ...pickFields(edited, changedFields), deletedAt: null };
-    return this.saveEdit(table, stored, values, baseValues);
+
+    // Written here and not left to the server, which may have rejected the value or lost it in a restore.
+    const unseenFields = findUnseenFields(table, base, stored, edited);
+    if (unseenFields.length > 0) {
+      const losingValues = pickFields(stored, unseenFields);
+      await this.insert('conflicts', {
+        ...getConflictTarget(table, stored),
+        reason: 'overwritten',
+        losingValues,
+      });
+    }
+    const values = pickFields(edited, changedFields);
+    return this.saveEdit(table, stored, stored.deletedAt === null ? values : { ...values, deletedAt: null });
   }
 
   async softDelete<Table extends SyncTableName>(table: Table, id: string): Promise<RowByTable[Table]> {
     const stored = await this.getStoredRow(table, id);
     if (stored.deletedAt !== null) return stored as RowByTable[Table];
-    return this.saveEdit(table, stored, { deletedAt: this.now.toISOString() }, { deletedAt: null });
+    return this.saveEdit(table, stored, { deletedAt: this.now.toISOString() });
   }
 
   /** Undoes `softDelete`. */
   async restore<Table extends SyncTableName>(table: Table, id: string): Promise<RowByTable[Table]> {
     const stored = await this.getStoredRow(table, id);
     if (stored.deletedAt === null) return stored as RowByTable[Table];
-    return this.saveEdit(table, stored, { deletedAt: null }, { deletedAt: stored.deletedAt });
+    return this.saveEdit(table, stored, { deletedAt: null });
   }
 
   private async getStoredRow(table: SyncTableName, id: string): Promise<SyncRow> {
@@ -89,13 +104,12 @@ export class WriteTransaction {
     table: Table,
     stored: SyncRow,
     values: JsonObject,
-    baseValues: JsonObject,
   ): Promise<RowByTable[Table]> {
     // An edit is later than the value that it replaces, even if this device's clock is behind.
     const updatedAt = new Date(Math.max(this.now.getTime(), Date.parse(stored.updatedAt) + 1));
     const row: SyncRow = { ...stored, ...values, updatedAt: updatedAt.toISOString() };
     await upsertRows(this.context, table, [row]);
-    await appendEdit(this.context, table, row, baseValues);
+    await appendEdit(this.context, table, row, pickFields(stored, Object.keys(values)));
     return row as RowByTable[Table];
   }
 }

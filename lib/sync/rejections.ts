@@ -1,8 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { MutationResult } from '@/lib/api/api-types';
-import { combineBaseValues, preserveUnseenValues } from '@/lib/database/fold-edits';
-import { isInList } from '@/lib/database/outbox-store';
+import { combineBaseValues, isInList } from '@/lib/database/outbox-store';
 import { outbox } from '@/lib/database/schema';
 import type { TransactionContext } from '@/lib/database/transaction-context';
 
@@ -36,9 +35,6 @@ export async function recordRejections(
     const replaced = entries.filter((entry) => resultsById.has(entry.mutationId) || entry.failedAt !== null);
     const replacedIds = replaced.map((entry) => entry.mutationId);
     const rejection = resultsById.get(latest.mutationId);
-    for (const entry of replaced) {
-      await preserveUnseenValues(context, entry, entries.slice(entries.indexOf(entry) + 1));
-    }
     await drizzle.delete(outbox).where(isInList(outbox.mutationId, replacedIds));
     await drizzle.insert(outbox).values({
       mutationId: context.createId(),
