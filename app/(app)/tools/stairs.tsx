@@ -1,0 +1,1 @@
+export { StairsScreen as default } from '@/features/stairs/StairsScreen';
