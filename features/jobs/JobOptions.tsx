@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { OptionList } from '@/features/jobs/shared/OptionList';
+import { OptionRow } from '@/features/jobs/shared/OptionRow';
+import { useLatestJob } from '@/features/jobs/shared/use-gated-actions';
 import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { describeJob } from './JobRow';
-import { OptionList } from './shared/OptionList';
-import { OptionRow } from './shared/OptionRow';
-import { useLatestJob } from './shared/use-gated-actions';
 import { useJobs } from './use-job-queries';
 
 interface Props {

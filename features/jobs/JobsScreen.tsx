@@ -9,15 +9,15 @@ import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { SPACING } from '@/constants/theme';
+import { ListToolbar } from '@/features/jobs/shared/ListToolbar';
+import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
+import { SectionedList } from '@/features/jobs/shared/SectionedList';
+import { useJobCount } from '@/features/jobs/shared/use-gated-actions';
 import { useRunningTimer } from '@/features/time/use-timer';
 import type { StatusFilter } from '@/lib/jobs/job-queries';
 
 import { STATUS_OPTIONS } from './job-status';
 import { JobRow } from './JobRow';
-import { ListToolbar } from './shared/ListToolbar';
-import { QueryFallback } from './shared/QueryFallback';
-import { SectionedList } from './shared/SectionedList';
-import { useJobCount } from './shared/use-gated-actions';
 import { useJobs } from './use-job-queries';
 import { useNewJobButton } from './use-new-job-button';
 

@@ -6,6 +6,9 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { useGate } from '@/features/entitlement/use-gate';
+import { FormSheet } from '@/features/jobs/shared/FormSheet';
+import { useLatestJob } from '@/features/jobs/shared/use-gated-actions';
+import { useTransaction } from '@/features/jobs/shared/use-transaction';
 import type { RowValues } from '@/lib/database/rows';
 import { calculationTitleSchema, jobNameSchema } from '@/lib/jobs/job-draft';
 import { saveCalculationToJob } from '@/lib/jobs/job-mutations';
@@ -13,9 +16,6 @@ import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { openJob } from './job-routes';
 import { JobOptions } from './JobOptions';
-import { FormSheet } from './shared/FormSheet';
-import { useLatestJob } from './shared/use-gated-actions';
-import { useTransaction } from './shared/use-transaction';
 
 const DESTINATIONS = [
   { value: 'existing', label: 'Existing job' },

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { usePagedQuery, type PagedQuery } from '@/features/jobs/shared/use-paged-query';
 import { useLocalQuery } from '@/features/session/use-local-query';
 import {
   getJobWithClient,
@@ -9,14 +10,12 @@ import {
   type JobWithClient,
 } from '@/lib/jobs/job-queries';
 
-import { usePagedQuery, type PagedQuery } from './shared/use-paged-query';
-
 /** A search of the current jobs also finds archived ones, so that no job seems to be missing. */
 export function useJobs(requestedFilter: JobFilter): PagedQuery<JobListItem> {
   const includesArchived = requestedFilter.status === 'current' && !!requestedFilter.searchText?.trim();
   const filter: JobFilter = includesArchived ? { ...requestedFilter, status: 'all' } : requestedFilter;
   return usePagedQuery<JobListItem>({
-    key: ['jobs', filter],
+    key: ['job-pages', filter],
     tables: ['jobs', 'clients', 'time_entries'],
     query: (queries, lastRow) => listJobs(queries, filter, lastRow),
   });
@@ -24,7 +23,7 @@ export function useJobs(requestedFilter: JobFilter): PagedQuery<JobListItem> {
 
 export function useJob(id: string | null): UseQueryResult<JobWithClient | null> {
   return useLocalQuery({
-    key: ['job', id],
+    key: ['job-with-client', id],
     tables: ['jobs', 'clients'],
     query: async (database) =>
       id === null ? null : database.read((queries) => getJobWithClient(queries, id)),

@@ -42,7 +42,7 @@ export function TimeScreen(): ReactElement {
   const today = getCalendarDate(new Date(useNow(millisecondsInMinute)));
   const weekStart = addCalendarWeeks(getWeekStart(today, weekStartsOn), weekOffset);
   const query = useLocalQuery({
-    key: ['week', weekStart],
+    key: ['week-summary', weekStart],
     tables: ['time_entries', 'jobs'],
     keepsPreviousData: true,
     query: (database) =>

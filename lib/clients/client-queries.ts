@@ -5,10 +5,12 @@ import type { Client } from '@/lib/database/rows';
 import { clients } from '@/lib/database/schema';
 import { matchEveryWord, PAGE_SIZE } from '@/lib/jobs/page';
 
+export const LATEST_JOB_COUNT = 2;
+
 export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'phone' | 'email'> {
   searchText: string;
   jobCount: number;
-  /** The names of the two most recently updated jobs, joined by commas. */
+  /** The names of the `LATEST_JOB_COUNT` most recently updated jobs, joined by commas. */
   latestJobNames: string | null;
 }
 
@@ -35,7 +37,7 @@ export async function listClients(
       searchText: clients.searchText,
       jobCount: sql<number>`(select count(*) ${CLIENT_JOBS})`,
       latestJobNames: sql<string | null>`(select group_concat(name, ', ') from
-        (select jobs.name ${CLIENT_JOBS} order by jobs.updated_at desc limit 2))`,
+        (select jobs.name ${CLIENT_JOBS} order by jobs.updated_at desc limit ${LATEST_JOB_COUNT}))`,
     })
     .from(clients)
     .where(

@@ -3,14 +3,21 @@ import { countClients } from '@/lib/clients/client-queries';
 import type { GatedAction } from '@/lib/entitlement/gates';
 import { countJobs, getLatestJob, type JobReference, type StatusFilter } from '@/lib/jobs/job-queries';
 
-// These hooks add what the account holds to the actions whose gate depends on it.
-
 /** Undefined while it loads. */
 export function useJobCount(): number | undefined {
   return useLocalQuery({
     key: ['job-count'],
     tables: ['jobs'],
     query: (database) => database.read(countJobs),
+  }).data;
+}
+
+/** Undefined while it loads. */
+export function useClientCount(): number | undefined {
+  return useLocalQuery({
+    key: ['client-count'],
+    tables: ['clients'],
+    query: (database) => database.read(countClients),
   }).data;
 }
 
@@ -28,12 +35,7 @@ export function useCreateJobAction(): GatedAction {
 }
 
 export function useCreateClientAction(): GatedAction {
-  const { data: clientCount = 0 } = useLocalQuery({
-    key: ['client-count'],
-    tables: ['clients'],
-    query: (database) => database.read(countClients),
-  });
-  return { type: 'createClient', clientCount };
+  return { type: 'createClient', clientCount: useClientCount() ?? 0 };
 }
 
 export function useLogHoursAction(): (jobId: string) => GatedAction {

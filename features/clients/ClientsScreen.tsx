@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useGate } from '@/features/entitlement/use-gate';
+import { openClient } from '@/features/jobs/job-routes';
+import { ListToolbar } from '@/features/jobs/shared/ListToolbar';
+import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
+import { SectionedList } from '@/features/jobs/shared/SectionedList';
+import { useClientCount, useCreateClientAction } from '@/features/jobs/shared/use-gated-actions';
+import { LATEST_JOB_COUNT, type ClientListItem } from '@/lib/clients/client-queries';
+
+import { useClients } from './use-client-queries';
+
+function describeJobs({ jobCount, latestJobNames }: ClientListItem): string {
+  if (latestJobNames === null) return 'No jobs';
+  return jobCount > LATEST_JOB_COUNT
+    ? `${latestJobNames} and ${jobCount - LATEST_JOB_COUNT} more`
+    : latestJobNames;
+}
+
+export function ClientsScreen(): ReactElement {
+  const { isAllowed, requireAccess } = useGate();
+  const createClientAction = useCreateClientAction();
+  const hasClients = useClientCount() !== 0;
+  const [searchText, setSearchText] = useState('');
+  const clients = useClients(searchText);
+
+  function openNewClient(): void {
+    if (requireAccess(createClientAction)) router.navigate('/clients/new');
+  }
+
+  const rows = clients.rows?.map((client) => (
+    <ListRow
+      key={client.id}
+      title={client.name}
+      subtitle={describeJobs(client)}
+      icon="person-outline"
+      onPress={() => openClient(client.id)}
+    />
+  ));
+  const emptyState = hasClients ? (
+    <EmptyState
+      icon="search-outline"
+      title="No matching clients"
+      hint="Check the spelling, or try fewer letters."
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title="No clients yet"
+      hint="Add a client once, then call or email them from any of their jobs."
+    />
+  );
+  return (
+    <Screen
+      title="Clients"
+      footer={
+        <Button
+          label="New client"
+          icon="add"
+          isLocked={!isAllowed(createClientAction)}
+          onPress={openNewClient}
+          style={SCREEN_STYLES.fill}
+        />
+      }
+    >
+      {hasClients && (
+        <ListToolbar>
+          <SearchField placeholder="Search clients" value={searchText} onChangeText={setSearchText} />
+        </ListToolbar>
+      )}
+      {rows ? (
+        <SectionedList
+          key={searchText}
+          sections={[{ key: 'clients', rows }]}
+          emptyState={emptyState}
+          onEndReached={clients.loadNextPage}
+        />
+      ) : (
+        <QueryFallback query={clients} subject="your clients" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
+import { RowLoader } from '@/features/jobs/shared/RowLoader';
+import { useJob } from '@/features/jobs/use-job-queries';
+import type { JobWithClient } from '@/lib/jobs/job-queries';
+
+import { DeletedJob } from './DeletedJob';
+import { DeleteJobSheet } from './DeleteJobSheet';
+import { JobContents } from './JobContents';
+import { JobMenu } from './JobMenu';
+import { useJobTotals } from './use-job-contents';
+import { useNotesAutosaver } from './use-notes-autosaver';
+
+export function JobScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <RowLoader query={useJob(id)} name="Job">
+      {({ job, client }) =>
+        job.deletedAt ? <DeletedJob job={job} /> : <JobDetail key={job.id} job={job} client={client} />
+      }
+    </RowLoader>
+  );
+}
+
+function JobDetail({ job, client }: JobWithClient): ReactElement {
+  const notesAutosaver = useNotesAutosaver(job);
+  const totals = useJobTotals(job.id);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setOpenSheet('menu');
+  }
+
+  return (
+    <Screen
+      title={job.name}
+      headerAction={<IconButton icon="ellipsis-horizontal" label="Job options" onPress={openMenu} />}
+    >
+      {totals.data ? (
+        <JobContents
+          job={job}
+          client={client}
+          minutes={totals.data.minutes}
+          notesAutosaver={notesAutosaver}
+        />
+      ) : (
+        <QueryFallback query={totals} subject="the job" />
+      )}
+      {openSheet === 'menu' && (
+        <JobMenu job={job} onDelete={() => setOpenSheet('delete')} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'delete' && totals.data && (
+        <DeleteJobSheet
+          job={job}
+          totals={totals.data}
+          flushNotes={notesAutosaver.flush}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+
+import { showSuccess, showUndo } from '@/components/flash';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { useGate } from '@/features/entitlement/use-gate';
+import { EditorScreen } from '@/features/jobs/shared/EditorScreen';
+import { useEditor } from '@/features/jobs/shared/use-editor';
+import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
+import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTimeFormatter } from '@/features/time/use-time-formatter';
+import type { TimeEntry } from '@/lib/database/rows';
+import { getCalendarDate } from '@/lib/time/calendar-date';
+import { formatDuration } from '@/lib/time/duration';
+import type { EntryDraft } from '@/lib/time/entry-draft';
+import { restoreTimeEntry, updateTimeEntry } from '@/lib/time/entry-mutations';
+import type { TimeFormatter } from '@/lib/time/time-formatter';
+import { validateEntryDraft } from '@/lib/time/validate-entry';
+import { needsEndTime } from '@/lib/time/worked-time';
+
+import { JobAndDateFields } from './JobAndDateFields';
+import { TaskField } from './TaskField';
+import { TimeFields } from './TimeFields';
+
+interface Props {
+  /** The row as it was loaded, or null for a new entry. */
+  baseEntry: TimeEntry | null;
+  initialDraft: EntryDraft;
+}
+
+function describeOverlongTimer(endAt: string, formatter: TimeFormatter): string {
+  const end = `${formatter.formatClock(endAt)} on ${formatter.formatDate(getCalendarDate(new Date(endAt)))}`;
+  return `This timer ran for over 24 hours, until ${end}. Set the time you finished and the hours will count.`;
+}
+
+export function EntryEditor({ baseEntry, initialDraft }: Props): ReactElement {
+  const runTransaction = useTransaction();
+  const formatter = useTimeFormatter();
+  const { requireAccess } = useGate();
+  const getLogHoursAction = useLogHoursAction();
+  const editor = useEditor({
+    initialDraft,
+    validate: (draft) => validateEntryDraft(draft, baseEntry, new Date()),
+    async save(values) {
+      if (baseEntry) return runTransaction((transaction) => updateTimeEntry(transaction, baseEntry, values));
+      if (!requireAccess(getLogHoursAction(values.jobId))) return null;
+      const result = await runTransaction((transaction) => transaction.insert('time_entries', values));
+      if (result.ok)
+        showSuccess(`${formatDuration(values.minutes)} added on ${formatter.formatDate(values.date)}`);
+      return result;
+    },
+  });
+  const { draft, validation } = editor;
+
+  async function deleteEntry(id: string): Promise<void> {
+    const result = await runTransaction((transaction) => transaction.softDelete('time_entries', id));
+    if (!result.ok) return;
+    editor.close();
+    showUndo('Time entry deleted', () => runTransaction((transaction) => restoreTimeEntry(transaction, id)));
+  }
+
+  // An end that was chosen is checked at once, without waiting for Save.
+  const endError = !validation.ok && draft.endTime !== null ? validation.error.endTime : undefined;
+  const fieldProps = { draft, errors: { endTime: endError, ...editor.errors }, onChange: editor.updateDraft };
+  const hasTotal = validation.ok && !validation.value.running;
+  return (
+    <EditorScreen
+      title={baseEntry ? 'Edit hours' : 'Add hours'}
+      saveLabel={hasTotal ? `Save ${formatDuration(validation.value.minutes)}` : 'Save'}
+      editor={editor}
+      headerAction={
+        baseEntry && (
+          <IconButton icon="trash-outline" label="Delete entry" onPress={() => deleteEntry(baseEntry.id)} />
+        )
+      }
+    >
+      {baseEntry?.running && (
+        <Notice tone="muted" message="The timer is running, and keeps running when you save." />
+      )}
+      {baseEntry?.endAt && needsEndTime(baseEntry) && (
+        <Notice tone="warning" message={describeOverlongTimer(baseEntry.endAt, formatter)} />
+      )}
+      <JobAndDateFields {...fieldProps} />
+      <TimeFields {...fieldProps} />
+      <TaskField {...fieldProps} />
+    </EditorScreen>
+  );
+}
