@@ -73,7 +73,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     status.update({ isSyncing: true });
     const failure = await runSyncCycle({ database, api, signal, ...sizes }, options.onServerRestore);
     await refreshProgress();
-    if (signal.aborted) return status.update({ isSyncing: false });
+    if (signal.aborted) return;
     status.update({ isSyncing: isCycleQueued, failure });
     handleOutcome(failure);
   }
@@ -125,6 +125,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     abortController.abort();
     abortController = new AbortController();
     isCycleQueued = false;
+    status.update({ isSyncing: false });
     return lastCycle;
   }
 
