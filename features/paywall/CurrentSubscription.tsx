@@ -27,7 +27,7 @@ export function CurrentSubscription({ isPaused }: { isPaused: boolean }): ReactE
         {isPaused ? (
           <PaywallHero title="Pro is paused" subtitle="Everything you saved is still here." />
         ) : (
-          <PaywallHero title="You have Pro" subtitle="Every tool is unlocked, on every job." />
+          <PaywallHero title="You have Pro" subtitle="Every tool is unlocked." />
         )}
         <SubscriptionCard />
         <BenefitList />

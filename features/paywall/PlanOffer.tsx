@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useId, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -30,15 +31,15 @@ interface Props {
 export function PlanOffer({ headline, isTrialAvailable, checkout }: Props): ReactElement {
   const billing = useBilling();
   const [plan, setPlan] = useState<PaidPlan>('yearly');
+  // Each Paywall has its own query: prices change with the store account, and a store call can hang.
+  const queryId = useId();
   const {
     data: prices,
     error,
     refetch,
   } = useQuery({
-    queryKey: ['plan-prices'],
+    queryKey: ['plan-prices', queryId],
     queryFn: () => billing.getPlans(),
-    // Prices change with the store account, so each Paywall loads its own.
-    gcTime: 0,
   });
   const isWaiting = checkout.waitingMessage !== undefined;
   const pricesNotice = error ? ERROR_NOTICES[getBillingErrorCode(error)] : undefined;
@@ -52,6 +53,7 @@ export function PlanOffer({ headline, isTrialAvailable, checkout }: Props): Reac
           variant="plain"
           isDisabled={isWaiting}
           onPress={() => checkout.submitRequest({ type: 'restore' })}
+          style={styles.restore}
         />
       }
       footer={
@@ -85,3 +87,5 @@ export function PlanOffer({ headline, isTrialAvailable, checkout }: Props): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ restore: { paddingRight: 0 } });

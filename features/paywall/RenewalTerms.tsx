@@ -19,8 +19,8 @@ export function RenewalTerms(): ReactElement {
   return (
     <View>
       <Text variant="caption" tone="muted" align="center">
-        A plan is billed when you subscribe, and renews until you cancel in {STORES[billingStore.name].label}{' '}
-        at least a day ahead. No ads, no tracking.
+        Plans are billed today and renew until you cancel in {STORES[billingStore.name].label}. No ads, no
+        tracking.
       </Text>
       <View style={styles.links}>
         {LINKS.map(({ label, path }) => (

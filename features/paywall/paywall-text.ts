@@ -41,7 +41,7 @@ export function getHeadline(feature: string | undefined): Headline {
   const featureName = FEATURE_NAMES.get(feature);
   return featureName === undefined
     ? { title: 'Unlock the whole toolbox', subtitle: 'Every tool, on every job.' }
-    : { title: `Unlock ${featureName}`, subtitle: 'And every other tool, on every job.' };
+    : { title: `Unlock ${featureName}`, subtitle: 'And every other Pro tool.' };
 }
 
 export interface PaywallNotice {
@@ -58,18 +58,18 @@ export const ERROR_NOTICES: Record<BillingErrorCode, PaywallNotice | undefined> 
   },
   billing_unavailable: {
     tone: 'error',
-    message: "Purchases aren't available on this phone. Check your store account and payment method.",
+    message: 'Purchases aren’t available on this phone. Check your store account and payment method.',
   },
-  store_unreachable: { tone: 'error', message: "Can't reach the store. Check your signal and try again." },
-  server_unreachable: { tone: 'error', message: "Can't reach Storypole. Check your signal and try again." },
+  store_unreachable: { tone: 'error', message: 'Can’t reach the store. Check your signal and try again.' },
+  server_unreachable: { tone: 'error', message: 'Can’t reach Storypole. Check your signal and try again.' },
   purchase_unconfirmed: {
     tone: 'error',
-    message: "Your purchase went through, but isn't confirmed yet. No need to buy again: we'll keep trying.",
+    message: 'Your purchase went through, but isn’t confirmed yet. No need to buy again: we’ll keep trying.',
   },
   purchase_invalid: {
     tone: 'error',
     message:
-      "We couldn't verify that purchase. If you were charged, tap Restore or ask the store for a refund.",
+      'We couldn’t verify that purchase. If you were charged, tap Restore or ask the store for a refund.',
   },
   purchase_expired: { tone: 'error', message: 'That subscription has ended. Subscribe again to get Pro.' },
   purchase_owned_by_another_account: {

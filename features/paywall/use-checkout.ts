@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -7,6 +8,7 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { navigateBack } from '@/components/navigate-back';
 import { refreshEntitlement, saveEntitlement } from '@/features/entitlement/entitlement-store';
 import { useBilling } from '@/features/entitlement/use-billing';
+import { useAccount } from '@/features/session/use-account';
 import type { Entitlement } from '@/lib/api/api-types';
 import { getBillingErrorCode } from '@/lib/billing/billing-error';
 import type { BillingService } from '@/lib/billing/billing-service';
@@ -46,6 +48,7 @@ function sendRequest(billing: BillingService, request: CheckoutRequest): Promise
 
 /** Runs one trial, purchase or restore at a time, and leaves the Paywall when it unlocks Pro. */
 export function useCheckout(): Checkout {
+  const { token } = useAccount();
   const billing = useBilling();
   const [notice, setNotice] = useState<PaywallNotice>();
   const mutation = useMutation({
@@ -73,6 +76,8 @@ export function useCheckout(): Checkout {
     waitingMessage: mutation.isPending ? MESSAGES[mutation.variables.type].waiting : undefined,
     notice,
     submitRequest(request) {
+      // Without a session, the store would take a payment that the server cannot confirm.
+      if (token === null) return router.push('/sign-in');
       setNotice(undefined);
       // Unlike the callbacks above, these do not run after Cancel or after the Paywall closes.
       mutation.mutate(request, { onSuccess: handleSuccess, onError: handleError });

@@ -23,6 +23,10 @@ export function getYearlySavingPercent({ monthly, yearly }: PlanPrices): number 
 
 /** `locale` defaults to the device's. */
 export function formatPricePerMonth(yearly: PlanPrice, locale?: string): string {
-  const format = new Intl.NumberFormat(locale, { style: 'currency', currency: yearly.currencyCode });
+  const format = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency: yearly.currencyCode,
+    currencyDisplay: 'narrowSymbol',
+  });
   return format.format(yearly.amountMicros / MICROS_PER_UNIT / MONTHS_PER_YEAR);
 }

@@ -1,0 +1,60 @@
+import { runBillingCommand, START_TRIAL, SUBSCRIBE_YEARLY } from '../support/billing';
+import { expect } from '../support/fixtures';
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('paywall', {
+  async checkout({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/paywall?feature=stairs' });
+    const subscribeButton = page.getByRole('button', { name: SUBSCRIBE_YEARLY });
+    await expect(subscribeButton).toBeVisible();
+    await capture('offer');
+
+    await runBillingCommand(page, 'Slow');
+    await subscribeButton.click();
+    await expect(page.getByText('Waiting for the store…')).toBeVisible();
+    await capture('purchasing');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    await runBillingCommand(page, 'Unreachable');
+    await subscribeButton.click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture('purchase-failed');
+
+    await runBillingCommand(page, 'Pending');
+    await subscribeButton.click();
+    await expect(page.getByText('waiting for approval')).toBeVisible();
+    await capture('pending');
+
+    await runBillingCommand(page, 'Approve pending');
+    await expect(page.getByText('You have Pro')).toBeVisible();
+    await capture('subscribed');
+
+    await runBillingCommand(page, 'Payment failed');
+    await expect(page.getByRole('heading', { name: 'Pro is paused' })).toBeVisible();
+    await capture('payment-failed');
+  },
+
+  async 'prices and trial'({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/settings' });
+    const openButton = page.getByRole('button', { name: 'Try Pro free' });
+    await runBillingCommand(page, 'Slow');
+    await openButton.click();
+    await expect(page.getByText('Loading prices…')).toBeVisible();
+    await capture('loading');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    await runBillingCommand(page, 'Unavailable');
+    await openButton.click();
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture('billing-unavailable');
+
+    await page.getByRole('button', { name: START_TRIAL }).click();
+    await expect(page.getByText('Pro trial', { exact: true })).toBeVisible();
+    await capture('settings-trial');
+
+    await runBillingCommand(page, 'Success');
+    await page.getByRole('button', { name: 'See Pro plans' }).click();
+    await expect(page.getByRole('button', { name: SUBSCRIBE_YEARLY })).toBeVisible();
+    await capture('offer-in-trial');
+  },
+});
