@@ -7,6 +7,7 @@ import { usePreferenceSync } from '@/features/preferences/use-preference-sync';
 import { AccountProvider } from '@/features/session/AccountProvider';
 import { useAccount } from '@/features/session/use-account';
 import { useSessionState } from '@/features/session/use-session';
+import { EarlierDataOffer } from '@/features/sync/EarlierDataOffer';
 import { useSyncTriggers } from '@/features/sync/use-sync-triggers';
 
 /** What runs in the background while an account is open. */
@@ -27,6 +28,7 @@ export function AccountLayout(): ReactElement | null {
   return (
     <AccountProvider key={account.user.id} account={account}>
       <AccountTasks />
+      <EarlierDataOffer />
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false }} />
       </OverlayHost>

@@ -2,6 +2,7 @@ import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/components/tone';
 import { describeApiFailure, isDiskFull } from '@/lib/session/describe-failure';
 import type { SyncStatus } from '@/lib/sync/sync-status';
+import { formatCount } from '@/lib/units/format-number';
 
 export interface SyncSummary {
   /** Short enough for Home's header. */
@@ -13,7 +14,7 @@ export interface SyncSummary {
 }
 
 export function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
+  return formatCount(count, 'change');
 }
 
 export function summarizeSync(status: SyncStatus, hasSession: boolean): SyncSummary {

@@ -1,0 +1,71 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { showError } from '@/components/flash';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAccount } from '@/features/session/use-account';
+import { useLocalQuery } from '@/features/session/use-local-query';
+import { useSessionManager } from '@/features/session/use-session';
+import { formatChangeCount } from '@/features/sync/summarize-sync';
+import { describeWriteError } from '@/lib/session/describe-failure';
+import { readSyncProgress } from '@/lib/sync/sync-status';
+
+function describeUnsynced(unsyncedCount: number, removesData: boolean): string {
+  const consequence = removesData
+    ? 'Erasing this phone’s copy loses that work for good.'
+    : 'That work waits on this phone until you sign in here again.';
+  return `${formatChangeCount(unsyncedCount)} not synced yet. ${consequence}`;
+}
+
+/** Tries a push as it opens, and warns about whatever is left in the outbox. */
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const manager = useSessionManager();
+  const { syncEngine, token } = useAccount();
+  const [isPushing, setIsPushing] = useState(token !== null);
+  const [removesData, setRemovesData] = useState(false);
+  const { data: progress } = useLocalQuery({
+    key: ['syncProgress'],
+    tables: ['outbox'],
+    query: (database) => database.read(readSyncProgress),
+  });
+  const unsyncedCount = progress && progress.pendingCount + progress.failedCount;
+
+  useEffect(() => {
+    if (token !== null) void syncEngine.syncNow().then(() => setIsPushing(false));
+  }, [syncEngine, token]);
+
+  function signOut(): void {
+    manager.signOut({ removesData }).catch((error: unknown) => showError(describeWriteError(error)));
+  }
+
+  return (
+    <Sheet
+      title="Sign out?"
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={unsyncedCount ? 'Sign out anyway' : 'Sign out'}
+            variant={unsyncedCount || removesData ? 'danger' : 'primary'}
+            isDisabled={removesData && unsyncedCount === undefined}
+            onPress={signOut}
+          />
+          <Button label="Stay signed in" variant="secondary" onPress={onClose} />
+        </>
+      }
+    >
+      {unsyncedCount === 0 && <Notice tone="success" message="All your work is synced." />}
+      {!!unsyncedCount && <Notice tone="warning" message={describeUnsynced(unsyncedCount, removesData)} />}
+      {!!unsyncedCount && isPushing && <Notice tone="muted" message="Trying to sync now…" />}
+      <Notice tone="muted" message="You need signal to sign in again." />
+      <SwitchRow
+        label="Erase this phone’s copy"
+        hint="For a phone that you are passing on"
+        isOn={removesData}
+        onChange={setRemovesData}
+      />
+    </Sheet>
+  );
+}

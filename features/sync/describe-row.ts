@@ -1,0 +1,74 @@
+import { STATUS_BADGES } from '@/features/jobs/job-status';
+import { summarizeCalculation } from '@/lib/calculators/registry';
+import type { Calculation, JobStatus, SyncTableName, TimeEntry } from '@/lib/database/rows';
+import type { JsonObject } from '@/lib/database/schema';
+import { formatDuration } from '@/lib/time/duration';
+import type { TimeFormatter } from '@/lib/time/time-formatter';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+export interface RowFormat {
+  timeFormatter: TimeFormatter;
+  units: UnitPreferences;
+  /** The name of each job and client that a described field references. */
+  namesById: Record<string, string>;
+}
+
+/** A field of a row as users know it. Fields that merge as one are represented by one member. */
+const FIELD_LABELS: Record<string, string> = {
+  name: 'Name',
+  title: 'Name',
+  phone: 'Phone',
+  email: 'Email',
+  siteAddress: 'Address',
+  status: 'Status',
+  notes: 'Notes',
+  task: 'Task',
+  clientId: 'Client',
+  jobId: 'Job',
+  minutes: 'Hours',
+  inputs: 'Figures',
+};
+
+export function getFieldLabel(field: string): string | undefined {
+  return FIELD_LABELS[field];
+}
+
+/** Names `row` among the rows of every table, such as `Job: Sample Job`. */
+export function describeRow(table: SyncTableName, row: JsonObject, timeFormatter: TimeFormatter): string {
+  switch (table) {
+    case 'jobs':
+      return `Job: ${row.name}`;
+    case 'clients':
+      return `Client: ${row.name}`;
+    case 'calculations':
+      return `Calculation: ${row.title}`;
+    case 'time_entries':
+      return `Hours on ${timeFormatter.formatDate(String(row.date))}`;
+    case 'conflicts':
+      return 'A replaced value';
+  }
+}
+
+/** The value of `field`, which has a label, in `row`. */
+export function describeField(field: string, row: JsonObject, format: RowFormat): string {
+  const value = row[field];
+  if (value === null || value === '') return 'Empty';
+  switch (field) {
+    case 'status':
+      return STATUS_BADGES[value as JobStatus].label;
+    case 'clientId':
+    case 'jobId':
+      return format.namesById[String(value)] ?? 'Not on this phone';
+    case 'minutes':
+      return describeHours(row as TimeEntry, format.timeFormatter);
+    case 'inputs':
+      return summarizeCalculation(row as Calculation, format.units);
+    default:
+      return String(value);
+  }
+}
+
+function describeHours(entry: TimeEntry, timeFormatter: TimeFormatter): string {
+  const duration = entry.running ? 'Timer running' : formatDuration(entry.minutes);
+  return [duration, timeFormatter.formatDate(entry.date), ...timeFormatter.describeTimes(entry)].join(' · ');
+}
