@@ -1,16 +1,8 @@
+import { FREE_ENTITLEMENT } from '@/dev/memory-server/entitlements';
+
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 
-const free = {
-  userId: USER_ID,
-  tier: 'free',
-  plan: 'none',
-  status: 'active',
-  trialEndsAt: null,
-  periodEndsAt: null,
-  isTrialAvailable: true,
-  store: null,
-  checkedAt: '2027-03-01T12:00:00.000Z',
-};
+const free = { ...FREE_ENTITLEMENT, userId: USER_ID, checkedAt: '2027-03-01T12:00:00.000Z' };
 const expired = { ...free, status: 'expired', isTrialAvailable: false };
 const pro = {
   ...free,
