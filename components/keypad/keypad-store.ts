@@ -17,6 +17,8 @@ export interface KeypadTarget {
 
 export interface KeypadState {
   activeFieldId: string | undefined;
+  /** The keypad was put away, rather than left for another kind of input. */
+  wasClosed: boolean;
   targets: ReadonlyMap<string, KeypadTarget>;
   /** Returns the function that unregisters the target. */
   registerTarget: (fieldId: string, target: KeypadTarget) => () => void;
@@ -42,6 +44,7 @@ function findNextFieldId(targets: KeypadState['targets'], currentView: View): st
 export function createKeypadStore(): StoreApi<KeypadState> {
   return createStore<KeypadState>((set, get) => ({
     activeFieldId: undefined,
+    wasClosed: false,
     targets: new Map(),
     registerTarget: (fieldId, target) => {
       set({ targets: new Map(get().targets).set(fieldId, target) });
@@ -51,7 +54,7 @@ export function createKeypadStore(): StoreApi<KeypadState> {
         set({ targets });
       };
     },
-    focusField: (activeFieldId) => set({ activeFieldId }),
+    focusField: (activeFieldId) => set({ activeFieldId, wasClosed: false }),
     focusNextField: () => {
       const target = getActiveTarget(get());
       if (!target) return;
@@ -63,7 +66,7 @@ export function createKeypadStore(): StoreApi<KeypadState> {
     releaseField: () => set({ activeFieldId: undefined }),
     closeKeypad: () => {
       Keyboard.dismiss();
-      get().releaseField();
+      set({ activeFieldId: undefined, wasClosed: true });
     },
   }));
 }

@@ -9,7 +9,9 @@ import type { ReportRow } from '@/lib/reports/report';
 import { TableRow } from './results/TableRow';
 
 /** Keeps the active field's label, and the top of its card, in view. */
-const FIELD_SCROLL_MARGIN = 28;
+const FIELD_SCROLL_MARGIN = 27;
+/** A field within this distance of the top belongs to a short form, which returns to its answer. */
+const SHORT_FORM_HEIGHT = 1_100;
 
 interface Props {
   /** Everything above the table's rows, forms included. */
@@ -25,15 +27,22 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
   const listRef = useRef<FlatList<ReportRow>>(null);
   const headerRef = useRef<View>(null);
   const activeView = useKeypad((state) => getActiveTarget(state)?.view);
+  const wasClosed = useKeypad((state) => state.wasClosed);
+  const lastViewRef = useRef<View>(undefined);
 
-  function scrollToActiveField(): void {
+  function scrollToField(view: View | undefined, topRegionHeight: number): void {
     if (!headerRef.current) return;
-    activeView?.measureLayout(headerRef.current, (_x, y) =>
-      listRef.current?.scrollToOffset({ offset: Math.max(0, y - FIELD_SCROLL_MARGIN), animated: false }),
-    );
+    view?.measureLayout(headerRef.current, (_x, y) => {
+      const offset = y < topRegionHeight ? 0 : y - FIELD_SCROLL_MARGIN;
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    });
   }
 
-  useEffect(scrollToActiveField, [activeView]);
+  useEffect(() => {
+    if (activeView) scrollToField(activeView, FIELD_SCROLL_MARGIN);
+    else if (wasClosed) scrollToField(lastViewRef.current, SHORT_FORM_HEIGHT);
+    lastViewRef.current = activeView;
+  }, [activeView, wasClosed]);
 
   return (
     <FlatList
@@ -55,7 +64,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
           {children}
         </View>
       }
-      onLayout={scrollToActiveField}
+      onLayout={() => scrollToField(activeView, FIELD_SCROLL_MARGIN)}
       initialNumToRender={20}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="always"

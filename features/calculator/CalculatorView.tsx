@@ -24,10 +24,10 @@ import { UnitSwitch } from './UnitSwitch';
 import { useCalculatorFocus } from './use-calculator-focus';
 
 const DRAWING_SHARE_OF_WINDOW = 0.26;
-const MIN_DRAWING_HEIGHT = 170;
+const MIN_DRAWING_HEIGHT = 160;
 const MIN_PINNED_DRAWING_HEIGHT = 96;
 /** The result bar and one field with its message. */
-const HEIGHT_BELOW_PINNED_DRAWING = 190;
+const HEIGHT_BELOW_PINNED_DRAWING = 208;
 
 interface Props<Inputs, Value, Failure extends CalculationError> extends CalculatorProps<
   Inputs,
@@ -165,4 +165,6 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
   );
 }
 
-const styles = StyleSheet.create({ pinned: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  pinned: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { GradientCard } from '@/components/GradientCard';
@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { applyOpacity } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
-import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING } from '@/constants/theme';
+import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import type { GatedAction } from '@/lib/entitlement/gates';
 import type { Report } from '@/lib/reports/report';
@@ -15,21 +15,28 @@ import type { Report } from '@/lib/reports/report';
 import type { InvalidOutcome, Outcome } from '../build-outcome';
 import { useCopyResult } from './use-copy-result';
 
-/** Longer headlines and stats are set smaller, so that they keep to one line on a phone. */
-const LARGE_HEADLINE_MAX_LENGTH = 21;
-const LARGE_STAT_MAX_LENGTH = 8;
+/** Longer stats are set smaller, so that three fit on a line. */
+const LARGE_STAT_MAX_LENGTH = 7;
+const MIN_HEADLINE_SIZE = 21;
+const MAX_HEADLINE_SIZE = 28;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.53;
+/** The screen's and the card's padding, on both sides. */
+const HEADLINE_INSET = 4 * SPACING.lg;
+
+/** The largest size at which `headline` keeps to one line. */
+function getHeadlineSize(headline: string, windowWidth: number): number {
+  const fittedSize = (windowWidth - HEADLINE_INSET) / (headline.length * AVERAGE_CHARACTER_WIDTH_EM);
+  return Math.max(MIN_HEADLINE_SIZE, Math.min(MAX_HEADLINE_SIZE, Math.floor(fittedSize)));
+}
 
 function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): ReactElement {
+  const fontSize = getHeadlineSize(headline, useWindowDimensions().width);
   return (
     <>
       <Text variant="label" tone="onGradient">
         {caption}
       </Text>
-      <Text
-        variant="display"
-        tone="onGradient"
-        style={headline.length > LARGE_HEADLINE_MAX_LENGTH && styles.longHeadline}
-      >
+      <Text variant="display" tone="onGradient" style={{ fontSize, lineHeight: fontSize + 6 }}>
         {headline}
       </Text>
     </>
@@ -52,7 +59,7 @@ function SolvedCard({ report }: { report: Report }): ReactElement {
               aria-label={`${label}: ${value}`}
               accessibilityHint="Copies the result"
               onPress={() => copyResult(value)}
-              style={styles.stat}
+              style={[styles.stat, hasLongStat && styles.longStat]}
             >
               <Text variant={hasLongStat ? 'heading' : 'value'} tone="onGradient">
                 {value}
@@ -114,11 +121,10 @@ export function ResultCard({ outcome }: { outcome: Outcome<unknown, unknown> }):
 }
 
 const styles = StyleSheet.create({
-  longHeadline: { fontSize: 23, lineHeight: 30 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
   stat: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: '29%',
     gap: 2,
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
@@ -127,5 +133,6 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(COLOR_ON_GRADIENT, 0.2),
     backgroundColor: applyOpacity(COLORS.dark.background, 0.22),
   },
+  longStat: { minWidth: TOUCH_TARGET, paddingHorizontal: SPACING.sm },
   action: { marginTop: SPACING.sm },
 });
