@@ -14,6 +14,7 @@ export interface CutNode {
   height: number;
   /** The sum of the pieces' areas. */
   usedArea: number;
+  pieceCount: number;
   /** The depth of the tree: cutting stages that separate its pieces. 0 for a leaf. */
   stageCount: number;
   /** Null for a leaf. */
@@ -22,6 +23,9 @@ export interface CutNode {
   /** Null for a group. */
   piece: Piece | null;
 }
+
+/** Rip, crosscut and rip again is ordinary saw work; each further stage turns small pieces once more. */
+export const PREFERRED_MAX_STAGE_COUNT = 3;
 
 const NO_CHILDREN: readonly CutNode[] = [];
 
@@ -34,6 +38,7 @@ export function createLeaf(piece: Piece, isRotated: boolean): CutNode {
     width: isRotated ? piece.height : piece.width,
     height: isRotated ? piece.width : piece.height,
     usedArea: piece.area,
+    pieceCount: 1,
     stageCount: 0,
     axis: null,
     children: NO_CHILDREN,
@@ -58,11 +63,13 @@ function createGroup(axis: Axis, children: CutNode[]): CutNode {
   const isRow = axis === 'x';
   let length = 0;
   let usedArea = 0;
+  let pieceCount = 0;
   let childStageCount = 0;
   for (let index = 0; index < children.length; index++) {
     const child = children[index]!;
     length += isRow ? child.width : child.height;
     usedArea += child.usedArea;
+    pieceCount += child.pieceCount;
     if (child.stageCount > childStageCount) childStageCount = child.stageCount;
     for (let sortedIndex = index; sortedIndex > 0; sortedIndex--) {
       const previous = children[sortedIndex - 1]!;
@@ -73,7 +80,16 @@ function createGroup(axis: Axis, children: CutNode[]): CutNode {
   }
   const width = isRow ? length : children[0]!.width;
   const height = isRow ? children[0]!.height : length;
-  return { width, height, usedArea, stageCount: childStageCount + 1, axis, children, piece: null };
+  return {
+    width,
+    height,
+    usedArea,
+    pieceCount,
+    stageCount: childStageCount + 1,
+    axis,
+    children,
+    piece: null,
+  };
 }
 
 /** Returns `group` with `children[index]` replaced, or removed when `replacement` is null. */

@@ -1,6 +1,5 @@
-import { createLeaf } from './cut-tree';
+import { createLeaf, PREFERRED_MAX_STAGE_COUNT } from './cut-tree';
 import { createPackedSheet, getSlots, type PackedSheet } from './packed-sheet';
-import { PREFERRED_MAX_STAGE_COUNT } from './plan-cuts';
 import type { Piece, Problem } from './problem';
 import { fillSlot, type Slot } from './slots';
 import type { Task } from './task';

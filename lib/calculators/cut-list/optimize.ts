@@ -8,7 +8,9 @@ import { createProblem } from './problem';
 import { createRandom } from './random';
 import { restoreLayout } from './restore-layout';
 import type { SearchContext } from './search/context';
+import { reduceCuts } from './search/reduce-cuts';
 import { removeOneSheet } from './search/reduce-sheets';
+import { reduceStages } from './search/reduce-stages';
 import { runInSlices, runToCompletion, type Task } from './task';
 import type { CutListError, CutListInput, CutListValue } from './types';
 
@@ -35,8 +37,9 @@ export interface OptimizeOptions {
 }
 
 const PROGRESS_INTERVAL_MS = 100;
-/** The rest of the budget is left for simplifying the cuts. */
-const REDUCTION_BUDGET_FRACTION = 0.85;
+/** The progress at which each phase ends at the latest. Time that one does not need goes to the next. */
+const SHEET_PHASE_END = 0.88;
+const STAGE_PHASE_END = 0.96;
 /** Limits on the work for the lower bound. First-fit runs on every keystroke, so it gets less. */
 const FIRST_FIT_BOUND_OPERATION_COUNT = 2_000;
 const SEARCH_BOUND_OPERATION_COUNT = 100_000;
@@ -86,11 +89,13 @@ export async function optimizeCutList(
 
     const lowerBound = yield* findLowerBound(problem, sheets.length, SEARCH_BOUND_OPERATION_COUNT);
     while (sheets.length > lowerBound) {
-      const reducedSheets = yield* removeOneSheet(context, sheets, REDUCTION_BUDGET_FRACTION);
+      const reducedSheets = yield* removeOneSheet(context, sheets, SHEET_PHASE_END);
       if (reducedSheets === undefined) break;
       sheets = reducedSheets;
       sheetCount = sheets.length;
     }
+    sheets = yield* reduceStages(context, sheets, STAGE_PHASE_END);
+    sheets = yield* reduceCuts(context, sheets, 1);
     return yield* createValue(input, sheets, lowerBound);
   }
 

@@ -1,9 +1,6 @@
-import { type Axis, getCrossAxis } from './cut-tree';
+import { type Axis, getCrossAxis, PREFERRED_MAX_STAGE_COUNT } from './cut-tree';
 import { POSITION_KEYS, SIZE_KEYS, splitPlacements, TOLERANCE_MM } from './split-placements';
 import type { Placement, Rectangle, SheetSettings } from './types';
-
-/** Rip, crosscut and rip again is ordinary saw work; each further stage turns small pieces once more. */
-export const PREFERRED_MAX_STAGE_COUNT = 3;
 
 export interface Cut {
   /** `trim` removes a factory edge, `size` brings one part to its final size, `split` is any other. */

@@ -23,69 +23,97 @@ export interface Slot {
   firstChildIndex: number;
 }
 
+/** Collects the slots that have at least `minSide` and `minArea`. */
+interface SlotQuery {
+  minSide: number;
+  minArea: number;
+  slots: Slot[];
+}
+
 /** Lists the slots of the sheet laid out as `root` that are large enough for some piece. */
 export function findSlots(problem: Problem, root: CutNode | null): Slot[] {
-  const { sheetWidth, sheetHeight, minPieceSide, minPieceArea } = problem;
-  const slots: Slot[] = [];
-
-  /** `length` is measured along `axis`, and `breadth` across it. */
-  function addSlot(
-    path: NodePath | null,
-    axis: Axis,
-    length: number,
-    breadth: number,
-    stageCount: number,
-    firstChildIndex: number,
-  ): void {
-    const area = length * breadth;
-    if (length < minPieceSide || area < minPieceArea) return;
-    const width = axis === 'x' ? length : breadth;
-    const height = axis === 'x' ? breadth : length;
-    slots.push({ width, height, area, stageCount, path, axis, firstChildIndex });
-  }
-
-  /** Visits a group that is cut at `stage` and may grow by `spareLength`, and up to `breadth` across. */
-  function visitGroup(path: NodePath, spareLength: number, breadth: number, stage: number): void {
-    const { children } = path.node;
-    const axis = path.node.axis!;
-    const crossAxis = getCrossAxis(axis);
-    const isRow = axis === 'x';
-    const lastIndex = children.length - 1;
-    let tailLength = spareLength;
-    let tailStageCount = 0;
-    for (let index = lastIndex; index >= 0; index--) {
-      const child = children[index]!;
-      const childLength = isRow ? child.width : child.height;
-      const gap = breadth - (isRow ? child.height : child.width);
-      const maxChildLength = childLength + spareLength;
-      tailLength += childLength;
-      if (child.stageCount > tailStageCount) tailStageCount = child.stageCount;
-
-      if (maxChildLength * breadth - child.usedArea >= minPieceArea) {
-        const childPath = { node: child, parent: path, indexInParent: index };
-        if (child.piece === null) visitGroup(childPath, gap, maxChildLength, stage + 1);
-        else addSlot(childPath, crossAxis, gap, maxChildLength, stage + 1, 0);
-      }
-      // Children are sorted, so the gap beside this one continues beside all that follow it.
-      if (gap >= minPieceSide && index > 0 && index < lastIndex) {
-        addSlot(path, crossAxis, gap, tailLength, stage + 2 + tailStageCount, index);
-      }
-    }
-    addSlot(path, axis, spareLength, breadth, stage, 0);
-  }
-
+  const { sheetWidth, sheetHeight, minPieceSide: minSide, minPieceArea: minArea } = problem;
+  const query: SlotQuery = { minSide, minArea, slots: [] };
   if (root === null) {
-    addSlot(null, 'x', sheetWidth, sheetHeight, 0, 0);
-    return slots;
+    addSlot(query, null, 'x', sheetWidth, sheetHeight, 0, 0);
+    return query.slots;
   }
-  const rootPath = { node: root, parent: null, indexInParent: 0 };
+  const path = { node: root, parent: null, indexInParent: 0 };
   const spareWidth = sheetWidth - root.width;
   const spareHeight = sheetHeight - root.height;
-  if (root.axis === 'x') visitGroup(rootPath, spareWidth, sheetHeight, 1);
-  else addSlot(rootPath, 'x', spareWidth, sheetHeight, root.stageCount + 1, 0);
-  if (root.axis === 'y') visitGroup(rootPath, spareHeight, sheetWidth, 1);
-  else addSlot(rootPath, 'y', spareHeight, sheetWidth, root.stageCount + 1, 0);
-  return slots;
+  if (root.axis === 'x') visitGroup(query, path, spareWidth, sheetHeight, 1);
+  else if (spareWidth >= minSide) addSlot(query, path, 'x', spareWidth, sheetHeight, root.stageCount + 1, 0);
+  if (root.axis === 'y') visitGroup(query, path, spareHeight, sheetWidth, 1);
+  else if (spareHeight >= minSide) addSlot(query, path, 'y', spareHeight, sheetWidth, root.stageCount + 1, 0);
+  return query.slots;
+}
+
+/** Visits a group that is cut at `stage` and may grow by `spareLength`, and up to `breadth` across. */
+function visitGroup(
+  query: SlotQuery,
+  path: NodePath,
+  spareLength: number,
+  breadth: number,
+  stage: number,
+): void {
+  const { minSide, minArea } = query;
+  const { children, axis } = path.node;
+  const isRow = axis === 'x';
+  const crossAxis = isRow ? 'y' : 'x';
+  const lastIndex = children.length - 1;
+  let tailLength = spareLength;
+  let tailStageCount = 0;
+  for (let index = lastIndex; index >= 0; index--) {
+    const child = children[index]!;
+    const childLength = isRow ? child.width : child.height;
+    const gap = breadth - (isRow ? child.height : child.width);
+    const maxChildLength = childLength + spareLength;
+    tailLength += childLength;
+    if (child.piece === null) {
+      if (child.stageCount > tailStageCount) tailStageCount = child.stageCount;
+      if (maxChildLength >= minSide && maxChildLength * breadth - child.usedArea >= minArea) {
+        visitGroup(
+          query,
+          { node: child, parent: path, indexInParent: index },
+          gap,
+          maxChildLength,
+          stage + 1,
+        );
+      }
+    } else if (gap >= minSide && maxChildLength >= minSide) {
+      addSlot(
+        query,
+        { node: child, parent: path, indexInParent: index },
+        crossAxis,
+        gap,
+        maxChildLength,
+        stage + 1,
+        0,
+      );
+    }
+    // Children are sorted, so the gap beside this one continues beside all that follow it.
+    if (gap >= minSide && index > 0 && index < lastIndex) {
+      addSlot(query, path, crossAxis, gap, tailLength, stage + 2 + tailStageCount, index);
+    }
+  }
+  if (spareLength >= minSide) addSlot(query, path, axis!, spareLength, breadth, stage, 0);
+}
+
+/** `length` is measured along `axis`, and `breadth` across it. */
+function addSlot(
+  query: SlotQuery,
+  path: NodePath | null,
+  axis: Axis,
+  length: number,
+  breadth: number,
+  stageCount: number,
+  firstChildIndex: number,
+): void {
+  const area = length * breadth;
+  if (area < query.minArea) return;
+  const width = axis === 'x' ? length : breadth;
+  const height = axis === 'x' ? breadth : length;
+  query.slots.push({ width, height, area, stageCount, path, axis, firstChildIndex });
 }
 
 /** Returns the root of the sheet with `leaf` in `slot`. */
