@@ -33,6 +33,8 @@ const commonSchema = z.object({
       heightMm: z.number(),
       headHeightMm: z.number(),
       lintelDepthMm: z.number(),
+      /** Names the opening. The form keeps a door's `heightMm` equal to its `headHeightMm`. */
+      isDoor: z.boolean().optional(),
     }),
   ),
   noggingRowCount: z.number(),
@@ -48,6 +50,7 @@ const inputsSchema = z.discriminatedUnion('wallType', [
 ]);
 
 export type WallInputs = z.infer<typeof inputsSchema>;
+export type OpeningInputs = WallInputs['openings'][number];
 
 /** Gives a straight wall its two equal heights. */
 export function convertToFrameInputs(inputs: WallInputs): WallFrameInputs {

@@ -15,7 +15,8 @@ import {
   type Wall,
 } from './wall-geometry';
 
-const SIZE_FIELDS = ['widthMm', 'heightMm', 'headHeightMm', 'lintelDepthMm'] as const;
+/** `headHeightMm` precedes `heightMm`, because a door's form has one field for both. */
+const SIZE_FIELDS = ['widthMm', 'headHeightMm', 'heightMm', 'lintelDepthMm'] as const;
 
 function locateField(
   openingIndex: number,

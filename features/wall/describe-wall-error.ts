@@ -1,0 +1,109 @@
+import type { ErrorText } from '@/features/calculator/calculator-definition';
+import { describeCommonError } from '@/features/calculator/describe-error';
+import type { WallInputs } from '@/lib/calculators/models/wall';
+import type { OpeningError, WallError } from '@/lib/calculators/wall';
+import { formatLength } from '@/lib/units/format-length';
+import { floorLength, ceilLength } from '@/lib/units/round-length';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { getIntersectionName, getOpeningName } from './wall-names';
+
+/** A limit is rounded towards the valid side, so that typing it back is accepted. */
+function formatMaximum(lengthMm: number, units: UnitPreferences): string {
+  return formatLength(floorLength(lengthMm, units), units);
+}
+
+function formatMinimum(lengthMm: number, units: UnitPreferences): string {
+  return formatLength(ceilLength(lengthMm, units), units);
+}
+
+function describeOpeningError(error: OpeningError, inputs: WallInputs, units: UnitPreferences): ErrorText {
+  const name = getOpeningName(inputs.openings, error.openingIndex);
+  switch (error.code) {
+    case 'opening_outside_wall':
+      return {
+        title: `${name} doesn’t fit there`,
+        message: `Put it between ${formatMinimum(error.minimumPositionMm, units)} and ${formatMaximum(error.maximumPositionMm, units)} from the left end.`,
+      };
+    case 'opening_too_wide':
+      return {
+        title: `${name} is too wide`,
+        message: `This wall takes an opening up to ${formatMaximum(error.maximumWidthMm, units)} wide.`,
+      };
+    case 'opening_too_tall':
+      return {
+        title: `${name} is too high`,
+        message:
+          error.maximumHeadHeightMm > inputs.timberThicknessMm
+            ? `Its lintel hits the top plate. Keep the head to ${formatMaximum(error.maximumHeadHeightMm, units)}, or use a shallower lintel.`
+            : 'Its lintel is deeper than the wall allows. Check the lintel depth and the wall height.',
+      };
+    case 'opening_below_floor':
+      return { title: `${name} goes below the floor`, message: 'Make it less tall, or raise its head.' };
+    case 'opening_sill_too_low':
+      return {
+        title: `${name} is too low`,
+        message: `Its sill hits the bottom plate. Leave ${formatMinimum(error.minimumSillHeightMm, units)} under the opening.`,
+      };
+    case 'opening_overlaps_opening':
+      return {
+        title: `${name} hits ${getOpeningName(inputs.openings, error.otherOpeningIndex)}`,
+        message: `Leave ${formatMinimum(3 * inputs.timberThicknessMm, units)} between them for two jack studs and a king stud.`,
+      };
+    case 'opening_overlaps_intersection':
+      return {
+        title: `${name} hits ${getIntersectionName(error.intersectionIndex)}`,
+        message: 'Move one of them, so that the joining wall clears the opening and its jack studs.',
+      };
+  }
+}
+
+function describeOutsideIntersection(index: number, inputs: WallInputs, units: UnitPreferences): ErrorText {
+  const halfWidthMm = (inputs.intersections[index]?.widthMm ?? 0) / 2;
+  return {
+    title: `${getIntersectionName(index)} misses the wall`,
+    message:
+      2 * halfWidthMm > inputs.lengthMm
+        ? 'It is thicker than this wall is long. Check its thickness.'
+        : `Put its centre between ${formatMinimum(halfWidthMm, units)} and ${formatMaximum(inputs.lengthMm - halfWidthMm, units)} from the left end.`,
+  };
+}
+
+/** The opening or joining wall that a field such as `openings.1.widthMm` belongs to. */
+function findItemName(field: string, inputs: WallInputs): string | undefined {
+  const [listName, index] = field.split('.');
+  if (listName === 'openings') return getOpeningName(inputs.openings, Number(index));
+  return listName === 'intersections' ? getIntersectionName(Number(index)) : undefined;
+}
+
+export function describeWallError(
+  error: WallError,
+  inputs: WallInputs,
+  units: UnitPreferences,
+): ErrorText | undefined {
+  switch (error.code) {
+    case 'too_many_items':
+      return undefined;
+    case 'out_of_range': {
+      const itemName = findItemName(error.field, inputs);
+      if (itemName === undefined) return undefined;
+      return { title: `Check ${itemName}`, message: describeCommonError(error, units).message };
+    }
+    case 'insufficient_wall_height':
+      return {
+        title: 'The wall is too low',
+        message: 'The plates leave no room for a stud. Make it higher.',
+      };
+    case 'spacing_too_small': {
+      const minimumMm = (inputs.doubleStuds === 'all' ? 2 : 1) * inputs.timberThicknessMm;
+      return {
+        title: 'The studs would touch',
+        message: `Use a spacing over ${formatMinimum(minimumMm, units)}.`,
+      };
+    }
+    case 'intersection_outside_wall':
+      return describeOutsideIntersection(error.intersectionIndex, inputs, units);
+    default:
+      return describeOpeningError(error, inputs, units);
+  }
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { Notice } from '@/components/Notice';
+import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
+import { createListEditor } from '@/features/calculator/fields/create-list-editor';
+import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
+import { useUnits } from '@/features/preferences/use-units';
+
+import { getOpeningName } from '../wall-names';
+import { WALL_PRESETS, type OpeningSize } from '../wall-presets';
+import { findFreePosition } from './find-free-position';
+import { OpeningCard } from './OpeningCard';
+import type { WallPartProps } from './wall-part-props';
+
+const OPENING_ACTION = { type: 'addWallOpening' } as const;
+
+export function OpeningsSection({ inputs, setInputs, isReadOnly }: WallPartProps): ReactElement {
+  const { openings } = inputs;
+  const presets = WALL_PRESETS[useUnits().unitSystem];
+  const focusField = useKeypad((state) => state.focusField);
+  const editor = createListEditor(openings, (update) =>
+    setInputs((current) => ({ ...current, openings: update(current.openings) })),
+  );
+
+  function addOpening(size: OpeningSize): void {
+    editor.append({ ...size, positionMm: findFreePosition(inputs, size.widthMm, presets.positionStepMm) });
+    focusField(`openings.${openings.length}.positionMm`);
+  }
+
+  return (
+    <>
+      {openings.map((opening, index) => {
+        const name = getOpeningName(openings, index);
+        return (
+          <OpeningCard
+            key={index}
+            name={name}
+            index={index}
+            opening={opening}
+            onChange={(changed) => editor.replace(index, changed)}
+            onRemove={() => editor.remove(index, name)}
+          />
+        );
+      })}
+      {openings.length > 0 && (
+        <Notice
+          tone="muted"
+          message="Storypole does not size lintels. Use the depth from your plans or span tables."
+        />
+      )}
+      {!isReadOnly && (
+        <FieldGrid>
+          <AddItemButton
+            label="Window"
+            gatedAction={OPENING_ACTION}
+            onPress={() => addOpening(presets.window)}
+          />
+          <AddItemButton label="Door" gatedAction={OPENING_ACTION} onPress={() => addOpening(presets.door)} />
+        </FieldGrid>
+      )}
+    </>
+  );
+}
