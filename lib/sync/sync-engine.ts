@@ -74,7 +74,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const failure = await runSyncCycle({ database, api, signal, ...sizes }, options.onServerRestore);
     await refreshProgress();
     if (signal.aborted) return;
-    status.update({ isSyncing: isCycleQueued, failure });
+    status.update({ isSyncing: false, failure });
     handleOutcome(failure);
   }
 
@@ -138,10 +138,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     },
     stop,
     requestSync,
-    async syncNow() {
-      await queueCycle();
-      return status.getState();
-    },
+    syncNow: () => queueCycle().then(status.getState),
     setOnline(isOnline) {
       if (isOnline === status.getState().isOnline) return;
       status.update({ isOnline });
