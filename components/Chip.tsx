@@ -13,15 +13,18 @@ interface Props {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  /** Several chips of the row can be selected at once. */
+  isMultiSelect?: boolean;
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected, icon }: Props): ReactElement {
+export function Chip({ label, onPress, isSelected, isMultiSelect = false, icon }: Props): ReactElement {
   const styles = useStyles();
   const tone = isSelected ? 'onAccent' : 'secondary';
+  const selectionRole = isMultiSelect ? 'checkbox' : 'radio';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => {

@@ -62,6 +62,8 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
   useAndroidBack(focus.isKeypadOpen, closeKeypad);
 
   const isReadOnly = editing === undefined;
+  const error = outcome.status === 'invalid' ? outcome : undefined;
+  const formState = useMemo(() => ({ isReadOnly, error }), [isReadOnly, error]);
   // What was saved stays readable on every tier.
   const isTableLocked = ({ gatedAction }: ReportTable): boolean =>
     !isReadOnly && gatedAction !== undefined && !isAllowed(gatedAction);
@@ -125,7 +127,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
         )
       }
     >
-      <FormContext value={{ isReadOnly, error: outcome.status === 'invalid' ? outcome : undefined }}>
+      <FormContext value={formState}>
         <View style={SCREEN_STYLES.fill} onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}>
           {focus.isKeypadOpen && (
             <View style={[SCREEN_STYLES.content, styles.pinned]}>

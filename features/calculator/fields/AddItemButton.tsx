@@ -8,18 +8,25 @@ import { FormContext } from './form-context';
 
 interface Props {
   label: string;
+  accessibilityLabel?: string;
   gatedAction?: GatedAction;
   onPress: () => void;
 }
 
 /** Adds an item to a list of inputs. A saved calculation has none. */
-export function AddItemButton({ label, gatedAction, onPress }: Props): ReactElement | null {
+export function AddItemButton({
+  label,
+  accessibilityLabel,
+  gatedAction,
+  onPress,
+}: Props): ReactElement | null {
   const { isReadOnly } = use(FormContext);
   const { isAllowed, requireAccess } = useGate();
   if (isReadOnly) return null;
   return (
     <Button
       label={label}
+      accessibilityLabel={accessibilityLabel}
       icon="add"
       variant="tinted"
       isLocked={gatedAction !== undefined && !isAllowed(gatedAction)}
