@@ -50,7 +50,7 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
   }
 
   const details = [phone, email].filter(Boolean).join('\n') || 'Tap to add a phone number or an email.';
-  const jobRows = jobs.rows?.map((job) => <JobRow key={job.id} job={job} />);
+  const jobRows = jobs.rows?.map((job) => <JobRow key={job.id} job={job} showsClient={false} />);
   const emptyRow = (
     <EmptyState
       key="empty"

@@ -52,6 +52,7 @@ function JobEditor({ baseJob, initialDraft }: { baseJob: Job | null; initialDraf
     onSaved: baseJob ? undefined : openNewJob,
   });
   const { draft, errors, updateDraft } = editor;
+  const statusOptions = STATUS_OPTIONS.filter(({ value }) => baseJob !== null || value !== 'archived');
 
   return (
     <EditorScreen title={baseJob ? 'Edit job' : 'New job'} saveLabel="Save job" editor={editor}>
@@ -75,7 +76,7 @@ function JobEditor({ baseJob, initialDraft }: { baseJob: Job | null; initialDraf
         />
         <Field label="Status">
           <ChipRow>
-            {STATUS_OPTIONS.map(({ value, label }) => (
+            {statusOptions.map(({ value, label }) => (
               <Chip
                 key={value}
                 label={label}

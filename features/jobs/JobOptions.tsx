@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OptionList } from '@/features/jobs/shared/OptionList';
 import { OptionRow } from '@/features/jobs/shared/OptionRow';
@@ -12,33 +12,37 @@ interface Props {
   selectedJobId: string | null | undefined;
   isJobLocked?: (jobId: string) => boolean;
   onSelect: (job: JobReference) => void;
-  /** Options that come before the jobs. */
-  children?: ReactNode;
 }
 
-export function JobOptions({ selectedJobId, isJobLocked, onSelect, children }: Props): ReactElement {
+/** The current jobs, led by the one that was last worked on. Archived jobs are offered if there is no other. */
+export function JobOptions({ selectedJobId, isJobLocked, onSelect }: Props): ReactElement {
   const [searchText, setSearchText] = useState('');
-  // Archived jobs are offered only when there is no other.
-  const hasCurrentJob = useLatestJob('current') !== null;
-  const jobs = useJobs({ status: hasCurrentJob ? 'current' : 'all', searchText });
+  const latestJob = useLatestJob('current');
+  const jobs = useJobs({ status: latestJob === null ? 'all' : 'current', searchText });
+  const leadingJob = searchText === '' ? latestJob : null;
+
+  function renderJob(job: JobReference, subtitle: string): ReactElement {
+    return (
+      <OptionRow
+        key={job.id}
+        title={job.name}
+        subtitle={subtitle}
+        isSelected={job.id === selectedJobId}
+        isLocked={isJobLocked?.(job.id)}
+        onPress={() => onSelect(job)}
+      />
+    );
+  }
+
   return (
     <OptionList
       subject="jobs"
       query={jobs}
       searchText={searchText}
       onChangeSearchText={setSearchText}
-      renderOption={(job) => (
-        <OptionRow
-          key={job.id}
-          title={job.name}
-          subtitle={describeJob(job)}
-          isSelected={job.id === selectedJobId}
-          isLocked={isJobLocked?.(job.id)}
-          onPress={() => onSelect(job)}
-        />
-      )}
+      renderOption={(job) => (job.id === leadingJob?.id ? null : renderJob(job, describeJob(job)))}
     >
-      {children}
+      {leadingJob && renderJob(leadingJob, 'Most recent')}
     </OptionList>
   );
 }

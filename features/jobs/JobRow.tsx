@@ -15,13 +15,15 @@ import { STATUS_BADGES } from './job-status';
 interface Props {
   job: JobListItem;
   isTimerRunning?: boolean;
+  /** False in a list of one client's jobs. */
+  showsClient?: boolean;
 }
 
 export function describeJob({ clientName, siteAddress }: JobListItem): string {
   return [clientName, siteAddress].filter(Boolean).join(' · ');
 }
 
-export function JobRow({ job, isTimerRunning = false }: Props): ReactElement {
+export function JobRow({ job, isTimerRunning = false, showsClient = true }: Props): ReactElement {
   return (
     <Touchable onPress={() => openJob(job.id)} style={styles.row}>
       <View style={styles.text}>
@@ -29,14 +31,14 @@ export function JobRow({ job, isTimerRunning = false }: Props): ReactElement {
           {job.name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {describeJob(job) || 'No client'}
+          {showsClient ? describeJob(job) || 'No client' : (job.siteAddress ?? 'No address')}
         </Text>
       </View>
       <View style={styles.summary}>
         <View style={styles.hours}>
           {isTimerRunning && (
             <View role="img" aria-label="On the clock">
-              <Icon name="timer" size={17} tone="accent" />
+              <Icon name="stopwatch-outline" size={19} tone="accent" />
             </View>
           )}
           <Text variant="heading" tone={job.minutes > 0 ? 'default' : 'muted'}>

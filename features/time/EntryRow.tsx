@@ -40,7 +40,7 @@ export function EntryRow({ entry, jobName, showsDate = true }: Props): ReactElem
         )}
         {isOverlong && <Badge label="Needs an end time" icon="warning" tone="warning" />}
       </View>
-      {entry.running && <Badge label="Running" icon="timer" tone="success" />}
+      {entry.running && <Badge label="Running" icon="play" tone="success" />}
       {!entry.running && !isOverlong && <Text variant="heading">{formatDuration(entry.minutes)}</Text>}
     </Touchable>
   );
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
 });

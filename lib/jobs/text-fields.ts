@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createFailure, createSuccess, type Result } from '@/lib/result';
+import { formatCount } from '@/lib/units/format-number';
 
 export type FieldErrors<Draft> = Partial<Record<keyof Draft, string>>;
 
@@ -36,9 +37,4 @@ export function parseDraft<Draft, Values>(
   const errors: FieldErrors<Draft> = {};
   for (const issue of result.error.issues) errors[issue.path[0] as keyof Draft] ??= issue.message;
   return createFailure(errors);
-}
-
-/** `1 job`, `2 jobs`. */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }

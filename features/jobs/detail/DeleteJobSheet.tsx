@@ -7,8 +7,8 @@ import { useTransaction } from '@/features/jobs/shared/use-transaction';
 import { useRunningTimer } from '@/features/time/use-timer';
 import type { Job } from '@/lib/database/rows';
 import { deleteJob, restoreJob } from '@/lib/jobs/job-mutations';
-import { formatCount } from '@/lib/jobs/text-fields';
 import { formatDuration } from '@/lib/time/duration';
+import { formatCount } from '@/lib/units/format-number';
 
 import type { JobTotals } from './use-job-contents';
 

@@ -10,16 +10,18 @@ import { useGate } from '@/features/entitlement/use-gate';
 import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
 import { SectionedList, type ListItem } from '@/features/jobs/shared/SectionedList';
 import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
+import { JobConflicts } from '@/features/sync/JobConflicts';
 import { EntryRow } from '@/features/time/EntryRow';
 import type { Calculation } from '@/lib/database/rows';
 import type { JobWithClient } from '@/lib/jobs/job-queries';
 import type { NotesAutosaver } from '@/lib/jobs/notes-autosaver';
 
-import { CalculationMenu, RenameCalculationSheet } from './CalculationMenu';
+import { CalculationMenu } from './CalculationMenu';
 import { CalculationRow } from './CalculationRow';
 import { JobClientCard } from './JobClientCard';
 import { JobNotes } from './JobNotes';
 import { JobTimeCard } from './JobTimeCard';
+import { RenameCalculationSheet } from './RenameCalculationSheet';
 import { useJobCalculations, useJobEntries } from './use-job-contents';
 
 interface Props extends JobWithClient {
@@ -96,6 +98,7 @@ export function JobContents({ job, client, minutes, notesAutosaver }: Props): Re
         style={styles.stack}
         onLayout={(event) => (summaryHeightRef.current = event.nativeEvent.layout.height)}
       >
+        <JobConflicts jobId={job.id} />
         <JobClientCard job={job} client={client} />
         <JobTimeCard jobId={job.id} minutes={minutes} />
       </View>

@@ -16,7 +16,7 @@ interface Props<Row> {
   query: PagedQuery<Row>;
   searchText: string;
   onChangeSearchText: (text: string) => void;
-  renderOption: (row: Row) => ReactElement;
+  renderOption: (row: Row) => ReactElement | null;
   /** Options that come before the rows. */
   children?: ReactNode;
 }

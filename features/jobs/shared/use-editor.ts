@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 
 import { showError } from '@/components/flash';
 import { navigateBack } from '@/components/navigate-back';
@@ -46,6 +47,8 @@ export function useEditor<Draft, Values, Errors, Saved>(
   async function submit(): Promise<void> {
     setWasSubmitted(true);
     if (!validation.ok) return showError('Not saved yet. Check the fields marked in red.');
+    // The message of an earlier attempt must not outlive a successful save.
+    if (wasSubmitted) hideMessage();
     setIsSaving(true);
     const result = await options.save(validation.value);
     if (result?.ok) setExit({ navigate: () => (options.onSaved ?? navigateBack)(result.value) });
