@@ -11,6 +11,7 @@ import { describeApiFailure, describeWriteError } from '@/lib/session/describe-f
 
 import { AuthFrame } from './AuthFrame';
 import { useMagicLink } from './use-magic-link';
+import { useReturnToApp } from './use-return-to-app';
 
 const DEAD_LINKS: Partial<Record<ErrorCode, { title: string; hint: string }>> = {
   magic_link_expired: {
@@ -27,16 +28,8 @@ const DEAD_LINKS: Partial<Record<ErrorCode, { title: string; hint: string }>> = 
   },
 };
 
-function openHome(): void {
-  router.dismissTo('/');
-}
-
-function openPasswordReset(): void {
-  openHome();
-  router.push({ pathname: '/password', params: { isReset: 'true' } });
-}
-
 function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () => void }): ReactElement {
+  const returnToApp = useReturnToApp();
   const isSignedIn = !!useSessionState().account?.token;
   const deadLink = failure.kind === 'server' ? DEAD_LINKS[failure.code] : undefined;
   return (
@@ -57,7 +50,7 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
       <Button
         label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
         variant={deadLink ? 'primary' : 'secondary'}
-        onPress={isSignedIn ? openHome : () => router.dismissTo('/sign-in')}
+        onPress={isSignedIn ? returnToApp : () => router.dismissTo('/sign-in')}
       />
     </>
   );
@@ -65,11 +58,17 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
 
 function LinkProgress({ token }: { token: string }): ReactElement {
   const { api } = useSessionManager();
+  const returnToApp = useReturnToApp();
   const { state, verifyLink, acceptSession } = useMagicLink(token);
 
   function declineSession(session: Session): void {
     void api.withToken(session.token).logOut();
-    openHome();
+    returnToApp();
+  }
+
+  function openPasswordReset(): void {
+    returnToApp();
+    router.navigate({ pathname: '/password', params: { isReset: 'true' } }, { withAnchor: true });
   }
 
   switch (state.step) {
@@ -115,7 +114,7 @@ function LinkProgress({ token }: { token: string }): ReactElement {
             title="You’re signed in"
             hint={state.user.email}
           />
-          <Button label="Open Storypole" onPress={openHome} />
+          <Button label="Open Storypole" onPress={returnToApp} />
           <Button
             label={state.user.hasPassword ? 'Set a new password' : 'Set a password'}
             variant="secondary"

@@ -35,7 +35,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <AuthFrame
-      title={account ? 'Sign in again' : 'Welcome back'}
+      title={account ? 'Sign in again' : 'Welcome'}
       subtitle={
         account
           ? 'Your session has ended. Your work is safe on this phone, and syncs once you sign in.'

@@ -52,6 +52,8 @@ export class SessionManager {
   /** Rejects if `session` cannot be stored. Another account that is open is signed out first. */
   async signIn(session: Session): Promise<void> {
     if (this.account && this.account.user.id !== session.user.id) await this.signOut();
+    // An interrupted removal of this account must not take the new session with it.
+    await resumeAccountRemoval(this.services);
     await saveSession(this.services.secrets, session);
     const { account } = this;
     if (!account) return this.restore();
@@ -64,8 +66,7 @@ export class SessionManager {
   /** Keeps the account's data on the phone unless `removesData`. */
   async signOut({ removesData = false } = {}): Promise<void> {
     const { account } = this;
-    const userId = account?.user.id ?? (await loadSession(this.services.secrets))?.user.id;
-    if (userId !== undefined) await clearSession(this.services.secrets, userId);
+    await clearSession(this.services.secrets);
     await this.close();
     if (account?.token) void account.api.logOut();
     if (account && removesData) await removeAccountData(this.services, account.user.id);

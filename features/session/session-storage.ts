@@ -35,9 +35,10 @@ export function saveUser(user: User): Promise<void> {
 }
 
 /** Keeps the account's data. */
-export async function clearSession(secrets: SecretStore, userId: string): Promise<void> {
+export async function clearSession(secrets: SecretStore): Promise<void> {
+  const userId = await AsyncStorage.getItem(CURRENT_USER_ID_KEY);
   await AsyncStorage.removeItem(CURRENT_USER_ID_KEY);
-  await secrets.delete(getTokenKey(userId));
+  if (userId !== null) await secrets.delete(getTokenKey(userId));
 }
 
 /** Every account that has data on this phone. */

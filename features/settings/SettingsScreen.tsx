@@ -18,8 +18,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" navigation="none" hasBottomInset={false}>
       <ScreenScrollView ref={scrollView}>
-        <DisplaySection />
         <SyncSection />
+        <DisplaySection />
         <Section title="Plan">
           <SubscriptionCard />
         </Section>

@@ -5,12 +5,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Text } from '@/components/Text';
 
 import { AppTheme } from './AppTheme';
 
 /** Shown when rendering throws. It replaces the root layout, so it relies on none of its providers. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <AppTheme>
@@ -22,9 +21,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
             hint="Everything you saved is still on this phone, and a running timer keeps counting."
             action={{ label: 'Restart Storypole', icon: 'refresh', onPress: retry }}
           />
-          <Text variant="caption" tone="muted" align="center" numberOfLines={3} selectable>
-            For support: {error.message}
-          </Text>
         </ScreenScrollView>
       </SafeAreaView>
     </AppTheme>

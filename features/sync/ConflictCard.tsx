@@ -15,13 +15,14 @@ export function ConflictCard({ conflict }: { conflict: ListedConflict }): ReactE
   const format = { timeFormatter: useTimeFormatter(), units: useUnits(), namesById };
   const { restoreValues, dismissValues } = useConflictActions(conflict);
   const losingRow = { ...currentRow, ...losingValues };
+  const jobName = namesById[String(currentRow.jobId)];
   const isOverwritten = reason === 'overwritten';
 
   return (
     <ReviewCard
       tone="warning"
       status={isOverwritten ? 'Replaced on another device' : 'Deleted on another device'}
-      title={describeRow(table, currentRow, format.timeFormatter)}
+      title={[describeRow(table, currentRow, format.timeFormatter), jobName].filter(Boolean).join(' · ')}
       actions={
         <>
           <Button label="Dismiss" variant="secondary" onPress={dismissValues} style={REVIEW_STYLES.action} />

@@ -6,7 +6,6 @@ import { Text } from '@/components/Text';
 import { useLocalQuery } from '@/features/session/use-local-query';
 import { useLocalWrite } from '@/features/session/use-local-write';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
-import type { ErrorCode } from '@/lib/api/api-types';
 import {
   discardFailedEntry,
   listFailedEntries,
@@ -14,17 +13,19 @@ import {
   type FailedEntry,
 } from '@/lib/sync/failed-entries';
 
-import { describeRow } from './describe-row';
+import { describeRow, getFieldLabel } from './describe-row';
 import { REVIEW_STYLES, ReviewCard } from './ReviewCard';
 import { ReviewList } from './ReviewList';
 
-const TOO_LARGE_REASON = 'It is too large to sync. Make it smaller or split it, then save it again.';
-const DEFAULT_REASON = 'The server can’t read this change. Update Storypole, then retry.';
-const REASONS: Partial<Record<ErrorCode, string>> = {
-  row_too_large: TOO_LARGE_REASON,
-  body_too_large: TOO_LARGE_REASON,
-  invalid_row: 'The server refused one of its details. Open it, check it and save it again.',
-};
+function describeRejection({ errorCode, lastError }: FailedEntry): string {
+  if (errorCode === 'row_too_large' || errorCode === 'body_too_large') {
+    return 'It is too large to sync. Make it smaller or split it, then save it again.';
+  }
+  if (errorCode !== 'invalid_row') return 'The server can’t read this change. Update Storypole, then retry.';
+  // The server's message names the field at fault.
+  const fieldLabel = lastError?.split(/\W+/).map(getFieldLabel).find(Boolean) ?? 'details';
+  return `The server refused its ${fieldLabel.toLowerCase()}. Open it, check it and save it again.`;
+}
 
 function FailedEntryCard({ entry }: { entry: FailedEntry }): ReactElement {
   const runWrite = useLocalWrite();
@@ -59,10 +60,7 @@ function FailedEntryCard({ entry }: { entry: FailedEntry }): ReactElement {
         </>
       }
     >
-      <Text tone="secondary">{REASONS[entry.errorCode] ?? DEFAULT_REASON}</Text>
-      <Text variant="caption" tone="muted" numberOfLines={3} selectable>
-        For support: {entry.lastError}
-      </Text>
+      <Text tone="secondary">{describeRejection(entry)}</Text>
       {isConfirming && (
         <ConfirmSheet
           title="Discard this change?"

@@ -30,7 +30,7 @@ const FIELD_LABELS: Record<string, string> = {
 };
 
 export function getFieldLabel(field: string): string | undefined {
-  return FIELD_LABELS[field];
+  return Object.hasOwn(FIELD_LABELS, field) ? FIELD_LABELS[field] : undefined;
 }
 
 /** Names `row` among the rows of every table, such as `Job: Sample Job`. */
@@ -70,5 +70,9 @@ export function describeField(field: string, row: JsonObject, format: RowFormat)
 
 function describeHours(entry: TimeEntry, timeFormatter: TimeFormatter): string {
   const duration = entry.running ? 'Timer running' : formatDuration(entry.minutes);
-  return [duration, timeFormatter.formatDate(entry.date), ...timeFormatter.describeTimes(entry)].join(' · ');
+  const lines = [[duration, timeFormatter.formatDate(entry.date)], timeFormatter.describeTimes(entry)];
+  return lines
+    .map((parts) => parts.join(' · '))
+    .join('\n')
+    .trim();
 }
