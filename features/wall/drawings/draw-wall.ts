@@ -1,7 +1,7 @@
 import { convertToFrameInputs, type WallInputs } from '@/lib/calculators/models/wall';
 import type { MemberRole, WallMember, WallValue } from '@/lib/calculators/wall';
 import { createWall, type Wall } from '@/lib/calculators/wall-framing/wall-geometry';
-import type { Dimension, Drawing, Note, Shape } from '@/lib/diagram/drawing';
+import type { Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { getMarkId } from '@/lib/reports/marks-table';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
@@ -59,16 +59,6 @@ function listDimensions(inputs: WallInputs, wall: Wall, units: UnitPreferences):
   ];
 }
 
-/** The running marks under the bottom plate. As many show as fit, so zooming in reveals more. */
-function listMarkNotes(wall: Wall, value: WallValue, units: UnitPreferences): Note[] {
-  return value.marks.map(({ markMm }, index) => ({
-    id: getMarkId(index),
-    at: { x: wall.layoutDirection === 'left' ? markMm : wall.lengthMm - markMm, y: 0 },
-    side: 'below',
-    text: formatLengthValue(markMm, units),
-  }));
-}
-
 export function drawWall(
   inputs: WallInputs,
   value: WallValue,
@@ -77,7 +67,7 @@ export function drawWall(
 ): Drawing {
   const wall = createWall(convertToFrameInputs(inputs));
   const highlight = highlightId ? findMemberHighlight(inputs, value, highlightId, units) : undefined;
-  const anchorMember = highlight?.members[0];
+  const anchorMember = highlight?.members[Math.floor((highlight.members.length - 1) / 2)];
   const { shapes, callouts } = drawWallItems(inputs, wall, units, highlightId);
   if (highlightId && highlight && anchorMember) {
     callouts.push({ id: highlightId, at: getTopCentre(anchorMember), text: highlight.text });
@@ -91,7 +81,6 @@ export function drawWall(
     summary: `A ${inputs.wallType} wall, ${formatLength(wall.lengthMm, units)} long, with ${contents.join(' and ')}.`,
     shapes: [...shapes, ...listMemberShapes(value, new Set(highlight?.members), highlightId)],
     dimensions: listDimensions(inputs, wall, units),
-    notes: listMarkNotes(wall, value, units),
     callouts,
   };
 }

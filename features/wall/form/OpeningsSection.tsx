@@ -53,10 +53,16 @@ export function OpeningsSection({ inputs, setInputs, isReadOnly }: WallPartProps
         <FieldGrid>
           <AddItemButton
             label="Window"
+            accessibilityLabel="Add a window"
             gatedAction={OPENING_ACTION}
             onPress={() => addOpening(presets.window)}
           />
-          <AddItemButton label="Door" gatedAction={OPENING_ACTION} onPress={() => addOpening(presets.door)} />
+          <AddItemButton
+            label="Door"
+            accessibilityLabel="Add a door"
+            gatedAction={OPENING_ACTION}
+            onPress={() => addOpening(presets.door)}
+          />
         </FieldGrid>
       )}
     </>

@@ -15,6 +15,8 @@ import {
   type WallFrameInputs,
   type WallValue,
 } from '../wall';
+import { createCutList } from '../wall-framing/cut-list';
+import { isPlate, splitPlates } from '../wall-framing/plate-joints';
 
 const commonSchema = z.object({
   lengthMm: z.number(),
@@ -71,11 +73,19 @@ function calculateFromForm(inputs: WallInputs): Result<WallValue, WallError> {
   return result;
 }
 
-/** The cut list as pieces for a timber order. Lintels are another section, and are left out. */
-export function listWallPieces(wall: WallValue): TimberPiece[] {
-  return wall.cutList
-    .filter(({ lintelDepthMm }) => lintelDepthMm === undefined)
-    .map(({ name, blankLengthMm, quantity }) => ({ name, lengthMm: blankLengthMm, quantity }));
+/**
+ * The cut list as pieces for a timber order. Plates longer than `maxLengthMm` are joined over studs.
+ * Lintels are another section, and are left out.
+ */
+export function listWallPieces({ members, cutList }: WallValue, maxLengthMm = Infinity): TimberPiece[] {
+  const hasLongPlate = members.some((member) => isPlate(member) && member.blankLengthMm > maxLengthMm);
+  const entries = hasLongPlate ? createCutList(members.filter((member) => !isPlate(member))) : cutList;
+  return [
+    ...(hasLongPlate ? splitPlates(members, maxLengthMm) : []),
+    ...entries
+      .filter(({ lintelDepthMm }) => lintelDepthMm === undefined)
+      .map(({ name, blankLengthMm, quantity }) => ({ name, lengthMm: blankLengthMm, quantity })),
+  ];
 }
 
 function listWallMaterials(inputs: WallInputs, wall: WallValue): Material[] {

@@ -81,6 +81,25 @@ function repackBars(bars: Pattern[], search: Search, random: Random): Pattern[] 
   return buildPlan(demands, search, REPACK_NODE_LIMIT);
 }
 
+/**
+ * The search drifts through plans of equal length, which scatters identical bars. So it returns the
+ * first plan that it found with the least length and, for that length, the fewest bars.
+ */
+function improvePlan(plan: Pattern[], search: Search): Pattern[] {
+  const random = createRandom(1);
+  const lastNode = search.nodeCount + IMPROVEMENT_NODE_BUDGET;
+  let bestPlan = plan.slice();
+  while (search.nodeCount < lastNode) {
+    const removed = removeBars(plan, random);
+    const repacked = repackBars(removed, search, random);
+    const savingMm = sumStockLengths(removed) - sumStockLengths(repacked);
+    plan.push(...(savingMm > -LENGTH_TOLERANCE_MM ? repacked : removed));
+    if (savingMm > LENGTH_TOLERANCE_MM || plan.length < bestPlan.length) bestPlan = plan.slice();
+    search.nodeCount += REPACK_OVERHEAD_NODE_COUNT;
+  }
+  return bestPlan;
+}
+
 function createDemands(pieces: Piece[], kerfMm: number): Demand[] {
   const demands = new Map<number, Demand>();
   pieces.forEach(({ lengthMm, quantity }, pieceIndex) => {
@@ -112,17 +131,7 @@ export function packBars(pieces: Piece[], stockLengthsMm: number[], kerfMm: numb
   const demands = createDemands(pieces, kerfMm);
   const plan = buildPlan(demands, search, FIRST_PLAN_NODE_BUDGET / demands.length);
 
-  const random = createRandom(1);
-  const lastNode = search.nodeCount + IMPROVEMENT_NODE_BUDGET;
-  while (search.nodeCount < lastNode) {
-    const removed = removeBars(plan, random);
-    const repacked = repackBars(removed, search, random);
-    const isNoWorse = sumStockLengths(repacked) < sumStockLengths(removed) + LENGTH_TOLERANCE_MM;
-    plan.push(...(isNoWorse ? repacked : removed));
-    search.nodeCount += REPACK_OVERHEAD_NODE_COUNT;
-  }
-
-  return plan.map((pattern) => ({
+  return improvePlan(plan, search).map((pattern) => ({
     stockLengthMm: pattern.stock.lengthMm,
     pieces: pattern.demands.map(({ lengthMm, pieceIndices }) => ({
       pieceIndex: pieceIndices.shift() as number,

@@ -1,0 +1,1 @@
+export { TimberScreen as default } from '@/features/timber/TimberScreen';

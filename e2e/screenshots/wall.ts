@@ -1,0 +1,69 @@
+import { chooseOption, fillFields, getField, pressKey } from '../support/calculator';
+import { expect } from '../support/fixtures';
+import { defineScreenshots } from '../support/screenshots';
+
+async function addItem(page, name: string) {
+  await page.getByRole('button', { name }).click();
+  await pressKey(page, 'Hide keypad');
+}
+
+function scrollToTop(page) {
+  return page
+    .getByText(/^(Straight wall|Raked wall|No result)$/)
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
+}
+
+defineScreenshots('wall', {
+  async free({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/tools/wall' });
+    await expect(page.getByText('8 studs at 600 centres')).toBeVisible();
+    await capture('free');
+    await page.getByRole('button', { name: 'Add noggings' }).scrollIntoViewIfNeeded();
+    await capture('free-locked-controls');
+    await chooseOption(page, 'Cut list, needs Pro');
+    await capture('free-cut-list');
+  },
+
+  async raked({ page, openApp, capture }) {
+    await openApp({ url: '/tools/wall' });
+    await chooseOption(page, 'Raked');
+    await getField(page, 'Wall length').click();
+    await capture('keypad');
+    await fillFields(page, { 'Wall length': '3600' });
+    await chooseOption(page, 'Studs');
+    await page.getByRole('button', { name: /^Stud 3,/ }).click();
+    await capture('raked-marks');
+    await scrollToTop(page);
+    await capture('raked');
+  },
+
+  async openings({ page, openApp, capture }) {
+    await openApp({ url: '/tools/wall' });
+    await addItem(page, 'Add a door');
+    await addItem(page, 'Add a window');
+    await page.getByRole('button', { name: 'Add noggings' }).click();
+    await getField(page, 'Window 1 head height').scrollIntoViewIfNeeded();
+    await capture('opening-form');
+    await getField(page, 'Window 1 from left end').fill('900');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture('opening-error');
+    await fillFields(page, { 'Window 1 from left end': '2100' });
+    await chooseOption(page, 'Cut list');
+    await scrollToTop(page);
+    await capture('openings');
+    await page.getByRole('button', { name: /^Sill,/ }).scrollIntoViewIfNeeded();
+    await capture('cut-list');
+  },
+
+  async imperial({ page, openApp, capture }) {
+    await openApp({ units: 'imperial', url: '/tools/wall' });
+    await chooseOption(page, 'Raked');
+    await addItem(page, 'Add a window');
+    await addItem(page, 'Add a joining wall');
+    await chooseOption(page, 'Studs');
+    await scrollToTop(page);
+    await capture('imperial');
+    await page.getByRole('button', { name: /^Stud 6,/ }).scrollIntoViewIfNeeded();
+    await capture('imperial-marks');
+  },
+});

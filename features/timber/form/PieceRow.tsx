@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { SPACING } from '@/constants/theme';
+import { bindFields } from '@/features/calculator/fields/bind-fields';
+import { LengthField } from '@/features/calculator/fields/LengthField';
+import { NameField } from '@/features/calculator/fields/NameField';
+import { NumberField } from '@/features/calculator/fields/NumberField';
+import type { TimberPiece } from '@/lib/calculators/timber-order';
+
+import { RemovableRow } from './RemovableRow';
+
+const NEW_PIECE: TimberPiece = { lengthMm: NaN, quantity: 1 };
+
+interface Props {
+  index: number;
+  /** Undefined for the blank row at the end, which becomes a piece once it is typed in. */
+  piece: TimberPiece | undefined;
+  hasNameField: boolean;
+  onChange: (index: number, piece: TimberPiece) => void;
+  onRemove: (index: number, piece: TimberPiece) => void;
+}
+
+export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
+  const { index, piece, hasNameField, onChange, onRemove } = props;
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  const bindField = bindFields(piece ?? NEW_PIECE, (changed) => onChange(index, changed), `pieces.${index}.`);
+  const title = `Piece ${index + 1}`;
+  return (
+    <View style={styles.piece}>
+      <RemovableRow name={title} onRemove={piece && (() => onRemove(index, piece))}>
+        <View style={styles.row}>
+          <View style={styles.length}>
+            <LengthField
+              label={piece ? title : 'Next piece'}
+              accessibilityLabel={`${title} length`}
+              placeholder="Length"
+              hint={hasNameField ? undefined : piece?.name}
+              isLong
+              onNext={piece ? undefined : closeKeypad}
+              {...bindField('lengthMm')}
+            />
+          </View>
+          <View style={styles.quantity}>
+            <NumberField label="Qty" accessibilityLabel={`${title} quantity`} {...bindField('quantity')} />
+          </View>
+        </View>
+      </RemovableRow>
+      {hasNameField && piece && (
+        <NameField
+          label={`${title} name`}
+          value={piece.name ?? ''}
+          onChangeText={(name) => onChange(index, { ...piece, name })}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  piece: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  length: { flex: 2 },
+  quantity: { flex: 1 },
+});

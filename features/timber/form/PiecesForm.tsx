@@ -1,0 +1,69 @@
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { showUndo } from '@/components/flash';
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { TimberPiece } from '@/lib/calculators/timber-order';
+
+import { getPieceName } from '../timber-names';
+import { PieceRow } from './PieceRow';
+import type { TimberPartProps } from './timber-part-props';
+
+/** The lengths to cut. A blank row always follows the last, so the keypad's Next runs on into it. */
+export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: TimberPartProps): ReactElement {
+  const [hasNameFields, setHasNameFields] = useState(false);
+  const focusField = useKeypad((state) => state.focusField);
+
+  // The callbacks are stable, so that a keystroke renders only its own row.
+  const splicePieces = useCallback(
+    (index: number, deleteCount: number, ...added: TimberPiece[]) =>
+      setInputs((current) => ({
+        ...current,
+        pieces: [...current.pieces.slice(0, index), ...added, ...current.pieces.slice(index + deleteCount)],
+      })),
+    [setInputs],
+  );
+  const changePiece = useCallback(
+    (index: number, piece: TimberPiece) => splicePieces(index, 1, piece),
+    [splicePieces],
+  );
+  const removePiece = useCallback(
+    (index: number, piece: TimberPiece) => {
+      splicePieces(index, 1);
+      showUndo(`${getPieceName(piece, index)} removed`, () => splicePieces(index, 0, piece));
+    },
+    [splicePieces],
+  );
+
+  function clearPieces(): void {
+    splicePieces(0, pieces.length);
+    showUndo('List cleared', () => splicePieces(0, 0, ...pieces));
+    focusField('pieces.0.lengthMm');
+  }
+
+  const rows = isReadOnly ? pieces : [...pieces, undefined];
+  return (
+    <>
+      <Card>
+        {rows.map((piece, index) => (
+          <PieceRow
+            key={index}
+            index={index}
+            piece={piece}
+            hasNameField={hasNameFields}
+            onChange={changePiece}
+            onRemove={removePiece}
+          />
+        ))}
+        {!isReadOnly && pieces.length > 0 && (
+          <SwitchRow label="Name the pieces" isOn={hasNameFields} onChange={setHasNameFields} />
+        )}
+      </Card>
+      {!isReadOnly && pieces.length > 0 && (
+        <Button label="Clear the list" icon="trash-outline" variant="secondary" onPress={clearPieces} />
+      )}
+    </>
+  );
+}

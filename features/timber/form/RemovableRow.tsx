@@ -1,0 +1,50 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { FormContext } from '@/features/calculator/fields/form-context';
+
+/** Lines the button up with the fields' boxes, under their labels. */
+const BUTTON_OFFSET = 24;
+
+interface Props {
+  name: string;
+  /** Without it the button's space stays empty, so that the rows line up. */
+  onRemove: (() => void) | undefined;
+  children: ReactNode;
+}
+
+/** One line of fields with a remove button at its end. */
+export function RemovableRow({ name, onRemove, children }: Props): ReactElement {
+  const { isReadOnly } = use(FormContext);
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  return (
+    <View style={styles.row}>
+      <View style={styles.fields}>{children}</View>
+      {!isReadOnly && (
+        <View style={styles.button}>
+          {onRemove && (
+            <IconButton
+              icon="trash-outline"
+              label={`Remove ${name}`}
+              variant="plain"
+              tone="muted"
+              onPress={() => {
+                closeKeypad();
+                onRemove();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  fields: { flex: 1 },
+  button: { width: TOUCH_TARGET, marginTop: BUTTON_OFFSET, marginRight: -SPACING.md },
+});

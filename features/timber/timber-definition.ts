@@ -1,0 +1,74 @@
+import type { CalculatorDefinition, ErrorText } from '@/features/calculator/calculator-definition';
+import { timberModel } from '@/lib/calculators/models/timber';
+import {
+  MAX_STOCK_LENGTH_COUNT,
+  type TimberError,
+  type TimberInputs,
+  type TimberValue,
+} from '@/lib/calculators/timber-order';
+import type { LabelledValue } from '@/lib/reports/report';
+import { formatLength } from '@/lib/units/format-length';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { drawLayouts, findLayoutIndex, LAYOUTS_PER_PAGE } from './draw-layouts';
+import { formatSection, formatStockLength, getPieceName } from './timber-names';
+import { TIMBER_EXAMPLES } from './timber-presets';
+import { buildTimberReport } from './timber-report';
+
+function listTimberInputs(inputs: TimberInputs, units: UnitPreferences): LabelledValue[] {
+  const section = formatSection(inputs, units);
+  const stockLengthsMm = [...inputs.stockLengthsMm].sort((first, second) => first - second);
+  return [
+    ...(section === undefined ? [] : [{ label: 'Timber size', value: section }]),
+    {
+      label: 'Stock lengths',
+      value: stockLengthsMm.map((lengthMm) => formatStockLength(lengthMm, units)).join(', '),
+    },
+    { label: 'Saw kerf', value: formatLength(inputs.kerfMm, { ...units, precision: 'fine' }) },
+    ...inputs.pieces.map((piece, index) => ({
+      label: getPieceName(piece, index),
+      value: `${piece.quantity} × ${formatLength(piece.lengthMm, units)}`,
+    })),
+  ];
+}
+
+function describeTimberError(
+  error: TimberError,
+  inputs: TimberInputs,
+  units: UnitPreferences,
+): ErrorText | undefined {
+  if (error.code === 'piece_too_long') {
+    return {
+      title: `${getPieceName(inputs.pieces[error.pieceIndex], error.pieceIndex)} is too long`,
+      message: `Your longest stock is ${formatStockLength(error.longestStockMm, units)}. Add a longer one under Stock, or split the piece.`,
+    };
+  }
+  if (error.code !== 'out_of_range') return undefined;
+  if (error.field === 'pieces')
+    return { title: 'Nothing to cut yet', message: 'Type the first length below.' };
+  if (error.field === 'stockLengthsMm') {
+    return {
+      title: 'Choose your stock',
+      message: `Under Stock, pick from 1 to ${MAX_STOCK_LENGTH_COUNT} lengths that you can buy.`,
+    };
+  }
+  return undefined;
+}
+
+export const timberDefinition: CalculatorDefinition<TimberInputs, TimberValue, TimberError> = {
+  model: timberModel,
+  createExample: (unitSystem) => TIMBER_EXAMPLES[unitSystem],
+  buildReport: buildTimberReport,
+  listInputs: listTimberInputs,
+  listDrawings: (solution, units) =>
+    Array.from(
+      { length: Math.ceil(solution.value.layouts.length / LAYOUTS_PER_PAGE) },
+      (_, pageIndex) => (highlightId?: string) => drawLayouts(solution, pageIndex, units, highlightId),
+    ),
+  findDrawingIndex: (focusId, { value }) => {
+    const layoutIndex = findLayoutIndex(value.layouts, focusId);
+    return layoutIndex < 0 ? undefined : Math.floor(layoutIndex / LAYOUTS_PER_PAGE);
+  },
+  drawingPageName: 'Page',
+  describeError: describeTimberError,
+};
