@@ -118,7 +118,7 @@ func (s *Store) moveUpload(uploadPath string, clip Clip) error {
 
 // syncDirectory makes the directory's entries survive a power failure.
 func syncDirectory(path string) error {
-	directory, err := os.Open(path)
+	directory, err := os.Open(path) //nolint:gosec // The path is AUDIO_DIRECTORY or a user id in it.
 	if err != nil {
 		return err
 	}

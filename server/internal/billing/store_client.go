@@ -21,7 +21,7 @@ const maxStoreResponseBytes = 1 << 20
 // CallStore sends request, and decodes a successful response into result unless that is nil. Every
 // failure is a store_unavailable error; status is 0 if there was no response.
 func CallStore(client *http.Client, request *http.Request, result any) (status int, err error) {
-	response, err := client.Do(request)
+	response, err := client.Do(request) //nolint:gosec // The host is a store's fixed endpoint.
 	if urlError, ok := errors.AsType[*url.Error](err); ok {
 		// The URL holds the purchase token, which must stay out of the logs.
 		err = urlError.Err

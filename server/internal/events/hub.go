@@ -46,6 +46,7 @@ func (h *Hub) WaitForSockets() {
 	h.openSockets.Wait()
 }
 
+// subscribe starts with a rowsChanged signal, for the pushes made before the socket opened.
 func (h *Hub) subscribe(userID string) *subscriber {
 	added := &subscriber{rowsChanged: make(chan struct{}, 1), sessionsRevoked: make(chan struct{}, 1)}
 	h.mutex.Lock()
@@ -54,7 +55,7 @@ func (h *Hub) subscribe(userID string) *subscriber {
 		h.subscribersByUser[userID] = map[*subscriber]struct{}{}
 	}
 	h.subscribersByUser[userID][added] = struct{}{}
-	added.catchUp()
+	sendSignal(added.rowsChanged)
 	return added
 }
 
@@ -79,20 +80,16 @@ func (h *Hub) dispatchNotification(channel, userID string) {
 	}
 }
 
-func (h *Hub) catchUpSubscribers() {
+// signalAllSubscribers sends both signals, in place of any notifications that were missed.
+func (h *Hub) signalAllSubscribers() {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for _, subscribers := range h.subscribersByUser {
 		for recipient := range subscribers {
-			recipient.catchUp()
+			sendSignal(recipient.sessionsRevoked)
+			sendSignal(recipient.rowsChanged)
 		}
 	}
-}
-
-// catchUp sends both signals, for a subscriber that may have missed a notification.
-func (s *subscriber) catchUp() {
-	sendSignal(s.sessionsRevoked)
-	sendSignal(s.rowsChanged)
 }
 
 func sendSignal(signals chan struct{}) {

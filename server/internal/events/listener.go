@@ -39,7 +39,7 @@ func (h *Hub) listen(ctx context.Context) error {
 		return fmt.Errorf("listen: %w", err)
 	}
 	// PostgreSQL does not keep the notifications that were sent while nobody was listening.
-	h.catchUpSubscribers()
+	h.signalAllSubscribers()
 
 	for {
 		notification, err := connection.WaitForNotification(ctx)

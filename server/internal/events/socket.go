@@ -64,6 +64,10 @@ func (h *Hub) serveSocket(connection *websocket.Conn) int {
 	}
 	signals := h.subscribe(userID)
 	defer h.unsubscribe(userID, signals)
+	// A revocation between the first check and the subscription sent no signal.
+	if _, err := h.checkToken(token); err != nil {
+		return getCloseCode(err)
+	}
 
 	disconnected := make(chan struct{})
 	go func() {

@@ -36,17 +36,9 @@ type Client struct {
 	tb testing.TB
 }
 
-// Response is a response with its body read.
-type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
-
-	tb testing.TB
-}
-
 // NewClient returns a client without a session.
 func (e Endpoint) NewClient(tb testing.TB) *Client {
+	tb.Helper()
 	return &Client{Endpoint: e, Header: http.Header{}, tb: tb}
 }
 
@@ -83,18 +75,6 @@ func (c *Client) SwitchTo(endpoint Endpoint) *Client {
 	switched := *c
 	switched.Endpoint = endpoint
 	return &switched
-}
-
-// GetEntitlement reads the account's entitlement.
-func (c *Client) GetEntitlement() api.Entitlement {
-	c.tb.Helper()
-	return Decode[api.Entitlement](c.Get("/entitlement"))
-}
-
-// SubmitPurchase posts a store's token.
-func (c *Client) SubmitPurchase(store api.Store, token string) Response {
-	c.tb.Helper()
-	return c.Post("/billing/purchases", api.PurchaseRequest{Store: store, Token: token})
 }
 
 // Get sends a GET.
@@ -156,30 +136,4 @@ func (c *Client) TrySend(method, path string, body any) (Response, error) {
 		return response, nil
 	}
 	return response, validateResponse(request, response)
-}
-
-// RequireStatus fails the test unless the response has status.
-func (r Response) RequireStatus(status int) Response {
-	r.tb.Helper()
-	if r.Status != status {
-		r.tb.Fatalf("status is %d, expected %d; body: %s", r.Status, status, r.Body)
-	}
-	return r
-}
-
-// RequireError fails the test unless the response is an error with status and code.
-func (r Response) RequireError(status int, code api.ErrorCode) {
-	r.tb.Helper()
-	var body api.Error
-	require.NoError(r.tb, json.Unmarshal(r.RequireStatus(status).Body, &body))
-	require.Equal(r.tb, code, body.Code, body.Message)
-}
-
-// Decode returns the body of a successful response.
-func Decode[T any](response Response) T {
-	response.tb.Helper()
-	require.Less(response.tb, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
-	var body T
-	require.NoError(response.tb, json.Unmarshal(response.Body, &body))
-	return body
 }

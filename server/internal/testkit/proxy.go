@@ -1,6 +1,7 @@
 package testkit
 
 import (
+	"context"
 	"io"
 	"net"
 	"sync"
@@ -12,9 +13,10 @@ type Proxy struct {
 	// URL is the service's URL with the proxy's address.
 	URL string
 
-	mutex       sync.Mutex
-	isStopped   bool
-	connections []net.Conn
+	mutex        sync.Mutex
+	isStopped    bool
+	refusedCount int
+	connections  []net.Conn
 }
 
 // StartProxy starts forwarding to the host and port of serviceURL.
@@ -60,14 +62,22 @@ func (p *Proxy) Resume() {
 	p.isStopped = false
 }
 
+// CountRefusedConnections returns the number of connections that arrived while the proxy was stopped.
+func (p *Proxy) CountRefusedConnections() int {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	return p.refusedCount
+}
+
 func (p *Proxy) forwardConnection(client net.Conn, serviceAddress string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	if p.isStopped {
+		p.refusedCount++
 		_ = client.Close()
 		return
 	}
-	service, err := net.DialTimeout("tcp", serviceAddress, Timeout)
+	service, err := new(net.Dialer).DialContext(context.Background(), "tcp", serviceAddress)
 	if err != nil {
 		_ = client.Close()
 		return

@@ -12,7 +12,7 @@ import (
 	"storypole/server/internal/billing"
 )
 
-const pushTokenIssuer = "https://accounts.google.com"
+const googleIssuer = "https://accounts.google.com"
 
 type pushTokenClaims struct {
 	jwt.RegisteredClaims
@@ -55,7 +55,7 @@ func (s *Store) verifyPushToken(ctx context.Context, bearerToken string) error {
 	var claims pushTokenClaims
 	_, err := jwt.ParseWithClaims(bearerToken, &claims, findKey,
 		jwt.WithValidMethods([]string{jwt.SigningMethodRS256.Alg()}),
-		jwt.WithIssuer(pushTokenIssuer),
+		jwt.WithIssuer(googleIssuer),
 		jwt.WithAudience(s.credentials.PushAudience),
 		jwt.WithExpirationRequired(),
 	)
