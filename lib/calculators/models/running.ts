@@ -16,13 +16,14 @@ export const runningModel: CalculatorModel<RunningInputs, RunningValue, RunningE
       z.object({
         id: z.string(),
         lengthMm: z.number(),
+        quantity: z.number().optional(),
         label: z.string().optional(),
         audioId: z.string().optional(),
       }),
     ),
   }),
   calculate: calculateRunning,
-  formatSummary: ({ segments }, { totalMm }, units) =>
-    `${formatLength(totalMm, units)} in ${formatCount(segments.length, 'segment')}`,
+  formatSummary: (_inputs, { marksMm, totalMm }, units) =>
+    `${formatLength(totalMm, units)} in ${formatCount(marksMm.length, 'segment')}`,
   listMaterials: () => [],
 };

@@ -1,0 +1,1 @@
+export { SetOutScreen as default } from '@/features/set-out/SetOutScreen';

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { showSpeechError } from '@/features/audio/show-speech-error';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
+import { useUnits } from '@/features/preferences/use-units';
+import { useServices } from '@/features/services/services-context';
+import { useKeepAwake } from '@/features/services/use-keep-awake';
+import type { RunningValue } from '@/lib/calculators/running';
+
+import type { RunningPartProps } from './running-context';
+import { getSegmentFieldId, listUtterances } from './segment-text';
+
+interface ReadAloud {
+  isReading: boolean;
+  startReading(): void;
+  stopReading(): void;
+}
+
+/** Speaks each segment, lighting it on the drawing, then the total. An edit or `isBlocked` stops it. */
+export function useReadAloud({ inputs, value, select }: RunningPartProps, isBlocked: boolean): ReadAloud {
+  const { speech } = useServices();
+  const units = useUnits();
+  const isScreenActive = useIsScreenActive();
+  const [reading, setReading] = useState<{ value: RunningValue; texts: string[] }>();
+  const selectSegment = useEffectEvent(select);
+  if (reading && (reading.value !== value || isBlocked || !isScreenActive)) setReading(undefined);
+  useKeepAwake(reading !== undefined);
+
+  useEffect(() => {
+    if (!reading) return;
+    const controller = new AbortController();
+    async function speakTexts(texts: string[]): Promise<void> {
+      for (const [index, text] of texts.entries()) {
+        selectSegment(getSegmentFieldId(index));
+        await speech.speakText(text, controller.signal);
+        if (controller.signal.aborted) return;
+      }
+    }
+    void speakTexts(reading.texts)
+      .catch(showSpeechError)
+      .then(() => setReading((current) => (current === reading ? undefined : current)));
+    return () => {
+      controller.abort();
+      selectSegment(undefined);
+    };
+  }, [speech, reading]);
+
+  return {
+    isReading: reading !== undefined,
+    startReading: () =>
+      setReading(value && { value, texts: listUtterances(inputs.segments, value.totalMm, units) }),
+    stopReading: () => setReading(undefined),
+  };
+}

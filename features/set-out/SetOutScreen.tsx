@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { AccentContext } from '@/components/theme';
+import { SPACING } from '@/constants/theme';
+import { useKeepAwake } from '@/features/services/use-keep-awake';
+import { formatCount } from '@/lib/units/format-number';
+
+import { MarkView } from './MarkView';
+import { moveMarkIndex, useSetOutStore, type SetOut } from './set-out-store';
+import { SetOutFooter } from './SetOutFooter';
+import { useMarkVoice } from './use-mark-voice';
+
+const TITLE = 'Set-out marks';
+const INTERVALS = [
+  { value: 0, label: 'On tap' },
+  { value: 5, label: 'Every 5 s' },
+  { value: 10, label: 'Every 10 s' },
+];
+
+function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
+  const markIndex = useSetOutStore((state) => state.markIndex);
+  const voice = useMarkVoice(setOut, markIndex);
+  const mark = setOut.marks[markIndex];
+  const restartList = (): void => moveMarkIndex(-markIndex);
+  useKeepAwake(mark !== undefined);
+
+  return (
+    <Screen
+      title={TITLE}
+      headerAction={
+        <IconButton
+          icon={voice.isOn ? 'volume-high' : 'volume-mute-outline'}
+          label={voice.isOn ? 'Stop reading aloud' : 'Read aloud'}
+          tone={voice.isOn ? 'accent' : 'default'}
+          onPress={voice.toggleVoice}
+        />
+      }
+      footer={<SetOutFooter markIndex={markIndex} markCount={setOut.marks.length} />}
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {mark ? (
+          <>
+            <MarkView setOut={setOut} mark={mark} markIndex={markIndex} />
+            <SegmentedControl
+              label="Go to the next mark"
+              options={INTERVALS.map((option) => ({
+                ...option,
+                isLocked: voice.isLocked && option.value > 0,
+              }))}
+              value={voice.intervalSeconds}
+              onChange={voice.setIntervalSeconds}
+            />
+            <View style={styles.row}>
+              <Button
+                label="Start again"
+                variant="plain"
+                isDisabled={markIndex === 0}
+                onPress={restartList}
+                style={SCREEN_STYLES.fill}
+              />
+              {voice.isOn && (
+                <Button
+                  label="Say it again"
+                  variant="plain"
+                  onPress={voice.repeatMark}
+                  style={SCREEN_STYLES.fill}
+                />
+              )}
+            </View>
+          </>
+        ) : (
+          <EmptyState
+            icon="checkmark-done"
+            title="All marked out"
+            hint={`${setOut.title}: ${formatCount(setOut.marks.length, 'mark')} ${setOut.origin}.`}
+            action={{ label: 'Start again', icon: 'refresh', onPress: restartList }}
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function SetOutScreen(): ReactElement {
+  const setOut = useSetOutStore((state) => state.setOut);
+  if (!setOut || setOut.marks.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="locate-outline"
+          title="No marks to set out"
+          hint="Open a calculator’s Marks tab and tap “Set out the marks”."
+          action={{ label: 'Choose a tool', onPress: () => router.dismissTo('/') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AccentContext value={setOut.accent}>
+      <SetOutView setOut={setOut} />
+    </AccentContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', marginTop: -SPACING.sm },
+});

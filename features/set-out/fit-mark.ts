@@ -1,0 +1,21 @@
+import { measureText } from '@/lib/diagram/text-metrics';
+
+/** The size of a fraction, relative to the whole number before it. */
+export const FRACTION_SCALE = 0.62;
+
+export interface FittedMark {
+  wholeText: string;
+  /** Includes its leading space. Empty unless the mark has both a whole number and a fraction. */
+  fractionText: string;
+  fontSize: number;
+}
+
+/** Finds the largest size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
+export function fitMark(text: string, width: number, maxFontSize: number): FittedMark {
+  const fractionText = / \d+\/\d+″$/.exec(text)?.[0] ?? '';
+  const wholeText = text.slice(0, text.length - fractionText.length);
+  // Tabular figures share one width, which that of the zero bounds.
+  const measureEms = (part: string): number => measureText(part.replace(/\d/g, '0'), 1);
+  const widthEms = measureEms(wholeText) + measureEms(fractionText) * FRACTION_SCALE;
+  return { wholeText, fractionText, fontSize: Math.min(maxFontSize, Math.floor(width / widthEms)) };
+}

@@ -1,0 +1,29 @@
+import type { MemoryServer } from '@/dev/memory-server/memory-server';
+import type { ClipStore } from '@/lib/audio/clip-store';
+import type { FetchClip } from '@/lib/audio/clip-transfer';
+
+/** Bytes that the server accepts as MP4. `content` tells clips apart. */
+export function createClipBytes(content: string) {
+  return new Uint8Array(Buffer.from(`\0\0\0\x18ftypM4A \xff\xfe${content}`, 'latin1'));
+}
+
+export function createMemoryClipStore(): ClipStore {
+  const clips = new Map<string, Uint8Array<ArrayBuffer>>();
+  return {
+    listIds: async () => [...clips.keys()],
+    importRecording: async (clipId, recordingUri) => void clips.set(clipId, createClipBytes(recordingUri)),
+    writeClip: async (clipId, bytes) => void clips.set(clipId, bytes),
+    async readClip(clipId) {
+      const bytes = clips.get(clipId);
+      if (!bytes) throw new Error(`The store has no clip ${clipId}`);
+      return new Blob([bytes]);
+    },
+    findUri: async (clipId) => (clips.has(clipId) ? `memory:${clipId}` : null),
+    deleteClip: async (clipId) => void clips.delete(clipId),
+    deleteAll: async () => clips.clear(),
+  };
+}
+
+export function createMemoryFetch(server: MemoryServer): FetchClip {
+  return (url, request) => server.handleRequest(new Request(url, request));
+}
