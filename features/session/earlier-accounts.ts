@@ -1,4 +1,5 @@
 import type { User } from '@/lib/api/api-types';
+import { copyClips } from '@/lib/audio/clip-store';
 import type { Services } from '@/lib/services/services';
 import { importLocalRows } from '@/lib/sync/reupload';
 
@@ -20,6 +21,7 @@ export async function importEarlierAccount(
 ): Promise<void> {
   if (!account.user.isEmailVerified)
     throw new Error('account.user.isEmailVerified must be true for an import');
+  await copyClips(services.openClipStore(earlierUserId), services.openClipStore(account.user.id));
   const source = await openAccountDatabase(services, earlierUserId);
   try {
     await importLocalRows(source, account.database);

@@ -11,6 +11,7 @@ export async function removeAccountData(services: Services, userId: string): Pro
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getAccountKey(userId, ''))));
   await services.secrets.delete(getTokenKey(userId));
   await deleteLocalDatabase(services.databases, userId);
+  await services.openClipStore(userId).deleteAll();
   await AsyncStorage.removeItem(REMOVING_USER_ID_KEY);
 }
 

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { clearUploadLog } from '@/features/audio/upload-log';
 import { createApiClient, type ApiClient } from '@/lib/api/api-client';
 import type { ApiResult } from '@/lib/api/api-failure';
 import type { Session, User } from '@/lib/api/api-types';
@@ -106,7 +107,12 @@ export class SessionManager {
   private activateAccount(parts: Omit<Account, 'api' | 'syncEngine'>): void {
     const { token, database } = parts;
     const api = token === null ? this.api : this.api.withToken(token);
-    const syncEngine = createSyncEngine({ database, api, onUnauthorized: () => this.expireToken(token) });
+    const syncEngine = createSyncEngine({
+      database,
+      api,
+      onUnauthorized: () => this.expireToken(token),
+      onServerRestore: () => clearUploadLog(parts.user.id),
+    });
     this.store.setState({ account: { ...parts, api, syncEngine } });
     if (token !== null) syncEngine.start();
   }

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/Overlay';
+import { AudioSync } from '@/features/audio/AudioSync';
 import { EntitlementRefresher } from '@/features/entitlement/EntitlementRefresher';
 import { usePreferenceSync } from '@/features/preferences/use-preference-sync';
 import { AccountProvider } from '@/features/session/AccountProvider';
@@ -28,6 +29,7 @@ export function AccountLayout(): ReactElement | null {
   return (
     <AccountProvider key={account.user.id} account={account}>
       <AccountTasks />
+      <AudioSync />
       <EarlierDataOffer />
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false }} />
