@@ -1,15 +1,9 @@
 import { SAMPLE_CLIENT, SAMPLE_JOB } from '@/test/database/sample-values';
+import { SAMPLE_DECK_CALCULATION } from '@/test/sample-deck';
 
 import { getField } from '../support/calculator';
 import { expect, type ServerAccount } from '../support/fixtures';
-import {
-  chooseJobOption,
-  DECK_CALCULATION,
-  getButton,
-  insertDeckJob,
-  insertEntry,
-  insertTimer,
-} from '../support/jobs';
+import { chooseJobOption, getButton, insertDeckJob, insertEntry, insertTimer } from '../support/jobs';
 import { defineScreenshots } from '../support/screenshots';
 
 const LONG_NAME = 'Heritage verandah restoration and rear extension, stage two, including stairs';
@@ -27,7 +21,7 @@ async function insertJobs(account: ServerAccount) {
     siteAddress: 'Unit 12, 1480 Old Sample Mountain Road, Sample Valley',
   });
   await account.insertRow('calculations', {
-    ...DECK_CALCULATION,
+    ...SAMPLE_DECK_CALCULATION,
     jobId: longJob.id,
     kind: 'arch',
     title: 'Entry arch',

@@ -1,28 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { addCalendarDays, createInstant, getCalendarDate } from '@/lib/time/calendar-date';
-import {
-  SAMPLE_CALCULATION,
-  SAMPLE_CLIENT,
-  SAMPLE_JOB,
-  SAMPLE_TIME_ENTRY,
-} from '@/test/database/sample-values';
+import { SAMPLE_CLIENT, SAMPLE_JOB, SAMPLE_TIME_ENTRY } from '@/test/database/sample-values';
+import { SAMPLE_DECK_CALCULATION } from '@/test/sample-deck';
 
 import type { ServerAccount } from './fixtures';
-
-export const DECK_CALCULATION = {
-  ...SAMPLE_CALCULATION,
-  kind: 'deck',
-  title: 'Main deck',
-  inputs: {
-    schemaVersion: 1,
-    mode: 'count',
-    spanMm: 4186,
-    boardWidthMm: 86,
-    boardCount: 46,
-    hasEndGaps: false,
-  },
-};
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -84,7 +66,7 @@ export async function insertDeckJob(account: ServerAccount, lastDate = getCalend
     clientId: client.id,
     notes: 'Merbau 86 × 19, hidden fixings. Gate code is on the meter box.',
   });
-  await account.insertRow('calculations', { ...DECK_CALCULATION, jobId: job.id });
+  await account.insertRow('calculations', { ...SAMPLE_DECK_CALCULATION, jobId: job.id });
   await insertEntry(account, job.id, lastDate, 480, 'Lay boards');
   await insertEntry(account, job.id, addCalendarDays(lastDate, -1), 390, 'Joists and blocking');
   await insertEntry(account, job.id, addCalendarDays(lastDate, -2), 420, 'Posts and bearers');

@@ -10,22 +10,9 @@ import {
   SAMPLE_TIME_ENTRY,
 } from '@/test/database/sample-values';
 import { renderApp } from '@/test/render-app';
+import { SAMPLE_DECK_CALCULATION } from '@/test/sample-deck';
 
-const DECK = {
-  ...SAMPLE_CALCULATION,
-  kind: 'deck',
-  title: 'Main deck',
-  inputs: {
-    schemaVersion: 1,
-    mode: 'count',
-    spanMm: 1000,
-    boardWidthMm: 86,
-    boardCount: 11,
-    hasEndGaps: false,
-  },
-};
-
-function seedJob(changes = {}, calculation = DECK) {
+function seedJob(changes = {}, calculation = SAMPLE_DECK_CALCULATION) {
   return (database) =>
     database.write(async (transaction) => {
       const client = await transaction.insert('clients', { ...SAMPLE_CLIENT, phone: '0491 570 006' });
@@ -182,7 +169,7 @@ describe('the job detail', () => {
   });
 
   test('explains a calculation of an unknown kind', async () => {
-    await renderJob({ seed: seedJob({}, { ...DECK, kind: 'arch' }) });
+    await renderJob({ seed: seedJob({}, { ...SAMPLE_DECK_CALCULATION, kind: 'arch' }) });
     expect(await screen.findByText('Update Storypole to open this')).toBeVisible();
   });
 

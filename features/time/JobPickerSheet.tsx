@@ -22,6 +22,7 @@ export function JobPickerSheet({ title, selectedJobId, onSelect, onClose }: Prop
         selectedJobId={selectedJobId}
         isJobLocked={(jobId) => !isAllowed(getLogHoursAction(jobId))}
         onSelect={({ id }) => {
+          if (id === selectedJobId) return onClose();
           if (!requireAccess(getLogHoursAction(id))) return;
           onClose();
           onSelect(id);

@@ -26,6 +26,16 @@ export function createInstant(date: string, clockTime: string): Date {
   return parseISO(`${date}T${clockTime}`);
 }
 
+/**
+ * An instant near `now` whose clock shows `clockTime`, for a picker that takes a `Date`. If a
+ * daylight-saving change skips that time today, it is tomorrow's.
+ */
+export function createClockInstant(clockTime: string, now: Date): Date {
+  const today = getCalendarDate(now);
+  const instant = createInstant(today, clockTime);
+  return getClockTime(instant) === clockTime ? instant : createInstant(addCalendarDays(today, 1), clockTime);
+}
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return getCalendarDate(addDays(parseISO(date), dayCount));
 }

@@ -7,10 +7,7 @@ import { useTheme } from '@/components/theme';
 import { SelectField } from '@/features/jobs/shared/SelectField';
 import { useServices } from '@/features/services/services-context';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
-import { createInstant, getCalendarDate, getClockTime } from '@/lib/time/calendar-date';
-
-/** No time zone changes its clocks on this date, so every clock time exists on it. */
-const CLOCK_REFERENCE_DATE = '2021-06-15';
+import { createClockInstant, createInstant, getCalendarDate, getClockTime } from '@/lib/time/calendar-date';
 
 interface Props {
   mode: 'date' | 'time';
@@ -41,7 +38,7 @@ export function DateTimeField({
   const [selection, setSelection] = useState<Date | null>(null);
   const isDate = mode === 'date';
   const text = value ?? defaultValue;
-  const instant = isDate ? createInstant(text, '12:00') : createInstant(CLOCK_REFERENCE_DATE, text);
+  const instant = isDate ? createInstant(text, '12:00') : createClockInstant(text, new Date());
   const pickerProps = { mode, label, colorScheme: scheme, accentColor: accent };
 
   function confirmSelection(date: Date): void {
