@@ -28,6 +28,8 @@ function applyEdit(row: SyncRow, { payload, baseValues }: OutboxEntry): SyncRow 
   return {
     ...row,
     ...(baseValues ? pickFields(payload, Object.keys(baseValues)) : payload),
+    // Another device's delete would hide the edit, so it waits until the server has merged the two.
+    ...(payload.deletedAt === null && { deletedAt: null }),
     updatedAt: editedAt > row.updatedAt ? editedAt : row.updatedAt,
   };
 }

@@ -85,6 +85,20 @@ describe('pull', () => {
     expect(await device.listJobs()).toMatchObject([{ notes: 'Typed meanwhile' }]);
   });
 
+  test('a delete from another device does not hide an edit that is still in the outbox', async () => {
+    const job = await device.insertJob();
+    await device.engine.syncNow();
+    const second = await createTestDevice(api);
+    await second.engine.syncNow();
+    await second.database.write((transaction) => transaction.softDelete('jobs', job.id));
+    await second.engine.syncNow();
+    await device.updateJob(job, { name: 'x'.repeat(81) });
+
+    await device.engine.syncNow();
+
+    expect(await device.listJobs()).toMatchObject([{ deletedAt: null }]);
+  });
+
   test('a pull that fails midway keeps its pages and resumes after them', async () => {
     const jobs = await Promise.all([device.insertJob(), device.insertJob()]);
     await device.engine.syncNow();

@@ -5,6 +5,7 @@ import { createSyncEngine, type SyncEngine, type SyncStatus } from '@/lib/sync/s
 import { getValue } from '@/test/api/test-account';
 
 import { CRASH_MESSAGE, createCrashingDatabaseService } from './crashing-database-service';
+import { createFaultyFetch, DeviceAudio } from './device-audio';
 import { FaultyNetwork, type NetworkHooks } from './faulty-network';
 import type { SimulatedAccount, SimulatedServer, World } from './world';
 
@@ -19,21 +20,24 @@ export interface OpenEditor {
 export class Device {
   readonly name: string;
   readonly world: World;
+  readonly audioByAccount = new Map<SimulatedAccount, DeviceAudio>();
   account!: SimulatedAccount;
+  audio!: DeviceAudio;
   database!: LocalDatabase;
   /** Keeps the row that it loaded while syncs change the stored row. */
   editor: OpenEditor | null = null;
+  private readonly server: SimulatedServer;
   private readonly clockSkewMs: number;
   private readonly databaseService = createCrashingDatabaseService();
   private readonly network: FaultyNetwork;
   private readonly api: ApiClient;
   private readonly tokens = new Map<SimulatedAccount, string>();
-  private readonly userIds = new Set<string>();
   private engine: SyncEngine | null = null;
 
   constructor(name: string, world: World, server: SimulatedServer) {
     this.name = name;
     this.world = world;
+    this.server = server;
     this.clockSkewMs = world.choose(CLOCK_SKEWS_MS) ?? 0;
     this.network = new FaultyNetwork(world, server.adapter);
     this.api = createApiClient({ baseUrl: server.url, transport: { adapter: this.network.adapter } });
@@ -42,8 +46,9 @@ export class Device {
   /** Starts the app afresh on the file of `account`. */
   async openAccount(account: SimulatedAccount): Promise<void> {
     await this.database?.close();
-    if (!this.userIds.has(account.user.id)) this.tokens.set(account, account.token);
-    this.userIds.add(account.user.id);
+    if (!this.audioByAccount.has(account)) this.tokens.set(account, account.token);
+    this.audio = this.audioByAccount.get(account) ?? new DeviceAudio();
+    this.audioByAccount.set(account, this.audio);
     this.account = account;
     this.editor = null;
     this.engine = null;
@@ -74,20 +79,29 @@ export class Device {
     await this.openAccount(this.account);
   }
 
+  transferClips({ hasFaults = false } = {}): Promise<void> {
+    const fetchClip = hasFaults
+      ? createFaultyFetch(this.world, this.server.fetchClip)
+      : this.server.fetchClip;
+    return this.audio.transferClips(this.database, { ...this.server, fetchClip }, this.account.token);
+  }
+
   async deleteFiles(): Promise<void> {
     await this.database.close();
-    for (const userId of this.userIds) await deleteLocalDatabase(this.databaseService, userId);
+    for (const { user } of this.audioByAccount.keys())
+      await deleteLocalDatabase(this.databaseService, user.id);
   }
 
   private async createEngine(): Promise<SyncEngine> {
-    const { account, database } = this;
+    const { account, audio, database } = this;
     const token = this.tokens.get(account) ?? (await getValue(this.api.logIn(account.credentials))).token;
     this.tokens.set(account, token);
     const onUnauthorized = (): void => {
       this.tokens.delete(account);
       this.engine = null;
     };
-    return createSyncEngine({ database, api: this.api.withToken(token), onUnauthorized });
+    const onServerRestore = (): void => audio.clearUploadLog();
+    return createSyncEngine({ database, api: this.api.withToken(token), onUnauthorized, onServerRestore });
   }
 }
 

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 
 import type { ApiClient } from '@/lib/api/api-client';
+import { findClipIds } from '@/lib/audio/clip-references';
 import type { SyncRow } from '@/lib/database/rows';
 import { listFailedEntries } from '@/lib/sync/failed-entries';
 import { getValue } from '@/test/api/test-account';
+import { createClipBytes } from '@/test/measuring/memory-clips';
 
 import type { Device } from './device';
 import {
@@ -13,11 +15,12 @@ import {
   assertSnapshotsAreEqual,
   readDeviceSnapshot,
   readServerSnapshot,
+  type Snapshot,
 } from './invariants';
 import { discardEntry } from './user-actions';
 import type { SimulatedAccount } from './world';
 
-/** Syncs `account` on every device without faults, and checks invariants 1, 2, 5 and 6. */
+/** Syncs `account` on every device without faults, and checks invariants 1, 2, 5, 6 and 7. */
 export async function verifyIdleAccount(
   account: SimulatedAccount,
   otherAccount: SimulatedAccount,
@@ -46,6 +49,21 @@ export async function verifyIdleAccount(
   assertNoForeignData(server, otherAccount);
   for (const { name, database } of [...devices, freshDevice]) {
     assertSnapshotsAreEqual(`Invariant 2 on ${name}`, await readDeviceSnapshot(database), server);
+  }
+  for (const device of [...devices, freshDevice]) await device.transferClips();
+  await assertClipsAreIntact(server, devices, freshDevice);
+}
+
+async function assertClipsAreIntact(server: Snapshot, devices: Device[], freshDevice: Device): Promise<void> {
+  for (const clipId of findClipIds(Object.values(server).filter((row) => row.deletedAt === null))) {
+    const holders = [freshDevice, ...devices.filter(({ audio }) => audio.unconfirmedIds.has(clipId))];
+    let clip: Blob | null = null;
+    for (const { audio } of holders) clip ??= await audio.clips.readClip(clipId).catch(() => null);
+    assert(clip, `Invariant 7: clip ${clipId} is missing`);
+    assert(
+      Buffer.from(await clip.arrayBuffer()).equals(createClipBytes(clipId)),
+      `Invariant 7: clip ${clipId} differs`,
+    );
   }
 }
 

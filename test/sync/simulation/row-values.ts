@@ -12,7 +12,7 @@ import type { Device } from './device';
 const SAMPLE_VALUES = {
   clients: SAMPLE_CLIENT,
   jobs: SAMPLE_JOB,
-  calculations: SAMPLE_CALCULATION,
+  calculations: { ...SAMPLE_CALCULATION, kind: 'running' },
   time_entries: SAMPLE_TIME_ENTRY,
 };
 
@@ -22,7 +22,10 @@ const CHANGE_FACTORIES: Record<ContentTableName, ((device: Device) => JsonObject
   jobs: [(device) => ({ name: createText(device) }), (device) => ({ notes: createText(device) })],
   calculations: [
     (device) => ({ title: createText(device) }),
-    (device) => ({ inputs: { label: createText(device) }, results: { total: device.world.getInteger(100) } }),
+    (device) => ({
+      inputs: { segments: [{ audioId: device.audio.recordClip(device.world) }] },
+      results: { total: device.world.getInteger(100) },
+    }),
   ],
   time_entries: [
     (device) => ({ task: createText(device) }),

@@ -18,7 +18,16 @@ import { insertRow, runUserAction } from './user-actions';
 import type { SimulatedAccount, SimulatedServer, World } from './world';
 
 const STEP_COUNT = 60;
-const STEP_WEIGHTS = { useApp: 50, sync: 34, crash: 5, switchAccount: 3, replay: 3, backUp: 2, restore: 3 };
+const STEP_WEIGHTS = {
+  useApp: 50,
+  sync: 34,
+  transferClips: 6,
+  crash: 5,
+  switchAccount: 3,
+  replay: 3,
+  backUp: 2,
+  restore: 3,
+};
 
 /** Runs three devices and two accounts through random steps. Throws if an invariant is violated. */
 export async function runSimulation(world: World, server: SimulatedServer): Promise<void> {
@@ -75,6 +84,8 @@ class Scenario {
       case 'crash':
         await device.crashDuringSync(this.createHooks(device));
         return assertPendingEditsAreVisible(device.database);
+      case 'transferClips':
+        return device.transferClips({ hasFaults: true });
       case 'switchAccount':
         return device.openAccount(this.accounts[device.account === this.accounts[0] ? 1 : 0]);
       case 'replay':
@@ -105,6 +116,8 @@ class Scenario {
   private async restoreServer(): Promise<void> {
     await this.callDevRoute('/dev/restore');
     this.appliedPushes = [];
+    for (const device of this.devices)
+      device.audioByAccount.forEach((audio) => audio.markUploadsUnconfirmed());
   }
 
   private async callDevRoute(url: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { FetchClip } from '@/lib/audio/clip-transfer';
 import { createRandom, pickIndex } from '@/lib/calculators/cut-list/random';
 import type { TestAccount } from '@/test/api/test-account';
 
@@ -8,6 +9,7 @@ import type { Ledger } from './ledger';
 export interface SimulatedServer {
   url: string;
   adapter: AxiosAdapter;
+  fetchClip: FetchClip;
 }
 
 export interface SimulatedAccount extends TestAccount {
