@@ -1,8 +1,7 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { AppRoot } from '@/features/shell/AppRoot';
+import { registerRootComponent } from 'expo';
 
 import { BillingPanel } from './BillingPanel';
 import { createDevServices } from './dev-services';

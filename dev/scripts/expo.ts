@@ -1,7 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 
 import type { DevPorts } from '../ports';
-
 import { startProcess } from './processes';
 
 /** Runs the Expo CLI without its online checks, which need the internet and an account. */

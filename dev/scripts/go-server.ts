@@ -3,20 +3,18 @@ import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import type { DevPorts } from '../ports';
-
 import { isListening } from './network';
 import { PROJECT_DIRECTORY, requireSuccess, SetupError, startProcess } from './processes';
 
-/** Like `psql` without arguments, this connects to the local server as the current user. */
-export const DEFAULT_DATABASE_URL = 'postgres:///storypole_dev';
+export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/storypole_dev';
 const DEFAULT_REDIS_URL = 'redis://localhost:6379';
 const DEV_JWT_SECRET = 'storypole-dev-secret-that-no-deployment-may-use';
 const POLL_INTERVAL_MS = 100;
 
-const POSTGRES_HELP = `The server could not start; its error is above. If it could not connect to PostgreSQL:
-  - Start PostgreSQL.
-  - Give your user a role that can create databases: sudo -u postgres createuser --createdb "$USER"
-  - Or name another server: DATABASE_URL=postgres://user:password@localhost:5432/storypole_dev`;
+const START_FAILURE_HELP = `The server stopped; its error is above. If PostgreSQL refused the connection:
+  - Give the password of the postgres role: PGPASSWORD=…
+  - Or create that role, which Homebrew's PostgreSQL lacks: createuser --superuser postgres
+  - Or name another role or server in DATABASE_URL (TEST_DATABASE_URL for tests).`;
 
 export interface GoServerOptions {
   ports: DevPorts;
@@ -31,7 +29,20 @@ export interface GoServerOptions {
 export async function startGoServer(options: GoServerOptions): Promise<ChildProcess> {
   const { ports, publicHost, databaseUrl, dataDirectory } = options;
   const redisUrl = process.env.REDIS_URL ?? DEFAULT_REDIS_URL;
-  await warnIfRedisIsDown(redisUrl);
+  const postgresAddress = await findUnreachableAddress(databaseUrl, 5432);
+  if (postgresAddress) {
+    throw new SetupError(
+      `PostgreSQL is not answering at ${postgresAddress}. Start it, or set DATABASE_URL ` +
+        '(TEST_DATABASE_URL for tests). "npm run dev:memory" needs no database.',
+    );
+  }
+  const redisAddress = await findUnreachableAddress(redisUrl, 6379);
+  if (redisAddress) {
+    console.warn(
+      `Redis is not answering at ${redisAddress}. Start it, or set REDIS_URL. ` +
+        'Until then the app works, but the background sweeps do not run.',
+    );
+  }
 
   // `go run` would not pass a termination signal on to the server.
   const binaryPath = join(dataDirectory, 'server');
@@ -53,18 +64,16 @@ export async function startGoServer(options: GoServerOptions): Promise<ChildProc
     },
   });
   while (!(await isListening('localhost', ports.api))) {
-    if (server.exitCode !== null) throw new SetupError(POSTGRES_HELP);
+    if (server.exitCode !== null) throw new SetupError(START_FAILURE_HELP);
     await delay(POLL_INTERVAL_MS);
   }
   return server;
 }
 
-async function warnIfRedisIsDown(redisUrl: string): Promise<void> {
-  const { hostname, port } = new URL(redisUrl);
-  const redisPort = Number(port || 6379);
-  if (await isListening(hostname, redisPort)) return;
-  console.warn(
-    `Redis is not answering at ${hostname}:${redisPort}. Start it, or set REDIS_URL. ` +
-      'Until then the app works, but the background sweeps do not run.',
-  );
+/** The TCP address in `serviceUrl`, if nothing listens there. A Unix socket is not checked. */
+async function findUnreachableAddress(serviceUrl: string, defaultPort: number): Promise<string | undefined> {
+  const url = URL.parse(serviceUrl);
+  if (!url?.hostname) return undefined;
+  const port = Number(url.port || defaultPort);
+  return (await isListening(url.hostname, port)) ? undefined : `${url.hostname}:${port}`;
 }

@@ -3,7 +3,6 @@ import { connect } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
 import { DEFAULT_API_PORT, getDevPorts, type DevPorts } from '../ports';
-
 import { SetupError } from './processes';
 
 const CONNECT_TIMEOUT_MS = 2_000;

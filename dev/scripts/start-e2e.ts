@@ -15,9 +15,9 @@ import { startMailSink } from './mail-sink';
 import { findDevPorts } from './network';
 import { addExitHandler, requireSuccess, runScript } from './processes';
 
-/** The URL of `databaseName` on the server that `DATABASE_URL` names. */
+/** The URL of `databaseName` on the server that `TEST_DATABASE_URL` names. */
 function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const url = new URL(process.env.TEST_DATABASE_URL ?? DEFAULT_DATABASE_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
 }

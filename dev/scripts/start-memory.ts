@@ -1,12 +1,12 @@
 // `npm run dev:memory`: the app against the in-memory server, without Go, PostgreSQL or Redis.
-import { SWITCHES_PATH } from '../memory-server/memory-server';
-import { startMemoryServer } from '../memory-server/start-memory-server';
 
 import { startExpo } from './expo';
 import { printSignInLink } from './mail-sink';
 import { findDevPorts } from './network';
 import { requireSuccess, runScript } from './processes';
 import { seedTestLogins } from './seed-logins';
+import { SWITCHES_PATH } from '../memory-server/memory-server';
+import { startMemoryServer } from '../memory-server/start-memory-server';
 
 runScript(async () => {
   const ports = await findDevPorts();

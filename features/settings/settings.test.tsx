@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openAccountDatabase } from '@/features/session/account';
 import { getDatabaseFileName } from '@/lib/database/local-database';
@@ -130,7 +130,7 @@ describe('conflicts', () => {
       payload,
       baseValues,
     };
-    await getValue(app.account.api.pushMutations({ lastHeadVersion: 0, mutations: [mutation] }));
+    await act(() => getValue(app.account.api.pushMutations({ lastHeadVersion: 0, mutations: [mutation] })));
     await screen.findByText('Mine');
     return app;
   }
@@ -172,9 +172,9 @@ describe('leaving', () => {
 
   test('sign-out revokes the session, and offers no Continue offline', async () => {
     const app = await renderApp({ url: '/settings' });
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await screen.findByText('All your work is synced.');
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await screen.findByText('Welcome');
     expect(screen.queryByText('Continue offline')).toBeNull();
     await waitForAsync(async () => expect(await app.account.api.getAccount()).toMatchObject({ ok: false }));
@@ -182,7 +182,7 @@ describe('leaving', () => {
 
   test('sign-out warns about unsynced work, which syncs after the next sign-in', async () => {
     const app = await launchWithUnsyncedJob();
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await screen.findByText(/1 change not synced yet/);
     await pressButton('Sign out anyway');
     await screen.findByText('Welcome');
@@ -193,17 +193,17 @@ describe('leaving', () => {
 
   test('sign-out can erase the local copy', async () => {
     const app = await renderApp({ url: '/settings', seed: insertJob });
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await screen.findByText('All your work is synced.');
     await pressControl('switch', 'Erase this phone’s copy');
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await screen.findByText('Welcome');
     await expectNoLocalData(app);
   });
 
   test('deletion warns a subscriber, and removes the account from the server and the phone', async () => {
     const app = await renderApp({ url: '/settings', seed: insertJob });
-    await pressButton('Delete account');
+    await pressButton(/Delete account/);
     await screen.findByText(/the App Store will keep billing you/);
     await pressControl('switch', 'I know this can’t be undone');
     await pressButton('Delete everything');
@@ -214,7 +214,7 @@ describe('leaving', () => {
 
   test('deletion without signal erases nothing', async () => {
     await launchWithUnsyncedJob();
-    await pressButton('Delete account');
+    await pressButton(/Delete account/);
     await pressControl('switch', 'I know this can’t be undone');
     await pressButton('Delete everything');
     await screen.findByText(/Check your signal/);
