@@ -1,3 +1,7 @@
+import { WALL_PRESETS } from '@/features/wall/wall-presets';
+import { wallModel } from '@/lib/calculators/models/wall';
+import { serializeInputs } from '@/lib/calculators/saved-calculation';
+
 import { chooseOption, fillFields, getField, pressKey } from '../support/calculator';
 import { expect } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
@@ -32,9 +36,11 @@ defineScreenshots('wall', {
     await fillFields(page, { 'Wall length': '3600' });
     await chooseOption(page, 'Studs');
     await page.getByRole('button', { name: /^Stud 3,/ }).click();
-    await capture('raked-marks');
     await scrollToTop(page);
     await capture('raked');
+    await chooseOption(page, 'Top plate');
+    await page.getByRole('button', { name: /^Stud 3,/ }).scrollIntoViewIfNeeded();
+    await capture('top-plate');
   },
 
   async openings({ page, openApp, capture }) {
@@ -53,6 +59,31 @@ defineScreenshots('wall', {
     await capture('openings');
     await page.getByRole('button', { name: /^Sill,/ }).scrollIntoViewIfNeeded();
     await capture('cut-list');
+  },
+
+  async saved({ page, openApp, capture }) {
+    const { example, door } = WALL_PRESETS.metric;
+    const inputs = serializeInputs(wallModel, {
+      ...example,
+      openings: [{ ...door, positionMm: 600 }],
+      intersections: [{ positionMm: 2700, widthMm: 90 }],
+      noggingRowCount: 1,
+    });
+    const row = {
+      jobId: null,
+      kind: 'wall',
+      title: 'Laundry wall',
+      inputs,
+      results: {},
+      unitsAtSave: 'metric',
+    };
+    await openApp({
+      tier: 'free',
+      seed: (account) => account.insertRow('calculations', row),
+      url: (calculation) => `/tools/wall?calculationId=${calculation.id}`,
+    });
+    await expect(getField(page, 'Wall length')).toBeVisible();
+    await capture('saved');
   },
 
   async imperial({ page, openApp, capture }) {

@@ -1,4 +1,5 @@
 import type { CalculatorDefinition, ErrorText } from '@/features/calculator/calculator-definition';
+import { describeCommonError } from '@/features/calculator/describe-error';
 import { timberModel } from '@/lib/calculators/models/timber';
 import {
   MAX_STOCK_LENGTH_COUNT,
@@ -52,7 +53,9 @@ function describeTimberError(
       message: `Under Stock, pick from 1 to ${MAX_STOCK_LENGTH_COUNT} lengths that you can buy.`,
     };
   }
-  return undefined;
+  if (error.field.startsWith('pieces.')) return undefined;
+  // The field is on a tab that may not be open.
+  return { title: 'Check the Stock tab', message: describeCommonError(error, units).message };
 }
 
 export const timberDefinition: CalculatorDefinition<TimberInputs, TimberValue, TimberError> = {

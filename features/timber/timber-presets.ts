@@ -15,16 +15,16 @@ export const TIMBER_EXAMPLES: Record<UnitSystem, TimberInputs> = {
   metric: {
     pieces: [
       { lengthMm: 2310, quantity: 6 },
-      { lengthMm: 1750, quantity: 3 },
-      { lengthMm: 900, quantity: 4 },
+      { lengthMm: 1750, quantity: 2 },
+      { lengthMm: 1150, quantity: 4 },
     ],
-    stockLengthsMm: [2400, 3000, 3600, 4200, 4800, 5400, 6000],
+    stockLengthsMm: [2400, 3600, 4800, 6000],
     kerfMm: 3,
   },
   imperial: {
     pieces: [
       { lengthMm: 92.625 * MM_PER_INCH, quantity: 6 },
-      { lengthMm: 68 * MM_PER_INCH, quantity: 3 },
+      { lengthMm: 68 * MM_PER_INCH, quantity: 2 },
       { lengthMm: 34 * MM_PER_INCH, quantity: 4 },
     ],
     stockLengthsMm: [8, 10, 12, 14, 16].map(convertFeetToMm),

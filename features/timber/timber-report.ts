@@ -8,40 +8,42 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import {
   formatSection,
-  formatStockLength,
   formatStockQuantity,
   formatTotalLength,
   getLayoutId,
   getStockId,
 } from './timber-names';
 
-/** One line for each piece, with equal pieces counted together. */
-function listCutLines({ cuts }: TimberLayout, inputs: TimberInputs, units: UnitPreferences): string[] {
+/** One line for each length, such as "2 × 2310 mm". */
+function formatCuts({ cuts }: TimberLayout, units: UnitPreferences): string {
   const counts = new Map<string, number>();
-  for (const { pieceIndex, lengthMm } of cuts) {
-    const name = inputs.pieces[pieceIndex]?.name?.trim();
-    const text = formatLength(lengthMm, units) + (name ? ` (${name})` : '');
+  for (const { lengthMm } of cuts) {
+    const text = formatLength(lengthMm, units);
     counts.set(text, (counts.get(text) ?? 0) + 1);
   }
-  return [...counts].map(([text, count]) => `${count} × ${text}`);
+  return [...counts].map(([text, count]) => `${count} × ${text}`).join(',\n');
 }
 
-function createLayoutRow(
-  layout: TimberLayout,
-  index: number,
+function describeLayout(
+  { cuts, offcutMm }: TimberLayout,
   inputs: TimberInputs,
   units: UnitPreferences,
-): ReportRow {
-  const stockLength = formatStockLength(layout.stockLengthMm, units);
-  const offcutMm = floorLength(layout.offcutMm, units);
-  return {
+): string {
+  const names = new Set(cuts.flatMap(({ pieceIndex }) => inputs.pieces[pieceIndex]?.name?.trim() || []));
+  const usableOffcutMm = floorLength(offcutMm, units);
+  const offcut = usableOffcutMm > 0 ? `Leaves ${formatLength(usableOffcutMm, units)}` : 'No offcut';
+  return [...names, offcut].join(' · ');
+}
+
+function listLayoutRows(layouts: TimberLayout[], inputs: TimberInputs, units: UnitPreferences): ReportRow[] {
+  return layouts.map((layout, index) => ({
     id: getLayoutId(index),
     cells: [
-      `From ${layout.quantity === 1 ? 'one' : `each of ${layout.quantity} ×`} ${stockLength}`,
-      listCutLines(layout, inputs, units).join('\n'),
+      formatStockQuantity(layout, units) + (layout.quantity === 1 ? ' into' : ', each into'),
+      formatCuts(layout, units),
     ],
-    detail: offcutMm > 0 ? `Leaves ${formatLength(offcutMm, units)}` : 'No offcut',
-  };
+    detail: describeLayout(layout, inputs, units),
+  }));
 }
 
 export function buildTimberReport(
@@ -71,10 +73,7 @@ export function buildTimberReport(
         listRows: () =>
           order.map((line) => ({
             id: getStockId(line.stockLengthMm),
-            cells: [
-              `${formatStockLength(line.stockLengthMm, units)} lengths`,
-              formatStockQuantity(line, units),
-            ],
+            cells: [section ?? 'Timber', formatStockQuantity(line, units)],
             detail: `${formatTotalLength(line.quantity * line.stockLengthMm, units)} in all`,
           })),
       },
@@ -82,7 +81,7 @@ export function buildTimberReport(
         id: 'cuts',
         title: 'Cuts',
         note: `Measure each piece from the fresh cut. This allows ${kerf} for each saw cut, and nothing for docking the ends.`,
-        listRows: () => layouts.map((layout, index) => createLayoutRow(layout, index, inputs, units)),
+        listRows: () => listLayoutRows(layouts, inputs, units),
       },
     ],
   };

@@ -11,7 +11,7 @@ export function WallScreen(): ReactElement {
   return (
     <CalculatorScreen
       definition={wallDefinition}
-      forms={[{ title: 'Inputs', Form: WallForm }]}
+      forms={[{ title: 'Wall', Form: WallForm }]}
       tableActions={[{ tableId: CUT_LIST_TABLE_ID, Action: OrderTimberButton }]}
     />
   );

@@ -3,7 +3,7 @@ import { describeCommonError } from '@/features/calculator/describe-error';
 import type { WallInputs } from '@/lib/calculators/models/wall';
 import type { OpeningError, WallError } from '@/lib/calculators/wall';
 import { formatLength } from '@/lib/units/format-length';
-import { floorLength, ceilLength } from '@/lib/units/round-length';
+import { ceilLength, floorLength } from '@/lib/units/round-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { getIntersectionName, getOpeningName } from './wall-names';
@@ -45,16 +45,20 @@ function describeOpeningError(error: OpeningError, inputs: WallInputs, units: Un
         title: `${name} is too low`,
         message: `Its sill hits the bottom plate. Leave ${formatMinimum(error.minimumSillHeightMm, units)} under the opening.`,
       };
-    case 'opening_overlaps_opening':
+    case 'opening_overlaps_opening': {
+      const otherName = getOpeningName(inputs.openings, error.otherOpeningIndex);
       return {
-        title: `${name} hits ${getOpeningName(inputs.openings, error.otherOpeningIndex)}`,
-        message: `Leave ${formatMinimum(3 * inputs.timberThicknessMm, units)} between them for two jack studs and a king stud.`,
+        title: `${name} hits ${otherName}`,
+        message: `Keep it ${formatMinimum(3 * inputs.timberThicknessMm, units)} clear of ${otherName}.`,
       };
-    case 'opening_overlaps_intersection':
+    }
+    case 'opening_overlaps_intersection': {
+      const otherName = getIntersectionName(error.intersectionIndex);
       return {
-        title: `${name} hits ${getIntersectionName(error.intersectionIndex)}`,
-        message: 'Move one of them, so that the joining wall clears the opening and its jack studs.',
+        title: `${name} hits ${otherName}`,
+        message: `Keep it ${formatMinimum(inputs.timberThicknessMm, units)} clear of ${otherName}.`,
       };
+    }
   }
 }
 

@@ -73,6 +73,11 @@ it.each([
   expect(getValue(calculateWith(pieces, overrides)).totalStockMm).toBe(totalStockMm);
 });
 
+it('keeps identical bars together when another plan buys no less', () => {
+  const { order } = getValue(calculateWith([[2310, 12]], { stockLengthsMm: [2400, 4800] }));
+  expect(order).toEqual([{ stockLengthMm: 4800, quantity: 6 }]);
+});
+
 it('cuts 2,000 pieces from one length', () => {
   expect(getValue(calculateWith([[1, 2000]], { kerfMm: 0 })).order).toEqual([
     { stockLengthMm: 2400, quantity: 1 },

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useKeypad } from '@/components/keypad/keypad-store';
+import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { LengthField } from '@/features/calculator/fields/LengthField';
@@ -29,14 +30,14 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   const title = `Piece ${index + 1}`;
   return (
     <View style={styles.piece}>
+      {!hasNameField && piece?.name ? <Text variant="heading">{piece.name}</Text> : null}
       <RemovableRow name={title} onRemove={piece && (() => onRemove(index, piece))}>
         <View style={styles.row}>
           <View style={styles.length}>
             <LengthField
-              label={piece ? title : 'Next piece'}
+              label={title}
               accessibilityLabel={`${title} length`}
               placeholder="Length"
-              hint={hasNameField ? undefined : piece?.name}
               isLong
               onNext={piece ? undefined : closeKeypad}
               {...bindField('lengthMm')}
@@ -59,7 +60,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  piece: { gap: SPACING.sm },
+  piece: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   length: { flex: 2 },
   quantity: { flex: 1 },

@@ -7,9 +7,9 @@ import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
-import { getCutId } from '../report/cut-list-table';
 import { drawWallItems } from './draw-wall-items';
 import { convertToPoint, findMemberHighlight, getTopCentre } from './wall-highlight';
+import { getCutId } from '../report/cut-list-table';
 
 const DARK_ROLES: readonly MemberRole[] = ['lintel', 'jack_stud'];
 

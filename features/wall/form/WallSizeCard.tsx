@@ -15,6 +15,7 @@ import { WALL_PRESETS } from '../wall-presets';
 import type { WallPartProps } from './wall-part-props';
 
 const RAKED_ACTION = { type: 'useRakedWall' } as const;
+const HEIGHT_HINT = 'Plates included';
 
 export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement {
   const { isAllowed, requireAccess } = useGate();
@@ -38,11 +39,13 @@ export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement
   function renderHeightFields(): ReactElement[] {
     if (inputs.wallType === 'straight') {
       const binding = bindFields(inputs, setInputs)('heightMm');
-      return [<LengthField key="heightMm" isLong label={WALL_LABELS.heightMm} {...binding} />];
+      return [
+        <LengthField key="heightMm" isLong label={WALL_LABELS.heightMm} hint={HEIGHT_HINT} {...binding} />,
+      ];
     }
     const bindHeight = bindFields(inputs, setInputs);
     return (['startHeightMm', 'endHeightMm'] as const).map((key) => (
-      <LengthField key={key} isLong label={WALL_LABELS[key]} {...bindHeight(key)} />
+      <LengthField key={key} isLong label={WALL_LABELS[key]} hint={HEIGHT_HINT} {...bindHeight(key)} />
     ));
   }
 
@@ -66,7 +69,6 @@ export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement
       </FieldGrid>
       <PresetChips<WallInputs>
         label="Common spacings"
-        hint="Heights include the plates. Spacing is centre to centre."
         presets={presets.spacings}
         values={inputs}
         onChange={setInputs}

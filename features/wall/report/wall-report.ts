@@ -14,15 +14,15 @@ function listStats(inputs: WallInputs, wall: WallValue, units: UnitPreferences):
   const { shortPointMm = NaN, longPointMm = NaN } = wall.studs[0] ?? {};
   if (wall.rakeAngleDegrees > 0) {
     return [
-      { label: 'Rake cut', value: formatAngle(wall.rakeAngleDegrees) },
+      { label: 'Rake', value: formatAngle(wall.rakeAngleDegrees) },
       { label: 'Top plate', value: formatLengthValue(wall.topPlateLengthMm, units) },
       { label: 'LP − SP', value: formatLengthValue(longPointMm - shortPointMm, units) },
     ];
   }
   const diagonalMm = Math.hypot(inputs.lengthMm, convertToFrameInputs(inputs).startHeightMm);
   return [
-    { label: 'Studs', value: formatLengthValue(longPointMm, units) },
-    { label: 'Plates', value: formatLengthValue(inputs.lengthMm, units) },
+    { label: 'Stud', value: formatLengthValue(longPointMm, units) },
+    { label: 'Plate', value: formatLengthValue(inputs.lengthMm, units) },
     { label: 'Diagonal', value: formatLengthValue(diagonalMm, units) },
   ];
 }

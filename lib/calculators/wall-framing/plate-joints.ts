@@ -3,7 +3,9 @@ import { LENGTH_TOLERANCE_MM } from '../validation';
 import type { WallMember } from './types';
 
 /** The least distance from a joint to the wall's right end, and to a joint in the other top plate. */
-const MIN_JOINT_DISTANCE_MM = 1200;
+const PREFERRED_JOINT_DISTANCE_MM = 1200;
+/** Applies where short stock leaves no joints at the preferred distance. */
+const MIN_JOINT_DISTANCE_MM = 600;
 
 export function isPlate({ role }: WallMember): boolean {
   return role === 'bottom_plate' || role === 'top_plate';
@@ -45,11 +47,15 @@ export function splitPlates(members: WallMember[], maxLengthMm: number): TimberP
     const rakeFactor = plate.lengthMm / wallLengthMm;
     const bevelAllowanceMm = plate.blankLengthMm - plate.lengthMm;
     const avoidedMm = [wallLengthMm, ...(plate.role === 'top_plate' ? topJointsMm : [])];
-    const candidatesMm = studCentresMm.filter((xMm) =>
-      avoidedMm.every((otherMm) => Math.abs(xMm - otherMm) >= MIN_JOINT_DISTANCE_MM - LENGTH_TOLERANCE_MM),
-    );
     const maxSpanMm = (maxLengthMm - bevelAllowanceMm) / rakeFactor;
-    const jointsMm = findJoints(candidatesMm, wallLengthMm, maxSpanMm) ?? [];
+    const findJointsAtDistance = (distanceMm: number): number[] | undefined => {
+      const candidatesMm = studCentresMm.filter((xMm) =>
+        avoidedMm.every((otherMm) => Math.abs(xMm - otherMm) >= distanceMm - LENGTH_TOLERANCE_MM),
+      );
+      return findJoints(candidatesMm, wallLengthMm, maxSpanMm);
+    };
+    const jointsMm =
+      findJointsAtDistance(PREFERRED_JOINT_DISTANCE_MM) ?? findJointsAtDistance(MIN_JOINT_DISTANCE_MM) ?? [];
     if (plate.role === 'top_plate') topJointsMm.push(...jointsMm);
 
     const name = getPlateName(plate, topPlates.indexOf(plate));
