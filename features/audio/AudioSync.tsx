@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { useServices } from '@/features/services/services-context';
+import { useForegroundEffect } from '@/features/services/use-foreground-effect';
 import { readStoredJson } from '@/features/session/stored-json';
 import { useAccount } from '@/features/session/use-account';
 import { ClipQueue } from '@/lib/audio/clip-queue';
@@ -11,7 +12,6 @@ import { getAccountKey } from '@/lib/session/storage-keys';
 
 import { useClipQueueStore } from './clip-queue-store';
 import { openUploadLog } from './upload-log';
-import { useForegroundEffect } from '@/features/services/use-foreground-effect';
 
 /** Runs the open account's clip queue, and deletes its orphan clips once. Renders nothing. */
 export function AudioSync(): null {

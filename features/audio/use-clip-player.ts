@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { showError } from '@/components/flash';
 import { useServices } from '@/features/services/services-context';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useAccount } from '@/features/session/use-account';
 
 import { useClipQueueStore } from './clip-queue-store';
-import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 
 export interface ClipPlayer {
   /** `missing` is a clip of another device that has not been downloaded. It plays when it arrives. */

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 
 import { showError, showSuccess } from '@/components/flash';
 import { useServices } from '@/features/services/services-context';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useKeepAwake } from '@/features/services/use-keep-awake';
 import { useAccount } from '@/features/session/use-account';
 import { recordClip, type RecordingProgress } from '@/lib/audio/record-clip';
 
-import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import type { Microphone } from './use-microphone';
 
 export interface ClipRecorder {

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/features/services/services-context';
-import type { MicrophonePermission } from '@/lib/services/measuring-services';
-
 import { useForegroundEffect } from '@/features/services/use-foreground-effect';
+import type { MicrophonePermission } from '@/lib/services/measuring-services';
 
 export interface Microphone {
   isDenied: boolean;

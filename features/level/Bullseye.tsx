@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { applyOpacity, useTheme } from '@/components/theme';
+import { BUBBLE_COLOR } from '@/constants/instrument-colors';
 
 import { Bubble } from './Bubble';
 import type { BubbleOffset } from './use-level';
@@ -43,7 +44,7 @@ export function Bullseye({ size, bubbleOffset, isLevel }: VialProps): ReactEleme
         <Path d={MAJOR_TICKS} stroke={isLevel ? accent : colors.textMuted} strokeWidth={1.5} />
         <Circle r={DISH_RADIUS} fill={colors.card} stroke={colors.borderStrong} strokeWidth={0.7} />
         {isLevel && (
-          <Circle r={DISH_RADIUS} fill={applyOpacity(accent, 0.2)} stroke={accent} strokeWidth={2.5} />
+          <Circle r={DISH_RADIUS} fill={applyOpacity(BUBBLE_COLOR, 0.3)} stroke={accent} strokeWidth={2.5} />
         )}
         <Circle r={54} fill="none" stroke={colors.borderStrong} strokeWidth={0.7} />
         <Path

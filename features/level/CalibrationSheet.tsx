@@ -7,8 +7,8 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useServices } from '@/features/services/services-context';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import {
   computeBias,
   SteadyAverage,

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
 import { AccentContext } from '@/components/theme';
 import { TOOLS } from '@/constants/tools';
-import { useForegroundEffect } from '@/features/services/use-foreground-effect';
 import { useServices } from '@/features/services/services-context';
+import { useForegroundEffect } from '@/features/services/use-foreground-effect';
 import type { MotionAccess } from '@/lib/services/measuring-services';
 
 import { LevelUnavailable } from './LevelUnavailable';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { applyOpacity, useTheme } from '@/components/theme';
+import { BUBBLE_COLOR } from '@/constants/instrument-colors';
 
 import { Bubble } from './Bubble';
 import type { VialProps } from './Bullseye';
@@ -36,7 +37,9 @@ export function Tube({ size, bubbleOffset, isLevel }: VialProps): ReactElement {
         <Path d={MINOR_TICKS} stroke={colors.borderStrong} strokeWidth={1} />
         <Path d={MAJOR_TICKS} stroke={isLevel ? accent : colors.textMuted} strokeWidth={1.3} />
         <Rect {...VIAL} fill={colors.card} stroke={colors.borderStrong} strokeWidth={0.7} />
-        {isLevel && <Rect {...VIAL} fill={applyOpacity(accent, 0.2)} stroke={accent} strokeWidth={2.2} />}
+        {isLevel && (
+          <Rect {...VIAL} fill={applyOpacity(BUBBLE_COLOR, 0.3)} stroke={accent} strokeWidth={2.2} />
+        )}
       </Svg>
       <Bubble
         offset={bubbleOffset}

@@ -86,7 +86,8 @@ export function drawRun(
         text: formatLengthValue(totalMm, units),
       },
     ],
-    notes,
+    // The last mark has priority, so that a mark just before the end is not read as the total.
+    notes: [...notes.slice(-1), ...notes.slice(0, -1)],
     callouts,
   };
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { showSpeechError } from '@/features/audio/show-speech-error';
-import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useUnits } from '@/features/preferences/use-units';
 import { useServices } from '@/features/services/services-context';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useKeepAwake } from '@/features/services/use-keep-awake';
 import type { RunningValue } from '@/lib/calculators/running';
 

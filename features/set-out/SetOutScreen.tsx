@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { showUndo } from '@/components/flash';
 import { IconButton } from '@/components/IconButton';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -29,8 +30,12 @@ function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
   const markIndex = useSetOutStore((state) => state.markIndex);
   const voice = useMarkVoice(setOut, markIndex);
   const mark = setOut.marks[markIndex];
-  const restartList = (): void => moveMarkIndex(-markIndex);
   useKeepAwake(mark !== undefined);
+
+  function restartList(): void {
+    moveMarkIndex(-markIndex);
+    if (mark) showUndo('Back at the first mark', () => useSetOutStore.setState({ setOut, markIndex }));
+  }
 
   return (
     <Screen
@@ -59,13 +64,14 @@ function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
               onChange={voice.setIntervalSeconds}
             />
             <View style={styles.row}>
-              <Button
-                label="Start again"
-                variant="plain"
-                isDisabled={markIndex === 0}
-                onPress={restartList}
-                style={SCREEN_STYLES.fill}
-              />
+              {markIndex > 0 && (
+                <Button
+                  label="Start again"
+                  variant="plain"
+                  onPress={restartList}
+                  style={SCREEN_STYLES.fill}
+                />
+              )}
               {voice.isOn && (
                 <Button
                   label="Say it again"
@@ -112,5 +118,5 @@ export function SetOutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: SPACING.xs },
-  row: { flexDirection: 'row', marginTop: -SPACING.sm },
+  row: { minHeight: 52, flexDirection: 'row', marginTop: -SPACING.sm },
 });

@@ -5,14 +5,14 @@ export const FRACTION_SCALE = 0.62;
 
 export interface FittedMark {
   wholeText: string;
-  /** Includes its leading space. Empty unless the mark has both a whole number and a fraction. */
+  /** Empty unless the mark has both a whole number and a fraction. */
   fractionText: string;
   fontSize: number;
 }
 
 /** Finds the largest size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
 export function fitMark(text: string, width: number, maxFontSize: number): FittedMark {
-  const fractionText = / \d+\/\d+″$/.exec(text)?.[0] ?? '';
+  const fractionText = / (\d+\/\d+″)$/.exec(text)?.[1] ?? '';
   const wholeText = text.slice(0, text.length - fractionText.length);
   // Tabular figures share one width, which that of the zero bounds.
   const measureEms = (part: string): number => measureText(part.replace(/\d/g, '0'), 1);

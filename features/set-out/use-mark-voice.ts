@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { showSpeechError } from '@/features/audio/show-speech-error';
-import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useUnits } from '@/features/preferences/use-units';
 import { useServices } from '@/features/services/services-context';
+import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { spellLength } from '@/lib/speech/spell-length';
 
 import { moveMarkIndex, type SetOut } from './set-out-store';

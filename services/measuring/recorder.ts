@@ -76,6 +76,7 @@ export function createRecorderService(): RecorderService {
     async startRecording() {
       await setAudioModeAsync(RECORDING_MODE);
       // One recorder per clip: on iOS, a reused recorder overwrites its previous file.
+      // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a namespace.
       const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
       try {
         await recorder.prepareToRecordAsync();

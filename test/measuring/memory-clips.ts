@@ -1,6 +1,8 @@
 import type { MemoryServer } from '@/dev/memory-server/memory-server';
 import type { ClipStore } from '@/lib/audio/clip-store';
 import type { FetchClip } from '@/lib/audio/clip-transfer';
+import type { LocalDatabase } from '@/lib/database/local-database';
+import { SAMPLE_CALCULATION } from '@/test/database/sample-values';
 
 /** Bytes that the server accepts as MP4. `content` tells clips apart. */
 export function createClipBytes(content: string) {
@@ -26,4 +28,14 @@ export function createMemoryClipStore(): ClipStore {
 
 export function createMemoryFetch(server: MemoryServer): FetchClip {
   return (url, request) => server.handleRequest(new Request(url, request));
+}
+
+/** The inputs of a running calculation with one 1,200 mm segment per clip. */
+export function createRunInputs(clipIds: string[]) {
+  return { schemaVersion: 1, segments: clipIds.map((audioId) => ({ id: audioId, lengthMm: 1200, audioId })) };
+}
+
+export function insertRun(database: LocalDatabase, clipIds: string[]) {
+  const values = { ...SAMPLE_CALCULATION, kind: 'running', inputs: createRunInputs(clipIds) };
+  return database.write((transaction) => transaction.insert('calculations', values));
 }
