@@ -30,8 +30,9 @@ export interface DeckOption {
 export interface DeckValue extends DeckOption {
   /** Each board's near edge. */
   marksMm: number[];
-  /** One board more or fewer: the next nearest to a target gap, or else one more if it fits. */
-  neighbour?: DeckOption;
+  gapCount: number;
+  /** One board fewer and one board more, where they fit. */
+  neighbours: DeckOption[];
 }
 
 export type DeckError =
@@ -52,13 +53,16 @@ function getMaxBoardCount(span: DeckSpan): number {
   return floorWithTolerance(span.spanMm / span.boardWidthMm);
 }
 
+function getGapCount(span: DeckSpan, boardCount: number): number {
+  return span.hasEndGaps ? boardCount + 1 : boardCount - 1;
+}
+
 /** Gives the gap for each of `boardCounts` that fits the span. */
 function listOptions(span: DeckSpan, boardCounts: number[]): DeckOption[] {
   return boardCounts
     .filter((count) => count >= getMinBoardCount(span) && count <= getMaxBoardCount(span))
     .map((boardCount) => {
-      const gapCount = span.hasEndGaps ? boardCount + 1 : boardCount - 1;
-      const gapMm = (span.spanMm - boardCount * span.boardWidthMm) / gapCount;
+      const gapMm = (span.spanMm - boardCount * span.boardWidthMm) / getGapCount(span, boardCount);
       return { boardCount, gapMm: Math.max(0, gapMm) };
     });
 }
@@ -90,8 +94,8 @@ export function calculateDeck(inputs: DeckLayoutInputs): Result<DeckValue, DeckE
   if (isByCount && inputs.boardCount > maxBoardCount && maxBoardCount >= getMinBoardCount(inputs)) {
     return createFailure({ code: 'boards_do_not_fit', field: 'boardCount', maxBoardCount });
   }
-  const [chosen, ...others] = isByCount
-    ? listOptions(inputs, [inputs.boardCount, inputs.boardCount + 1, inputs.boardCount - 1])
+  const [chosen] = isByCount
+    ? listOptions(inputs, [inputs.boardCount])
     : listOptionsNearTarget(inputs, inputs.targetGapMm);
   if (!chosen) return createFailure({ code: 'boards_do_not_fit', field: 'spanMm' });
   const limitError = checkItemLimit(chosen.boardCount, 'boardWidthMm');
@@ -101,6 +105,9 @@ export function calculateDeck(inputs: DeckLayoutInputs): Result<DeckValue, DeckE
   return createSuccess({
     ...chosen,
     marksMm: listMarks(chosen.boardCount, firstMarkMm, inputs.boardWidthMm + chosen.gapMm),
-    neighbour: others.find(({ boardCount }) => boardCount <= MAX_ITEM_COUNT),
+    gapCount: getGapCount(inputs, chosen.boardCount),
+    neighbours: listOptions(inputs, [chosen.boardCount - 1, chosen.boardCount + 1]).filter(
+      ({ boardCount }) => boardCount <= MAX_ITEM_COUNT,
+    ),
   });
 }

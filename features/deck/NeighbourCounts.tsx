@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from '@/components/haptics';
+import { Icon } from '@/components/Icon';
+import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
+import { Text } from '@/components/Text';
+import { createStylesHook } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
+import { useUnits } from '@/features/preferences/use-units';
+import type { DeckValue } from '@/lib/calculators/deck';
+import type { DeckInputs } from '@/lib/calculators/models/deck';
+import { formatLength } from '@/lib/units/format-length';
+import { formatCount } from '@/lib/units/format-number';
+
+import { setBoardCount } from './deck-mode';
+
+/** One board fewer and one more, each with its gap. A tap takes that count. */
+export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue>): ReactElement | null {
+  const { inputs, setInputs, value, isReadOnly } = props;
+  const styles = useStyles();
+  const units = useUnits();
+  // The options come and go with the result, which would move the field being typed in.
+  const isKeypadOpen = useKeypad((state) => getActiveTarget(state) !== undefined);
+  if (isReadOnly || isKeypadOpen || !value || value.neighbours.length === 0) return null;
+  return (
+    <View style={styles.options}>
+      {value.neighbours.map(({ boardCount, gapMm }) => {
+        const isFewer = boardCount < value.boardCount;
+        const boards = formatCount(boardCount, 'board');
+        const gap = `${formatLength(gapMm, { ...units, precision: 'fine' })} gap`;
+        return (
+          <Touchable
+            key={isFewer ? 'fewer' : 'more'}
+            aria-label={`Use ${boards}, ${gap}`}
+            onPress={() => {
+              playSelectionHaptic();
+              setInputs(setBoardCount(inputs, boardCount));
+            }}
+            style={styles.option}
+          >
+            <Icon name={isFewer ? 'remove-circle-outline' : 'add-circle-outline'} size={24} tone="accent" />
+            <View style={styles.text}>
+              <Text variant="control">{boards}</Text>
+              <Text variant="caption" tone="muted">
+                {gap}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  options: { flexDirection: 'row', gap: SPACING.sm },
+  option: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.lg,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.card,
+  },
+  text: { flex: 1 },
+}));
