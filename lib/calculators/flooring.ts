@@ -50,6 +50,14 @@ function getRowStartMm(inputs: FlooringInputs, rowIndex: number): number {
   return inputs.perimeterGapMm + rowIndex * inputs.coverWidthMm + gapCount * inputs.expansionGapMm;
 }
 
+export function hasExpansionGapBefore(inputs: FlooringInputs, rowIndex: number): boolean {
+  return inputs.expansionGapMm > 0 && rowIndex > 0 && rowIndex % inputs.rowsPerExpansionGap === 0;
+}
+
+export function isRowRipped(inputs: FlooringInputs, rowWidthMm: number): boolean {
+  return rowWidthMm < inputs.coverWidthMm - LENGTH_TOLERANCE_MM;
+}
+
 /** Counts the rows that start before the far perimeter gap. */
 function countRows(inputs: FlooringInputs): number {
   const { coverWidthMm, rowsPerExpansionGap } = inputs;
@@ -77,7 +85,7 @@ function layOutRows(inputs: FlooringInputs, rowCount: number): FlooringValue {
   rowWidthsMm[0] = firstRowWidthMm;
   rowWidthsMm[rowCount - 1] = lastRowWidthMm;
   const expansionGapMarksMm = marksMm
-    .filter((_, index) => expansionGapMm > 0 && index > 0 && index % inputs.rowsPerExpansionGap === 0)
+    .filter((_, index) => hasExpansionGapBefore(inputs, index))
     .map((markMm) => markMm - expansionGapMm);
 
   const uncoveredMm = lastRowSpaceMm - plainLastRowMm;

@@ -1,0 +1,1 @@
+export { FlooringScreen as default } from '@/features/flooring/FlooringScreen';

@@ -1,0 +1,83 @@
+import type { Solution } from '@/features/calculator/calculator-definition';
+import {
+  hasExpansionGapBefore,
+  isRowRipped,
+  type FlooringInputs,
+  type FlooringValue,
+  type FlooringWarning,
+} from '@/lib/calculators/flooring';
+import { flooringModel } from '@/lib/calculators/models/flooring';
+import { getMarkId, MARKS_TABLE_ID } from '@/lib/reports/marks-table';
+import type { Report, ReportTable } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+type FlooringSolution = Solution<FlooringInputs, FlooringValue>;
+
+/** What sets a row apart from a whole board laid tight. Undefined for such a board. */
+function describeRow(
+  { inputs, value: floor }: FlooringSolution,
+  index: number,
+  units: UnitPreferences,
+): string | undefined {
+  const widthMm = floor.rowWidthsMm[index] ?? inputs.coverWidthMm;
+  const steps = [
+    ...(hasExpansionGapBefore(inputs, index)
+      ? [`Leave a ${formatEnteredLength(inputs.expansionGapMm, units)} gap before it`]
+      : []),
+    ...(isRowRipped(inputs, widthMm) ? [`Rip to ${formatLength(widthMm, units)} cover`] : []),
+  ];
+  return steps.length > 0 ? steps.join(' · ') : undefined;
+}
+
+function createRowsTable(solution: FlooringSolution, units: UnitPreferences): ReportTable {
+  const { marksMm } = solution.value;
+  return {
+    id: MARKS_TABLE_ID,
+    title: 'Marks',
+    columns: ['Row', 'Mark'],
+    note: 'Butt the tape to the starting wall. Each mark is the near edge of a row’s face: the board goes past it, away from that wall.',
+    listRows: () =>
+      marksMm.map((markMm, index) => ({
+        id: getMarkId(index),
+        cells: [`${index + 1}`, formatLengthValue(markMm, units)],
+        detail: describeRow(solution, index, units),
+      })),
+    listMarks: () => ({
+      origin: 'from the starting wall',
+      marks: marksMm.map((positionMm, index) => ({ positionMm, label: describeRow(solution, index, units) })),
+    }),
+  };
+}
+
+function describeWarning(warning: FlooringWarning, floor: FlooringValue, units: UnitPreferences): string {
+  switch (warning) {
+    case 'narrow_last_row':
+      return 'The last row is under a third of a board.';
+    case 'wide_end_gap':
+      return `The last row is a whole board, and leaves ${formatLength(floor.endGapMm, { ...units, precision: 'fine' })} at the far wall.`;
+  }
+}
+
+export function buildFlooringReport(solution: FlooringSolution, units: UnitPreferences): Report {
+  const { inputs, value: floor } = solution;
+  const createRowStat = (position: string, widthMm: number): Report['stats'][number] => ({
+    label: `${position} ${isRowRipped(inputs, widthMm) ? 'rip' : 'row'}`,
+    value: formatLengthValue(widthMm, units),
+  });
+  return {
+    caption: 'Your layout',
+    headline: flooringModel.formatSummary(inputs, floor, units),
+    stats: [
+      createRowStat('First', floor.firstRowWidthMm),
+      createRowStat('Last', floor.lastRowWidthMm),
+      { label: 'Gaps', value: `${floor.expansionGapMarksMm.length}` },
+    ],
+    notices: floor.warnings.map((warning) => ({
+      tone: 'warning',
+      message: describeWarning(warning, floor, units),
+    })),
+    tables: [createRowsTable(solution, units)],
+  };
+}
