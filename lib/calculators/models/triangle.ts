@@ -35,15 +35,17 @@ const inputsSchema = z.discriminatedUnion('mode', [
 
 export type TriangleInputs = z.infer<typeof inputsSchema>;
 export type TriangleSolveInputs = z.infer<typeof solveSchema>;
+export type TriangleSquareInputs = Extract<TriangleInputs, { mode: 'square' }>;
 export type TriangleValue = ({ mode: 'solve' } & RightTriangle) | ({ mode: 'square' } & SquareCheck);
 
-/** Records an edit. The edited value becomes the newest of the two, displacing the oldest. */
+/** Records an edit. The edited value becomes the newest of the two, displacing an empty one or else the oldest. */
 export function setGivenValue(
   { given: [oldest, newest] }: TriangleSolveInputs,
   name: TriangleField,
   value: number,
 ): TriangleSolveInputs {
-  return { mode: 'solve', given: [newest.name === name ? oldest : newest, { name, value }] };
+  const isNewestReplaced = newest.name === name || (oldest.name !== name && Number.isNaN(newest.value));
+  return { mode: 'solve', given: [isNewestReplaced ? oldest : newest, { name, value }] };
 }
 
 /** In solve mode, an error's `field` is the path `given.0.value` or `given.1.value`. */

@@ -1,0 +1,1 @@
+export { TriangleScreen as default } from '@/features/triangle/TriangleScreen';

@@ -1,0 +1,50 @@
+import type { SquareCheck, SquareCheckInputs } from '@/lib/calculators/triangle';
+import type { Report } from '@/lib/reports/report';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatDecimal } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { findSquareCorrection } from './square-correction';
+
+const ADVICE = {
+  in: 'The corner is too open. Hold side A still, and pull the far end of side B in to shorten the diagonal.',
+  out: 'The corner is too tight. Hold side A still, and push the far end of side B out to lengthen the diagonal.',
+};
+
+export function buildSquareReport(
+  inputs: SquareCheckInputs,
+  check: SquareCheck,
+  units: UnitPreferences,
+): Report {
+  const { measuredDiagonalMm } = inputs;
+  const { diagonalMm, cornerAngleDegrees } = check;
+  const report = { caption: 'Square check', tables: [] };
+  if (measuredDiagonalMm === undefined || cornerAngleDegrees === undefined) {
+    return {
+      ...report,
+      headline: `Diagonal ${formatLength(diagonalMm, units)}`,
+      stats: [],
+      notices: [
+        { tone: 'muted', message: 'The corner is square when the ends of the two sides are this far apart.' },
+      ],
+    };
+  }
+
+  const stats = [
+    { label: 'Should be', value: formatLengthValue(diagonalMm, units) },
+    { label: 'Measured', value: formatLengthValue(measuredDiagonalMm, units) },
+    { label: 'Corner', value: `${formatDecimal(cornerAngleDegrees, 2)}°` },
+  ];
+  const correction = findSquareCorrection(inputs, check, units);
+  if (!correction) {
+    const step = units.unitSystem === 'metric' ? 'millimetre' : `1/${units.fractionDenominator}″`;
+    const message = `The diagonal is right to the nearest ${step}.`;
+    return { ...report, headline: 'It’s square', stats, notices: [{ tone: 'success', message }] };
+  }
+  return {
+    ...report,
+    headline: `Move side B ${correction.direction} by ${formatLength(correction.distanceMm, units)}`,
+    stats,
+    notices: [{ tone: 'warning', message: ADVICE[correction.direction] }],
+  };
+}
