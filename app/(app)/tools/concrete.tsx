@@ -1,0 +1,1 @@
+export { ConcreteScreen as default } from '@/features/concrete/ConcreteScreen';
