@@ -7,7 +7,7 @@ import { isListening } from './network';
 import { PROJECT_DIRECTORY, requireSuccess, SetupError, startProcess } from './processes';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/storypole_dev';
-const DEFAULT_REDIS_URL = 'redis://localhost:6379';
+export const DEFAULT_REDIS_URL = 'redis://127.0.0.1:6379';
 const DEV_JWT_SECRET = 'storypole-dev-secret-that-no-deployment-may-use';
 const POLL_INTERVAL_MS = 100;
 
@@ -21,14 +21,14 @@ export interface GoServerOptions {
   /** The host in sign-in links. */
   publicHost: string;
   databaseUrl: string;
+  redisUrl: string;
   /** Holds the binary and the voice clips. */
   dataDirectory: string;
 }
 
 /** Builds and starts the dev server, and resolves when it accepts requests. */
 export async function startGoServer(options: GoServerOptions): Promise<ChildProcess> {
-  const { ports, publicHost, databaseUrl, dataDirectory } = options;
-  const redisUrl = process.env.REDIS_URL ?? DEFAULT_REDIS_URL;
+  const { ports, publicHost, databaseUrl, redisUrl, dataDirectory } = options;
   const postgresAddress = await findUnreachableAddress(databaseUrl, 5432);
   if (postgresAddress) {
     throw new SetupError(

@@ -17,7 +17,6 @@ export function startProcess(command: string, args: string[], options: SpawnOpti
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'inherit', 'inherit'],
     ...options,
-    env: { ...process.env, ...options.env },
   });
   runningProcesses.add(child);
   child.once('close', () => runningProcesses.delete(child));

@@ -10,7 +10,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
 import { runExpo } from './expo';
-import { DEFAULT_DATABASE_URL, startGoServer } from './go-server';
+import { DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, startGoServer } from './go-server';
 import { startMailSink } from './mail-sink';
 import { findDevPorts } from './network';
 import { addExitHandler, requireSuccess, runScript } from './processes';
@@ -42,9 +42,10 @@ runScript(async () => {
       ports,
       publicHost: 'localhost',
       databaseUrl: getDatabaseUrl(databaseName),
+      redisUrl: process.env.TEST_REDIS_URL ?? `${DEFAULT_REDIS_URL}/1`,
       dataDirectory,
     }),
-    requireSuccess(runExpo(['export', 'dev', '--platform', 'web', '--output-dir', webDirectory])),
+    requireSuccess(runExpo(['export', '--platform', 'web', '--output-dir', webDirectory])),
   ]);
 
   const app = new Hono()

@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 
 import { startExpo } from './expo';
-import { DEFAULT_DATABASE_URL, startGoServer } from './go-server';
+import { DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, startGoServer } from './go-server';
 import { startMailSink } from './mail-sink';
 import { findDevPorts, getLanHost } from './network';
 import { PROJECT_DIRECTORY, requireSuccess, runScript } from './processes';
@@ -15,6 +15,7 @@ runScript(async () => {
     ports,
     publicHost: getLanHost(),
     databaseUrl: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
+    redisUrl: process.env.REDIS_URL ?? DEFAULT_REDIS_URL,
     dataDirectory: join(PROJECT_DIRECTORY, '.data'),
   });
   await seedTestLogins(ports);
