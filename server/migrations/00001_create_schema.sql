@@ -155,11 +155,25 @@ CREATE TABLE conflicts (
 );
 CREATE INDEX ON conflicts (user_id, version);
 
+-- A trigger replaces the foreign key, whose check would double the cost of each insert. A push
+-- holds its user's row lock, so the user exists.
 CREATE TABLE applied_mutations (
-    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id     uuid NOT NULL,
     mutation_id uuid NOT NULL,
     PRIMARY KEY (user_id, mutation_id)
 );
+
+-- +goose StatementBegin
+CREATE FUNCTION delete_applied_mutations() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM applied_mutations WHERE user_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+CREATE TRIGGER delete_applied_mutations AFTER DELETE ON users
+    FOR EACH ROW EXECUTE FUNCTION delete_applied_mutations();
 
 -- Every head version that a push has returned. One that is missing reveals a restored backup.
 CREATE TABLE head_versions (
@@ -220,6 +234,6 @@ CREATE VIEW sync_rows AS
 -- +goose Down
 
 DROP VIEW sync_rows;
-DROP FUNCTION format_timestamp;
 DROP TABLE head_versions, applied_mutations, conflicts, time_entries, calculations, jobs, clients,
     audio_clips, subscriptions, rate_limits, magic_links, sessions, users;
+DROP FUNCTION format_timestamp, delete_applied_mutations;

@@ -13,7 +13,9 @@ import (
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -31,7 +33,19 @@ const (
 
 // Open connects to databaseURL and applies pending migrations. The caller closes the returned pool.
 func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.DB, *sql.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	settings, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// Plans each execution. Accounts differ in size by orders of magnitude, and the generic plan
+	// that a prepared statement adopts for small ones is quadratic for large ones.
+	settings.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
+	pool := stdlib.OpenDB(*settings)
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(maxIdleTime)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
 			LogLevel:                  gormlogger.Warn,
@@ -42,16 +56,8 @@ func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.D
 		}),
 	})
 	if err != nil {
-		return nil, nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+		return nil, nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, nil, fmt.Errorf("get connection pool: %w", err)
-	}
-	pool.SetMaxOpenConns(maxConnections)
-	pool.SetMaxIdleConns(maxConnections)
-	pool.SetConnMaxIdleTime(maxIdleTime)
-
 	if err := migrate(ctx, pool); err != nil {
 		return nil, nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
 	}

@@ -25,23 +25,21 @@ type batch struct {
 	rows map[rowKey]row
 	// newVersions holds the version of each row to write.
 	newVersions map[rowKey]int64
-	isApplied   map[string]bool
-	// newMutationIDs lists the mutations that this batch applied for the first time.
-	newMutationIDs []string
+	// isUnapplied holds the ids of the mutations that neither an earlier push nor this one has applied.
+	isUnapplied map[string]bool
 }
 
 func (b *batch) applyMutation(change mutation) {
 	key := rowKey{change.table, change.payload.getText("id")}
 	stored, isStored := b.rows[key]
-	if b.isApplied[change.id] {
+	if !b.isUnapplied[change.id] {
 		// The device never saw the first response. A new version makes it pull the merged row.
 		if isStored {
 			b.writeRow(key, stored)
 		}
 		return
 	}
-	b.isApplied[change.id] = true
-	b.newMutationIDs = append(b.newMutationIDs, change.id)
+	delete(b.isUnapplied, change.id)
 
 	// A device whose clock runs ahead must not win every later conflict.
 	change.payload["updatedAt"] = min(change.payload.getText("updatedAt"), wire.FormatTimestamp(b.now))
@@ -73,10 +71,10 @@ func (b *batch) writeConflict(key rowKey, reason api.ConflictRowReason, losingVa
 	id := uuid.NewString()
 	b.writeRow(rowKey{conflictsTable, id}, row{
 		"id":           id,
-		"table":        key.table.name,
+		"table":        string(key.table.name),
 		"rowId":        key.id,
 		"jobId":        jobID,
-		"reason":       reason,
+		"reason":       string(reason),
 		"losingValues": losingValues,
 		"updatedAt":    wire.FormatTimestamp(b.now),
 	})

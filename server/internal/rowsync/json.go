@@ -14,6 +14,16 @@ func encodeJSON(value any) (string, error) {
 	return strings.TrimSuffix(text.String(), "\n"), err
 }
 
+// decodeObject returns nil for JSON that is not an object. A number beyond float64 is an error,
+// but the other members are still decoded.
+func decodeObject(encoded []byte) (map[string]any, error) {
+	// Decoding into an interface avoids the reflection that a typed map needs.
+	var decoded any
+	err := json.Unmarshal(encoded, &decoded)
+	members, _ := decoded.(map[string]any)
+	return members, err
+}
+
 // replaceNUL returns a copy of a decoded JSON value with U+FFFD for each NUL, which PostgreSQL
 // cannot store. encoding/json has already replaced lone surrogates and invalid UTF-8.
 func replaceNUL(value any) any {

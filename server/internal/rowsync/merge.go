@@ -19,9 +19,7 @@ type mergeResult struct {
 func mergeRow(stored row, change mutation) mergeResult {
 	result := mergeResult{merged: maps.Clone(stored), overwritten: row{}, unseenByDeleter: row{}}
 	for _, group := range change.table.content {
-		if loser := mergeGroup(result.merged, change, group); loser != nil {
-			maps.Copy(result.overwritten, loser)
-		}
+		maps.Copy(result.overwritten, mergeGroup(result.merged, change, group))
 	}
 	for _, metadataField := range change.table.metadata {
 		mergeGroup(result.merged, change, []field{metadataField})
@@ -48,14 +46,15 @@ func mergeGroup(target row, change mutation, group []field) (loser row) {
 	if !change.isGroupChanged(group) || isGroupEqual(target, change.payload, group) {
 		return nil
 	}
-	incoming := pickGroup(change.payload, group)
-	if change.baseValues == nil || !isGroupEqual(target, change.getBaseValues(group), group) {
+	if !change.isBasedOn(target, group) {
 		if target.getText("updatedAt") > change.payload.getText("updatedAt") {
-			return incoming
+			return pickGroup(change.payload, group)
 		}
 		loser = pickGroup(target, group)
 	}
-	maps.Copy(target, incoming)
+	for _, member := range group {
+		target[member.name] = change.payload[member.name]
+	}
 	return loser
 }
 
@@ -66,11 +65,16 @@ func (m mutation) isGroupChanged(group []field) bool {
 	})
 }
 
-// getBaseValues returns the group as the editor saw it. An unchanged member has its incoming value.
-func (m mutation) getBaseValues(group []field) row {
-	values := pickGroup(m.payload, group)
-	maps.Copy(values, m.baseValues)
-	return values
+// isBasedOn reports whether the editor saw the group as stored has it. It saw the incoming value
+// of any member that it did not change.
+func (m mutation) isBasedOn(stored row, group []field) bool {
+	return m.baseValues != nil && !slices.ContainsFunc(group, func(member field) bool {
+		baseValue, isChanged := m.baseValues[member.name]
+		if !isChanged {
+			baseValue = m.payload[member.name]
+		}
+		return !reflect.DeepEqual(stored[member.name], baseValue)
+	})
 }
 
 func isGroupEqual(first, second row, group []field) bool {

@@ -1,6 +1,7 @@
 package rowsync
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 
@@ -20,14 +21,15 @@ type mutation struct {
 
 // parseMutation validates one element of a push. A rejected mutation still has its id, if it had one.
 func parseMutation(encoded json.RawMessage) (mutation, *apperror.Error) {
-	var decoded map[string]any
-	// A number beyond float64 is an error, but the other members are still decoded.
-	err := json.Unmarshal(encoded, &decoded)
-	parsed := mutation{id: row(decoded).getText("mutationId")}
-	if err != nil {
+	envelope, err := decodeObject(encoded)
+	parsed := mutation{id: row(envelope).getText("mutationId")}
+	if err != nil || envelope == nil {
 		return parsed, apperror.New(api.ErrorCodeInvalidMutation, "the mutation must be an object whose numbers fit a double")
 	}
-	envelope, _ := replaceNUL(decoded).(map[string]any)
+	// JSON has only this spelling of NUL, so nearly every mutation skips the copy.
+	if bytes.Contains(encoded, []byte(`\u0000`)) {
+		envelope, _ = replaceNUL(envelope).(map[string]any)
+	}
 	if err := validateEnvelope(envelope); err != nil {
 		return parsed, apperror.New(api.ErrorCodeInvalidMutation, "%v", err)
 	}
@@ -68,7 +70,7 @@ func validateEnvelope(envelope map[string]any) error {
 }
 
 func validatePayload(target *table, payload row) *apperror.Error {
-	for _, field := range target.listFields() {
+	for _, field := range target.fields {
 		err := field.valueType.validate(payload[field.name])
 		if errors.Is(err, errTooLarge) {
 			return apperror.New(api.ErrorCodeRowTooLarge, "%s %v", field.name, err)

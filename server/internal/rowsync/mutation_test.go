@@ -41,7 +41,7 @@ func listRejectionCases() map[string]rejectionCase {
 	tooDeep := json.RawMessage(strings.Repeat(`{"a":`, 65) + "1" + strings.Repeat("}", 65))
 
 	return map[string]rejectionCase{
-		"null":                     {nil, 400, "invalid_mutation", "mutationId"},
+		"null":                     {nil, 400, "invalid_mutation", "object"},
 		"array":                    {[]any{}, 400, "invalid_mutation", "object"},
 		"numeric mutationId":       newEnvelopeCase("mutationId", 7, "mutationId"),
 		"upper-case rowId":         newEnvelopeCase("rowId", "ABCDEF00-0000-4000-8000-000000000000", "rowId"),

@@ -48,10 +48,10 @@ func (s *Service) Push(ctx context.Context, userID string, request api.PushReque
 }
 
 func parseMutations(encodedMutations []api.Mutation) (valid []mutation, results []api.MutationResult) {
-	results = make([]api.MutationResult, len(encodedMutations))
-	for index, encoded := range encodedMutations {
-		parsed, rejection := parseMutation(encoded)
-		if rejection != nil {
+	mutations, rejections := mapInParallel(encodedMutations, parseMutation)
+	results = make([]api.MutationResult, len(mutations))
+	for index, parsed := range mutations {
+		if rejection := rejections[index]; rejection != nil {
 			results[index] = api.MutationResult{
 				MutationID: parsed.id, Status: rejection.Status(), Code: &rejection.Code, Message: &rejection.Message,
 			}
@@ -65,7 +65,7 @@ func parseMutations(encodedMutations []api.Mutation) (valid []mutation, results 
 
 // applyMutations returns the new head version. tx holds the user's row lock.
 func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, mutations []mutation) (int64, error) {
-	isApplied, err := readAppliedMutations(tx, userID, mutations)
+	isUnapplied, err := logMutations(tx, userID, mutations)
 	if err != nil {
 		return 0, err
 	}
@@ -75,7 +75,7 @@ func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, 
 	}
 
 	changes := &batch{
-		now: s.Now(), headVersion: headVersion, rows: rows, newVersions: map[rowKey]int64{}, isApplied: isApplied,
+		now: s.Now(), headVersion: headVersion, rows: rows, newVersions: map[rowKey]int64{}, isUnapplied: isUnapplied,
 	}
 	for _, change := range mutations {
 		changes.applyMutation(change)
@@ -90,7 +90,7 @@ func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, 
 	if err := writeRows(tx, userID, changes); err != nil {
 		return 0, err
 	}
-	if err := logBatch(tx, userID, changes); err != nil {
+	if err := writeHeadVersion(tx, userID, changes.headVersion); err != nil {
 		return 0, err
 	}
 	return changes.headVersion, events.PublishRowsChanged(tx, userID)

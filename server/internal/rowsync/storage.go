@@ -1,10 +1,10 @@
 package rowsync
 
 import (
-	"encoding/json"
+	"errors"
 	"fmt"
-	"strings"
 
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
 	"storypole/server/api"
@@ -36,25 +36,31 @@ func readHeadVersion(tx *gorm.DB, userID string, lastHeadVersion int64) (int64, 
 	}
 }
 
-// readAppliedMutations returns the set of those mutations that an earlier push applied.
-func readAppliedMutations(tx *gorm.DB, userID string, mutations []mutation) (map[string]bool, error) {
+// logMutations records the mutations as applied, and returns the set of those that were not yet.
+func logMutations(tx *gorm.DB, userID string, mutations []mutation) (map[string]bool, error) {
 	mutationIDs := make([]string, len(mutations))
 	for index, change := range mutations {
 		mutationIDs[index] = change.id
 	}
-	var appliedIDs []string
-	err := tx.Table("applied_mutations").
-		Where("user_id = ? AND mutation_id = ANY(?)", userID, formatUUIDArray(mutationIDs)).
-		Pluck("mutation_id", &appliedIDs).Error
+	var newIDs []string
+	err := tx.Raw(`
+		INSERT INTO applied_mutations (user_id, mutation_id) SELECT ?, unnest(?::text[])::uuid
+		ON CONFLICT DO NOTHING RETURNING mutation_id`, userID, newSQLArray(mutationIDs)).Find(&newIDs).Error
 	if err != nil {
-		return nil, fmt.Errorf("read applied mutations: %w", err)
+		return nil, fmt.Errorf("log mutations: %w", err)
 	}
-	isApplied := make(map[string]bool, len(mutations))
-	for _, id := range appliedIDs {
-		isApplied[id] = true
+	isUnapplied := make(map[string]bool, len(newIDs))
+	for _, id := range newIDs {
+		isUnapplied[id] = true
 	}
-	return isApplied, nil
+	return isUnapplied, nil
 }
+
+// LIMIT keeps one index lookup per id. With id = ANY, the planner can scan all of the user's rows.
+const readRowsSQL = `
+	SELECT payload FROM unnest(?::text[]) AS requested (id), LATERAL (
+		SELECT payload FROM sync_rows WHERE user_id = ? AND table_name = ? AND id = requested.id::uuid LIMIT 1
+	) AS stored`
 
 // readAffectedRows returns the rows that mutations name, and the timers that they could stop.
 func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[rowKey]row, error) {
@@ -75,88 +81,32 @@ func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[row
 	rows := make(map[rowKey]row, len(mutations))
 	for source, ids := range idsByTable {
 		var payloads []string
-		err := tx.Table("sync_rows").
-			Where("user_id = ? AND table_name = ? AND id = ANY(?)", userID, source.name, formatUUIDArray(ids)).
-			Pluck("payload", &payloads).Error
-		if err != nil {
+		if err := tx.Raw(readRowsSQL, newSQLArray(ids), userID, source.name).Find(&payloads).Error; err != nil {
 			return nil, fmt.Errorf("read %s: %w", source.name, err)
 		}
-		for _, payload := range payloads {
-			var stored map[string]any
-			if err := json.Unmarshal([]byte(payload), &stored); err != nil {
-				return nil, fmt.Errorf("decode a row of %s: %w", source.name, err)
-			}
-			rows[rowKey{source, row(stored).getText("id")}] = stored
+		storedRows, failures := mapInParallel(payloads, func(payload string) (row, error) { return decodeObject([]byte(payload)) })
+		if err := errors.Join(failures...); err != nil {
+			return nil, fmt.Errorf("decode %s: %w", source.name, err)
+		}
+		for _, stored := range storedRows {
+			rows[rowKey{source, stored.getText("id")}] = stored
 		}
 	}
 	return rows, nil
 }
 
-// writeRows upserts the batch's changed rows with one statement per table.
-func writeRows(tx *gorm.DB, userID string, changes *batch) error {
-	for _, target := range tables {
-		fields := target.listFields()
-		var records []row
-		for key, version := range changes.newVersions {
-			if key.table == target {
-				record := pickGroup(changes.rows[key], fields)
-				record["version"] = version
-				records = append(records, record)
-			}
-		}
-		if len(records) == 0 {
-			continue
-		}
-		encoded, err := encodeJSON(records)
-		if err != nil {
-			return fmt.Errorf("encode %s: %w", target.name, err)
-		}
-		if err := tx.Exec(buildUpsertSQL(target), userID, encoded).Error; err != nil {
-			return fmt.Errorf("upsert %s: %w", target.name, err)
-		}
-	}
-	return nil
-}
-
-// buildUpsertSQL takes a user id and a JSON array of records, so that the statement is the same for
-// any number of rows and is prepared once.
-func buildUpsertSQL(target *table) string {
-	var columns, definitions, assignments []string
-	for _, field := range append(target.listFields(), field{"version", "version", valueType{sqlType: "bigint"}}) {
-		columns = append(columns, field.column)
-		definitions = append(definitions, fmt.Sprintf("%q %s", field.name, field.valueType.sqlType))
-		assignments = append(assignments, field.column+" = excluded."+field.column)
-	}
-	return fmt.Sprintf(`
-		INSERT INTO %s (user_id, %s)
-		SELECT CAST(? AS uuid), * FROM json_to_recordset(?) AS incoming (%s)
-		ON CONFLICT (user_id, id) DO UPDATE SET %s`,
-		target.name, strings.Join(columns, ", "), strings.Join(definitions, ", "), strings.Join(assignments, ", "))
-}
-
-const logBatchSQL = `
-	WITH logged_mutations AS (
-		INSERT INTO applied_mutations (user_id, mutation_id)
-		SELECT @user_id, unnest(CAST(@mutation_ids AS uuid[]))
-	), logged_head AS (
-		INSERT INTO head_versions (user_id, version) VALUES (@user_id, @head_version)
-	)
-	UPDATE users SET head_version = @head_version WHERE id = @user_id`
-
-// logBatch records the applied mutations and the new head version.
-func logBatch(tx *gorm.DB, userID string, changes *batch) error {
-	err := tx.Exec(logBatchSQL, map[string]any{
-		"user_id":      userID,
-		"mutation_ids": formatUUIDArray(changes.newMutationIDs),
-		"head_version": changes.headVersion,
-	}).Error
+func writeHeadVersion(tx *gorm.DB, userID string, headVersion int64) error {
+	err := tx.Exec(`
+		WITH logged AS (INSERT INTO head_versions (user_id, version) VALUES (?, ?) RETURNING *)
+		UPDATE users SET head_version = logged.version FROM logged WHERE id = logged.user_id`, userID, headVersion).Error
 	if err != nil {
-		return fmt.Errorf("log mutations: %w", err)
+		return fmt.Errorf("write head version: %w", err)
 	}
 	return nil
 }
 
-// formatUUIDArray returns an array literal, because GORM expands a slice to one parameter per element.
-func formatUUIDArray(ids []string) string {
-	return "{" + strings.Join(ids, ",") + "}"
+// newSQLArray makes one parameter of elements. GORM would expand a slice to one parameter each.
+func newSQLArray[T any](elements []T) pgtype.Array[T] {
+	length := int32(len(elements)) //nolint:gosec // A push has at most 500 mutations.
+	return pgtype.Array[T]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: length, LowerBound: 1}}, Valid: true}
 }

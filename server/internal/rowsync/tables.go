@@ -2,6 +2,7 @@ package rowsync
 
 import (
 	"errors"
+	"slices"
 
 	"storypole/server/api"
 )
@@ -40,6 +41,8 @@ type table struct {
 	jobField string
 	// validateRow checks the rules that span fields, if there are any.
 	validateRow func(row) error
+	// fields lists every field. newTable derives it.
+	fields []field
 }
 
 var (
@@ -48,7 +51,7 @@ var (
 	deletedAtField = field{"deletedAt", "deleted_at", allowNull(timestampType)}
 )
 
-var clientsTable = &table{
+var clientsTable = newTable(table{
 	name: api.SyncTableClients,
 	content: [][]field{
 		{{"name", "name", newTextType(1, 80)}},
@@ -56,9 +59,9 @@ var clientsTable = &table{
 		{{"email", "email", allowNull(newTextType(0, 254))}},
 	},
 	metadata: []field{deletedAtField},
-}
+})
 
-var jobsTable = &table{
+var jobsTable = newTable(table{
 	name: api.SyncTableJobs,
 	content: [][]field{
 		{{"clientId", "client_id", allowNull(uuidType)}},
@@ -69,9 +72,9 @@ var jobsTable = &table{
 	},
 	metadata: []field{deletedAtField},
 	jobField: "id",
-}
+})
 
-var calculationsTable = &table{
+var calculationsTable = newTable(table{
 	name: api.SyncTableCalculations,
 	content: [][]field{
 		{{"jobId", "job_id", allowNull(uuidType)}},
@@ -85,9 +88,9 @@ var calculationsTable = &table{
 	},
 	metadata: []field{{"createdAt", "created_at", timestampType}, deletedAtField},
 	jobField: "jobId",
-}
+})
 
-var timeEntriesTable = &table{
+var timeEntriesTable = newTable(table{
 	name: api.SyncTableTimeEntries,
 	content: [][]field{
 		{{"jobId", "job_id", uuidType}},
@@ -104,10 +107,10 @@ var timeEntriesTable = &table{
 	metadata:    []field{deletedAtField},
 	jobField:    "jobId",
 	validateRow: validateTimeEntry,
-}
+})
 
 // A conflict has no content, so it never causes another.
-var conflictsTable = &table{
+var conflictsTable = newTable(table{
 	name: api.SyncTableConflicts,
 	metadata: []field{
 		{"table", "table_name", newEnumType[api.ConflictRowTable]()},
@@ -117,7 +120,7 @@ var conflictsTable = &table{
 		{"losingValues", "losing_values", newObjectType(maxLosingValuesBytes, maxObjectDepth+1)},
 		deletedAtField,
 	},
-}
+})
 
 var tables = []*table{clientsTable, jobsTable, calculationsTable, timeEntriesTable, conflictsTable}
 
@@ -130,13 +133,9 @@ func findTable(name any) *table {
 	return nil
 }
 
-// listFields returns every field of the table, starting with id.
-func (t *table) listFields() []field {
-	fields := []field{idField, updatedAtField}
-	for _, group := range t.content {
-		fields = append(fields, group...)
-	}
-	return append(fields, t.metadata...)
+func newTable(definition table) *table {
+	definition.fields = slices.Concat([]field{idField, updatedAtField}, slices.Concat(definition.content...), definition.metadata)
+	return &definition
 }
 
 func validateTimeEntry(entry row) error {

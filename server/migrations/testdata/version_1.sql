@@ -10,6 +10,15 @@ SET xmloption = content;
 SET client_min_messages = warning;
 SET row_security = off;
 
+CREATE FUNCTION public.delete_applied_mutations() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+    DELETE FROM applied_mutations WHERE user_id = OLD.id;
+    RETURN NULL;
+END
+$$;
+
 CREATE FUNCTION public.format_timestamp(value timestamp with time zone) RETURNS text
     LANGUAGE sql STABLE
     RETURN to_char((value AT TIME ZONE 'UTC'::text), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'::text);
@@ -323,8 +332,7 @@ CREATE INDEX time_entries_user_id_idx ON public.time_entries USING btree (user_i
 
 CREATE INDEX time_entries_user_id_version_idx ON public.time_entries USING btree (user_id, version);
 
-ALTER TABLE ONLY public.applied_mutations
-    ADD CONSTRAINT applied_mutations_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
+CREATE TRIGGER delete_applied_mutations AFTER DELETE ON public.users FOR EACH ROW EXECUTE FUNCTION public.delete_applied_mutations();
 
 ALTER TABLE ONLY public.audio_clips
     ADD CONSTRAINT audio_clips_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
