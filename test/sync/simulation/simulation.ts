@@ -138,7 +138,7 @@ class Scenario {
     const push = this.world.choose(this.appliedPushes);
     if (!push) return;
     const before = await readServerSnapshot(push.account.api);
-    await this.server.adapter(push.request);
+    await this.server.adapter({ ...push.request, signal: undefined });
     assertSnapshotsAreEqual('Invariant 3', await readServerSnapshot(push.account.api), before);
     assertAtMostOneTimerRuns(before);
   }
