@@ -89,6 +89,19 @@ defineScreenshots('measuring', {
     await capture('set-out-end');
   },
 
+  async 'set-out view on the free tier'({ page, openApp, capture }) {
+    await openApp({ tier: 'free', units: 'imperial', url: '/tools/running' });
+    await addSegments(page, ['3′ 4 5/16″', '16″']);
+    await getButton(page, 'Edit segment 1').click();
+    await getField(page, 'Name').fill('Left side of the opening for the back door and its sidelight');
+    await getButton(page, 'Done').click();
+    await chooseOption(page, 'Marks');
+    await capture('running-marks');
+
+    await getButton(page, 'Set out the marks').click();
+    await capture('set-out-free');
+  },
+
   async 'spirit level'({ page, openApp, capture }) {
     await openApp({ url: '/tools/level' });
     await expect(page.getByText('1.2°')).toBeVisible();

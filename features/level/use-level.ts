@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
@@ -7,6 +7,7 @@ import { useServices } from '@/features/services/services-context';
 import type { Calibration } from '@/lib/level/calibration';
 import { roundReading, type DisplayedReading } from '@/lib/level/describe-reading';
 import { getBubbleOffset, LevelTracker } from '@/lib/level/level-tracker';
+import type { Tilt } from '@/lib/level/tilt';
 
 /** Digits that change faster than this cannot be read. */
 const READOUT_INTERVAL_SECONDS = 0.15;
@@ -31,6 +32,7 @@ export function useLevel(calibration: Calibration, isRunning: boolean): Level {
   const bubbleOffset = useSharedValue({ x: 0, y: 0 });
   const [reading, setReading] = useState<DisplayedReading>();
   const [hasTimedOut, setHasTimedOut] = useState(false);
+  const moveBubble = useEffectEvent((tilt: Tilt) => bubbleOffset.set(getBubbleOffset(tilt)));
 
   useEffect(() => {
     if (!isRunning) return;
@@ -43,7 +45,7 @@ export function useLevel(calibration: Calibration, isRunning: boolean): Level {
     const unsubscribe = motion.subscribe((sample) => {
       const { timeSeconds } = sample;
       const current = tracker.addSample(sample);
-      bubbleOffset.set(getBubbleOffset(current));
+      moveBubble(current);
       if (timeSeconds - displayTimeSeconds < READOUT_INTERVAL_SECONDS) return;
       const rounded = roundReading(current);
       if (shallow(rounded, displayed)) return;
@@ -66,7 +68,7 @@ export function useLevel(calibration: Calibration, isRunning: boolean): Level {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [motion, calibration, isRunning, bubbleOffset]);
+  }, [motion, calibration, isRunning]);
 
   return { reading, bubbleOffset, hasTimedOut };
 }
