@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
@@ -17,7 +17,7 @@ interface Props extends ScreenHeaderProps {
   hasBottomInset?: boolean;
 }
 
-/** The frame of every screen: header, accent circle, safe areas, keyboard avoidance and footer. */
+/** The frame of every screen: header, accent circle, safe areas, and a footer that rides on the keyboard. */
 export function Screen({ children, footer, hasBottomInset = true, ...headerProps }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -26,12 +26,14 @@ export function Screen({ children, footer, hasBottomInset = true, ...headerProps
     <View style={styles.screen}>
       <View style={[styles.circle, { top: insets.top - 80 }]} />
       <ScreenHeader {...headerProps} />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <View style={styles.body}>{children}</View>
-        <View style={[!!footer && styles.footer, { paddingBottom }]}>
-          {footer ? <View style={styles.footerRow}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+      <View style={styles.body}>{children}</View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: paddingBottom }} style={[styles.footer, { paddingBottom }]}>
+          <View style={styles.footerRow}>{footer}</View>
+        </KeyboardStickyView>
+      ) : (
+        <View style={{ paddingBottom }} />
+      )}
     </View>
   );
 }

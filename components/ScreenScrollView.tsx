@@ -1,19 +1,15 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import { KeyboardScrollView, type KeyboardScrollViewProps } from './KeyboardScrollView';
 import { SCREEN_STYLES } from './Screen';
 
-interface Props extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-}
-
 /** The scrolling body of a `Screen`. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: Props): ReactElement {
+export function ScreenScrollView({ contentContainerStyle, ...props }: KeyboardScrollViewProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       {...props}
       contentContainerStyle={[SCREEN_STYLES.content, styles.content, contentContainerStyle]}
     />

@@ -48,7 +48,7 @@ export const ACCENTS = {
   wall: { light: '#0369A1', dark: '#7DD3FC', deep: '#0C4A6E' },
   concrete: { light: '#475569', dark: '#CBD5E1', deep: '#1E293B' },
   cutlist: { light: '#7E22CE', dark: '#D8B4FE', deep: '#4C1D95' },
-  deck: { light: '#A16207', dark: '#FCD34D', deep: '#713F12' },
+  deck: { light: '#945A06', dark: '#FCD34D', deep: '#713F12' },
   flooring: { light: '#0F766E', dark: '#5EEAD4', deep: '#134E4A' },
   triangle: { light: '#BE185D', dark: '#F9A8D4', deep: '#831843' },
   level: { light: '#3F6212', dark: '#BEF264', deep: '#1A2E05' },

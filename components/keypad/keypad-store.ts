@@ -82,3 +82,7 @@ export function useKeypad<Selected>(selector: (state: KeypadState) => Selected):
   if (!store) throw new Error('useKeypad was called outside a KeypadContext provider');
   return useStore(store, selector);
 }
+
+export function useIsKeypadOpen(): boolean {
+  return useKeypad((state) => getActiveTarget(state) !== undefined);
+}

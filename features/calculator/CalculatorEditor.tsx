@@ -99,7 +99,7 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
           calculation={{
             kind: model.kind,
             inputs: serializeInputs(model, solutionToSave.inputs),
-            results: { ...solutionToSave.value },
+            results: Object.assign({}, solutionToSave.value),
             unitsAtSave: units.unitSystem,
           }}
           defaultTitle={TOOLS[model.kind].name}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
@@ -65,6 +66,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
         </View>
       }
       onLayout={() => scrollToField(activeView, FIELD_SCROLL_MARGIN)}
+      renderScrollComponent={(scrollProps) => <KeyboardScrollView {...scrollProps} />}
       initialNumToRender={20}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="always"

@@ -7,7 +7,7 @@ import {
   type StairsInputs,
   type StairsValue,
 } from '@/lib/calculators/stairs';
-import { formatLength } from '@/lib/units/format-length';
+import { listLengthInputs } from '@/lib/reports/length-rows';
 import { MM_PER_INCH, type UnitSystem } from '@/lib/units/unit-preferences';
 
 import { drawStairElevation } from './drawings/draw-stair-elevation';
@@ -58,10 +58,7 @@ export const stairsDefinition: CalculatorDefinition<StairsInputs, StairsValue, S
   createExample: (unitSystem) => EXAMPLES[unitSystem],
   buildReport: buildStairsReport,
   listInputs: (inputs, units) => [
-    ...Object.entries(STAIRS_LABELS).map(([key, label]) => ({
-      label,
-      value: formatLength(inputs[key as LengthKey], { ...units, precision: 'fine' }),
-    })),
+    ...listLengthInputs(STAIRS_LABELS, inputs, units),
     ...(inputs.region ? [{ label: 'Region guidance', value: STAIR_REGIONS[inputs.region].name }] : []),
   ],
   listDrawings: ({ inputs, value }, units) => [

@@ -1,9 +1,10 @@
 import type { Solution } from '@/features/calculator/calculator-definition';
 import { stairsModel } from '@/lib/calculators/models/stairs';
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
+import { listLengthRows } from '@/lib/reports/length-rows';
 import { createMarksTable } from '@/lib/reports/marks-table';
 import type { Report, ReportRow } from '@/lib/reports/report';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle, formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -24,32 +25,20 @@ export const STRINGER_FOCUS_IDS = [
 ];
 
 function listCutRows(stairs: StairsValue, units: UnitPreferences): ReportRow[] {
-  const fineUnits = { ...units, precision: 'fine' } as const;
-  const createRow = (
-    id: keyof StairsValue & `${string}Mm`,
-    label: string,
-    detail: string,
-    format = units,
-  ): ReportRow => ({
-    id,
-    cells: [label, formatLength(stairs[id] as number, format)],
-    detail,
-  });
   return [
-    createRow('riserHeightMm', 'Riser', `${formatCount(stairs.riserCount, 'riser')}, finished`, fineUnits),
-    createRow('goingMm', 'Going', `${formatCount(stairs.treadCount, 'tread')}, nosing to nosing`, fineUnits),
-    createRow(
-      'firstRiserCutMm',
-      'First riser cut',
-      'Allows for the tread and the bottom flooring',
-      fineUnits,
-    ),
-    createRow('topTreadCutMm', 'Top tread cut', 'The trimmer face is the top riser', fineUnits),
-    createRow('topDropMm', 'Top drop', 'From the unfinished upper floor down to the top seat', fineUnits),
-    createRow('throatMm', 'Throat', 'Timber left under the notches'),
-    createRow('stringerLengthMm', 'Stringer length', 'Along the pitch line, first nosing to last'),
-    createRow('boardLengthMm', 'Board to buy', 'The shortest board for one stringer'),
-    createRow('finishedRiseMm', 'Finished rise', 'From finished floor to finished floor'),
+    ...listLengthRows(stairs, { ...units, precision: 'fine' }, [
+      ['riserHeightMm', 'Riser', `${formatCount(stairs.riserCount, 'riser')}, finished`],
+      ['goingMm', 'Going', `${formatCount(stairs.treadCount, 'tread')}, nosing to nosing`],
+      ['firstRiserCutMm', 'First riser cut', 'Allows for the tread and the bottom flooring'],
+      ['topTreadCutMm', 'Top tread cut', 'The trimmer face is the top riser'],
+      ['topDropMm', 'Top drop', 'From the unfinished upper floor down to the top seat'],
+    ]),
+    ...listLengthRows(stairs, units, [
+      ['throatMm', 'Throat', 'Timber left under the notches'],
+      ['stringerLengthMm', 'Stringer length', 'Along the pitch line, first nosing to last'],
+      ['boardLengthMm', 'Board to buy', 'The shortest board for one stringer'],
+      ['finishedRiseMm', 'Finished rise', 'From finished floor to finished floor'],
+    ]),
   ];
 }
 

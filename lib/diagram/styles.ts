@@ -2,7 +2,7 @@ import { COLORS, type ColorSchemeName, type ThemeColors } from '@/constants/them
 
 import type { PartStyle } from './drawing';
 import type { PathStyle, ScenePath, SceneText, TextStyle } from './scene';
-import { BASELINE_OFFSET } from './text-metrics';
+import { BASELINE_OFFSET, EXTRA_WORD_SPACING } from './text-metrics';
 
 const LIGHT_MATERIALS = {
   cutFace: '#DDB06A',
@@ -56,6 +56,7 @@ export interface TextAttributes {
   transform: string;
   fill: string;
   fontSize: number;
+  wordSpacing: number;
   textAnchor: 'middle';
 }
 
@@ -144,6 +145,7 @@ export function resolveText(text: SceneText, colors: DiagramColors): TextAttribu
     transform: `${translation} rotate(${rotationDegrees.toFixed(2)}) ${baselineShift}`,
     fill: colors[TEXT_COLORS[style]],
     fontSize,
+    wordSpacing: fontSize * EXTRA_WORD_SPACING,
     textAnchor: 'middle',
   };
 }

@@ -8,6 +8,9 @@ const ASCII_WIDTHS = [
 ];
 const FIRST_ASCII_CODE = 32;
 
+/** The font's own space is so narrow that `1 9/16` reads as `19/16`. In ems. */
+export const EXTRA_WORD_SPACING = 0.15;
+
 const SYMBOL_WIDTHS: Record<string, number> = {
   '′': 225,
   '″': 403,
@@ -39,6 +42,7 @@ export function measureText(text: string, fontSize: number): number {
       ASCII_WIDTHS[text.charCodeAt(index) - FIRST_ASCII_CODE] ??
       SYMBOL_WIDTHS[text.charAt(index)] ??
       UNKNOWN_WIDTH;
+    if (text.charAt(index) === ' ') width += EXTRA_WORD_SPACING * 1000;
   }
   return (width * fontSize) / 1000;
 }

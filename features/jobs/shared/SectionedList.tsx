@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
+import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { createStylesHook } from '@/components/theme';
@@ -57,6 +58,7 @@ export function SectionedList({ sections, header, emptyState, onEndReached, ref 
       // Otherwise a row that is added at the top stays above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      renderScrollComponent={KeyboardScrollView}
       contentContainerStyle={SCREEN_STYLES.content}
     />
   );

@@ -35,18 +35,20 @@ function calculateFromForm(inputs: RafterInputs): Result<RafterValue, RafterErro
   return calculateRafter({ ...inputs, angleDegrees: convertPitchToDegrees(inputs.risePer12) });
 }
 
+/** The pitch in the form that it was typed. */
+export function formatPitch(inputs: RafterInputs): string {
+  return inputs.pitchMode === 'degrees'
+    ? formatAngle(inputs.angleDegrees)
+    : `${formatDecimal(inputs.risePer12, 2)} in 12`;
+}
+
 export const rafterModel: CalculatorModel<RafterInputs, RafterValue, RafterError> = {
   kind: 'rafter',
   schemaVersion: 1,
   inputsSchema,
   calculate: calculateFromForm,
-  formatSummary: (inputs, { totalLengthMm }, units) => {
-    const pitch =
-      inputs.pitchMode === 'degrees'
-        ? formatAngle(inputs.angleDegrees)
-        : `${formatDecimal(inputs.risePer12, 2)} in 12`;
-    return `${formatLength(totalLengthMm, units)} rafter at ${pitch}`;
-  },
+  formatSummary: (inputs, { totalLengthMm }, units) =>
+    `${formatLength(totalLengthMm, units)} rafter at ${formatPitch(inputs)}`,
   // The roof's length is not an input, so the number of rafters is unknown.
   listMaterials: ({ rafterDepthMm }, { boardLengthMm }) => [
     {

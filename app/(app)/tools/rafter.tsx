@@ -1,0 +1,1 @@
+export { RafterScreen as default } from '@/features/rafter/RafterScreen';

@@ -1,0 +1,1 @@
+export { SpacingScreen as default } from '@/features/spacing/SpacingScreen';

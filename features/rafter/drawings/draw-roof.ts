@@ -1,0 +1,93 @@
+import type { RafterInputs } from '@/lib/calculators/models/rafter';
+import type { RafterValue } from '@/lib/calculators/rafter';
+import type { Drawing, Shape } from '@/lib/diagram/drawing';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatAngle } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { createRafterGeometry } from './rafter-geometry';
+
+const WALL_WIDTH_MM = 90;
+/** How much of each wall shows, as a share of the span. */
+const WALL_HEIGHT_RATIO = 0.1;
+
+/** A pair of common rafters on their walls. */
+export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
+  const { spanMm, overhangMm, ridgeThicknessMm } = inputs;
+  const { getTopPoint, getBottomPoint, traceOutline } = createRafterGeometry(inputs, rafter);
+  const format = (lengthMm: number): string => formatLengthValue(lengthMm, units);
+  const outline = traceOutline(-overhangMm, rafter.runMm);
+  const [tail, heel, peak] = [getTopPoint(-overhangMm), getTopPoint(0), getTopPoint(rafter.runMm)];
+  const ridgeBottomY = getBottomPoint(rafter.runMm).y;
+  const wallWidth = Math.min(Math.max(WALL_WIDTH_MM, inputs.seatLengthMm), rafter.runMm);
+  const wallHeight = spanMm * WALL_HEIGHT_RATIO;
+  const walls = [0, spanMm - wallWidth].map((x): Shape => ({
+    kind: 'rectangle',
+    style: 'masonry',
+    x,
+    y: -wallHeight,
+    width: wallWidth,
+    height: wallHeight,
+  }));
+  const toRightSide = ({ x, y }: typeof peak): typeof peak => ({ x: spanMm - x, y });
+  const seat = getBottomPoint(inputs.seatLengthMm);
+
+  return {
+    title: 'Common rafters',
+    summary: `Rafters ${formatLength(rafter.totalLengthMm, units)} long at ${formatAngle(rafter.angleDegrees)}, over a span of ${formatLength(spanMm, units)}.`,
+    shapes: [
+      ...walls,
+      { kind: 'line', style: 'guide', points: [seat, toRightSide(seat)] },
+      { kind: 'polygon', style: 'timber', points: outline },
+      { kind: 'polygon', style: 'timber', points: outline.map(toRightSide) },
+      {
+        kind: 'rectangle',
+        style: 'cutFace',
+        id: 'ridgeThicknessMm',
+        x: rafter.runMm,
+        y: ridgeBottomY,
+        width: ridgeThicknessMm,
+        height: peak.y - ridgeBottomY,
+      },
+    ],
+    dimensions: [
+      {
+        id: 'totalLengthMm',
+        from: tail,
+        to: peak,
+        side: 'above',
+        isAligned: true,
+        text: format(rafter.totalLengthMm),
+      },
+      {
+        id: 'spanMm',
+        from: { x: 0, y: -wallHeight },
+        to: { x: spanMm, y: -wallHeight },
+        side: 'below',
+        text: format(spanMm),
+      },
+      {
+        id: 'riseMm',
+        from: toRightSide(heel),
+        to: toRightSide(peak),
+        side: 'right',
+        text: format(rafter.riseMm),
+      },
+    ],
+    angles: [
+      {
+        id: inputs.pitchMode === 'degrees' ? 'angleDegrees' : 'risePer12',
+        vertex: seat,
+        from: toRightSide(seat),
+        to: getBottomPoint(rafter.runMm),
+        text: formatAngle(rafter.angleDegrees),
+      },
+    ],
+    callouts: [
+      { id: 'overhangMm', at: tail, text: `Overhang ${format(overhangMm)}` },
+      { id: 'tailLengthMm', at: tail, text: `Tail ${format(rafter.tailLengthMm)}` },
+      { id: 'ridgeThicknessMm', at: peak, text: `Ridge ${format(ridgeThicknessMm)}` },
+      { id: 'rafterLengthMm', at: heel, text: `${format(rafter.rafterLengthMm)} from the ridge` },
+    ],
+  };
+}

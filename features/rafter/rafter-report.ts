@@ -1,0 +1,87 @@
+import type { Solution } from '@/features/calculator/calculator-definition';
+import type { RafterInputs } from '@/lib/calculators/models/rafter';
+import type { RafterValue } from '@/lib/calculators/rafter';
+import { listLengthRows } from '@/lib/reports/length-rows';
+import type { Report, ReportNotice, ReportRow } from '@/lib/reports/report';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatAngle, formatDecimal } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+export const BIRDSMOUTH_TABLE_ID = 'birdsmouth';
+export const HIP_TABLE_ID = 'hip';
+
+function listCutRows(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): ReportRow[] {
+  return [
+    {
+      id: 'plumbCut',
+      cells: ['Plumb cut', formatAngle(rafter.plumbCutDegrees)],
+      detail: 'Off square: ridge, heel and tail',
+    },
+    { id: 'seatCut', cells: ['Seat cut', formatAngle(rafter.seatCutDegrees)], detail: 'Off square' },
+    ...listLengthRows({ ...rafter, seatLengthMm: inputs.seatLengthMm }, units, [
+      ['seatLengthMm', 'Seat', 'The level cut that bears on the plate'],
+      ['heelHeightMm', 'Heel', 'The plumb cut against the plate'],
+      ['heightAbovePlateMm', 'Above the plate', 'Plumb, from the seat to the top edge'],
+      ['notchDepthMm', 'Notch depth', 'Square to the rafter’s edge'],
+    ]),
+  ];
+}
+
+function listNotices(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): ReportNotice[] {
+  if (inputs.seatLengthMm === 0) return [];
+  const notch = `The ${formatLength(rafter.notchDepthMm, units)} notch`;
+  return rafter.warnings.includes('notch_too_deep')
+    ? [{ tone: 'warning', message: `${notch} is over a third of the depth. Shorten the seat.` }]
+    : [{ tone: 'success', message: `${notch} is within a third` }];
+}
+
+export function buildRafterReport(
+  { inputs, value: rafter }: Solution<RafterInputs, RafterValue>,
+  units: UnitPreferences,
+): Report {
+  return {
+    caption: `Common rafter · ${formatDecimal(rafter.risePer12, 2)} in 12`,
+    headline: `${formatLength(rafter.totalLengthMm, units)} overall`,
+    stats: [
+      { label: 'To heel', value: formatLengthValue(rafter.rafterLengthMm, units) },
+      { label: 'Plumb', value: formatAngle(rafter.plumbCutDegrees) },
+      { label: 'Seat', value: formatAngle(rafter.seatCutDegrees) },
+    ],
+    notices: listNotices(inputs, rafter, units),
+    tables: [
+      {
+        id: 'lengths',
+        title: 'Lengths',
+        note: 'Hook the tape on the ridge cut’s long point, and measure down the top edge.',
+        listRows: () =>
+          listLengthRows(rafter, units, [
+            [
+              'rafterLengthMm',
+              'Ridge to heel',
+              'To the birdsmouth’s plumb line, with half the ridge deducted',
+            ],
+            ['totalLengthMm', 'Overall', 'To the tail’s plumb line'],
+            ['tailLengthMm', 'Tail', 'From the heel, along the rafter'],
+            ['boardLengthMm', 'Board to buy', 'Allows for the slant of the plumb cuts'],
+            ['runMm', 'Run', 'From the wall’s outer face to the ridge face'],
+            ['riseMm', 'Rise', 'How far the top edge climbs from the heel to the ridge'],
+          ]),
+      },
+      { id: BIRDSMOUTH_TABLE_ID, title: 'Cuts', listRows: () => listCutRows(inputs, rafter, units) },
+      {
+        id: HIP_TABLE_ID,
+        title: 'Hip',
+        note: 'For equal pitches on a square corner.',
+        listRows: () =>
+          listLengthRows(rafter, units, [
+            [
+              'hipLengthMm',
+              'Hip length',
+              'Along the centre line, without the tail or any allowance for thickness',
+            ],
+            ['jackDifferenceMm', 'Jack difference', 'Each jack is this much shorter than the last'],
+          ]),
+      },
+    ],
+  };
+}
