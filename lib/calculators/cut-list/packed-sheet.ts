@@ -20,7 +20,7 @@ export function createPackedSheet(problem: Problem, root: CutNode | null): Packe
 /** Computes the slots on first use: the search discards many sheets before it needs them. */
 export function getSlots(problem: Problem, sheet: PackedSheet): Slot[] {
   if (sheet.slots === null) {
-    const slots = findSlots(problem, sheet.root);
+    const slots = findSlots(problem, sheet.root, problem.minPieceSide, problem.minPieceArea);
     let maxArea = 0;
     for (let index = 0; index < slots.length; index++) {
       if (slots[index]!.area > maxArea) maxArea = slots[index]!.area;

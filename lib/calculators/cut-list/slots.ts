@@ -23,16 +23,15 @@ export interface Slot {
   firstChildIndex: number;
 }
 
-/** Collects the slots that have at least `minSide` and `minArea`. */
 interface SlotQuery {
   minSide: number;
   minArea: number;
   slots: Slot[];
 }
 
-/** Lists the slots of the sheet laid out as `root` that are large enough for some piece. */
-export function findSlots(problem: Problem, root: CutNode | null): Slot[] {
-  const { sheetWidth, sheetHeight, minPieceSide: minSide, minPieceArea: minArea } = problem;
+/** Lists the slots of the sheet laid out as `root` that have at least `minSide` and `minArea`. */
+export function findSlots(problem: Problem, root: CutNode | null, minSide: number, minArea: number): Slot[] {
+  const { sheetWidth, sheetHeight } = problem;
   const query: SlotQuery = { minSide, minArea, slots: [] };
   if (root === null) {
     addSlot(query, null, 'x', sheetWidth, sheetHeight, 0, 0);

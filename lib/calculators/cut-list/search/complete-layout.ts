@@ -8,11 +8,11 @@ import { PieceWeights } from './piece-weights';
 const MIN_REMOVAL_COUNT = 3;
 const MAX_REMOVAL_COUNT = 9;
 const DECAY_INTERVAL = 100;
-const CONCENTRATION_WEIGHT = 0.75;
+const CONCENTRATION_WEIGHT = 0.6;
 /** The mean worsening that is accepted, as a share of the mean piece weight. */
-const TEMPERATURE = 0.002;
+const TEMPERATURE = 0.003;
 /** A move that leaves this much more unplaced, in mean piece weights, is abandoned. */
-const ABORT_MARGIN = 0.15;
+const ABORT_MARGIN = 0.07;
 
 interface CompletionLimits {
   maxStageCount: number;

@@ -18,8 +18,8 @@ export interface MoveLimits {
   maxStageCount: number;
 }
 
-/** An insertion's cost grows with the number of pieces on its sheet, so a move pauses this often. */
-const INSERTIONS_PER_STEP = 4;
+/** An insertion may visit every piece of the layout. A move pauses after about this many visits. */
+const PIECE_VISITS_PER_STEP = 1000;
 
 /**
  * One ruin-and-recreate move: removes a few subtrees from `layout`, then inserts their pieces and the
@@ -38,10 +38,11 @@ export function* createNeighbour(
   ruinSheets(context, sheets, removalCount, pendingPieces);
   weights.sortPieces(pendingPieces, context.random);
 
+  const insertionsPerStep = Math.ceil(PIECE_VISITS_PER_STEP / context.problem.pieces.length);
   const unplacedPieces: Piece[] = [];
   let unplacedWeight = 0;
   for (let index = 0; index < pendingPieces.length; index++) {
-    if (index % INSERTIONS_PER_STEP === 0) yield;
+    if (index % insertionsPerStep === 0) yield;
     const piece = pendingPieces[index]!;
     if (insertPiece(context, sheets, piece, maxStageCount)) continue;
     unplacedPieces.push(piece);

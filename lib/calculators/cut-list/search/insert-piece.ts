@@ -5,13 +5,13 @@ import { fillSlot, type Slot } from '../slots';
 import type { SearchContext } from './context';
 
 /** The chance of passing over a better slot, so that the same pieces can be repacked differently. */
-const SKIP_PROBABILITY = 0.03;
+const SKIP_PROBABILITY = 0.015;
 /** The first piece's orientation decides a sheet's pattern, so the worse fit is often tried too. */
 const FIRST_PIECE_FLIP_PROBABILITY = 0.3;
 /** Terms of a slot's score, as shares of the slot's, the piece's and the sheet's area. */
-const SLOT_AREA_WEIGHT = 0.008;
-const ALIGNMENT_BONUS = 0.1;
-const EXCESS_STAGE_PENALTY = 0.025;
+const SLOT_AREA_WEIGHT = 0.012;
+const ALIGNMENT_BONUS = 0.08;
+const EXCESS_STAGE_PENALTY = 0.01;
 
 /** Puts `piece` in the slot of `sheets` that it fits most closely. Returns false when it fits none. */
 export function insertPiece(

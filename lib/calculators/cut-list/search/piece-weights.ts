@@ -2,9 +2,9 @@ import type { Piece, Problem } from '../problem';
 import type { Random } from '../random';
 
 /** Above 1, so that one large piece outweighs several small ones of the same total area. */
-const AREA_EXPONENT = 1.08;
-const GROWTH_RATE = 0.004;
-const DECAY_RATE = 0.04;
+const AREA_EXPONENT = 1.15;
+const GROWTH_RATE = 0.0055;
+const DECAY_RATE = 0.022;
 const MAX_ORDER_NOISE = 0.85;
 
 /**

@@ -7,7 +7,7 @@ import type { SearchContext } from './context';
 /** The emptiest of this many random sheets, or children of a group, is the one to remove from. */
 const SAMPLE_COUNT = 3;
 const SAME_SHEET_PROBABILITY = 0.4;
-const GROUP_REMOVAL_PROBABILITY = 0.42;
+const GROUP_REMOVAL_PROBABILITY = 0.36;
 /** A larger group is seldom repacked as tightly as it was. */
 const MAX_GROUP_PIECE_COUNT = 7;
 
