@@ -38,7 +38,7 @@ defineScreenshots('timber', {
     await capture('wall-buy');
     await chooseOption(page, 'Cuts');
     await page
-      .getByRole('button', { name: /^From / })
+      .getByRole('button', { name: / into, / })
       .nth(2)
       .scrollIntoViewIfNeeded();
     await capture('wall-cuts');

@@ -32,7 +32,7 @@ function describeLayout(
   const names = new Set(cuts.flatMap(({ pieceIndex }) => inputs.pieces[pieceIndex]?.name?.trim() || []));
   const usableOffcutMm = floorLength(offcutMm, units);
   const offcut = usableOffcutMm > 0 ? `Leaves ${formatLength(usableOffcutMm, units)}` : 'No offcut';
-  return [...names, offcut].join(' · ');
+  return [offcut, ...names].join(' · ');
 }
 
 function listLayoutRows(layouts: TimberLayout[], inputs: TimberInputs, units: UnitPreferences): ReportRow[] {

@@ -1,21 +1,12 @@
 import * as fc from 'fast-check';
 
 import { approximate, assertProperty, getValue } from '@/test/calculator-assertions';
+import { STRAIGHT_WALL } from '@/test/sample-wall';
 
 import { calculateWall } from '../wall';
 import { splitPlates } from './plate-joints';
 
-const WALL = {
-  lengthMm: 7200,
-  startHeightMm: 2400,
-  endHeightMm: 2400,
-  studSpacingMm: 600,
-  layoutDirection: 'left',
-  timberThicknessMm: 45,
-  topPlateCount: 1,
-  doubleStuds: 'none',
-  intersections: [],
-};
+const WALL = { ...STRAIGHT_WALL, lengthMm: 7200 };
 
 function listPlateLengths(changes, maxLengthMm, plateName) {
   const { members } = getValue(calculateWall({ ...WALL, ...changes }));
