@@ -16,6 +16,8 @@ export interface PackedBar {
 /** Search nodes for the first plan, shared between its distinct lengths, and for improving it. */
 const FIRST_PLAN_NODE_BUDGET = 1500;
 const IMPROVEMENT_NODE_BUDGET = 3000;
+/** A short plan has few arrangements, so it gets a smaller budget. */
+const IMPROVEMENT_NODES_PER_BAR = 250;
 const REPACK_NODE_LIMIT = 30;
 /** What one repack costs outside the search, in nodes. */
 const REPACK_OVERHEAD_NODE_COUNT = 10;
@@ -87,7 +89,8 @@ function repackBars(bars: Pattern[], search: Search, random: Random): Pattern[] 
  */
 function improvePlan(plan: Pattern[], search: Search): Pattern[] {
   const random = createRandom(1);
-  const lastNode = search.nodeCount + IMPROVEMENT_NODE_BUDGET;
+  const lastNode =
+    search.nodeCount + Math.min(IMPROVEMENT_NODE_BUDGET, IMPROVEMENT_NODES_PER_BAR * plan.length);
   let bestPlan = plan.slice();
   while (search.nodeCount < lastNode) {
     const removed = removeBars(plan, random);
