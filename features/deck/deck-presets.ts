@@ -8,7 +8,7 @@ interface DeckPresets {
 
 export const DECK_PRESETS: Record<UnitSystem, DeckPresets> = {
   metric: {
-    example: { mode: 'gap', spanMm: 2400, boardWidthMm: 90, targetGapMm: 5, hasEndGaps: false },
+    example: { mode: 'gap', spanMm: 3600, boardWidthMm: 90, targetGapMm: 5, hasEndGaps: false },
     boardWidthsMm: [86, 90, 120, 140],
   },
   imperial: {

@@ -27,12 +27,10 @@ function listSpacerNotices({ gapMm, gapCount }: DeckValue, units: UnitPreference
   const spacerMm = roundLength(gapMm, units);
   const driftMm = Math.abs(spacerMm - gapMm) * gapCount;
   if (roundLength(driftMm, units) === 0) return [];
-  const drift = `a ${formatLength(spacerMm, units)} spacer ends ${formatLength(driftMm, units)} ${spacerMm < gapMm ? 'short' : 'over'}`;
-  const advice = spacerMm === 0 ? 'Work to the marks.' : `Work to the marks: ${drift}.`;
+  const drift = `${formatLength(spacerMm, units)} spacers drift ${formatLength(driftMm, units)}`;
+  const advice = spacerMm === 0 ? 'Use the marks.' : `Use the marks: ${drift}.`;
   const rounding =
-    units.unitSystem === 'imperial'
-      ? `The gap is rounded from ${formatDecimal(gapMm / MM_PER_INCH, 3)}″. `
-      : '';
+    units.unitSystem === 'imperial' ? `The exact gap is ${formatDecimal(gapMm / MM_PER_INCH, 3)}″. ` : '';
   return [{ tone: 'muted', message: rounding + advice }];
 }
 

@@ -1,15 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
 import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
-import { ItemCard } from '@/features/calculator/fields/ItemCard';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { NumberField } from '@/features/calculator/fields/NumberField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';
 import { useUnits } from '@/features/preferences/use-units';
 import type { ConcreteSegment } from '@/lib/calculators/concrete';
-import { formatVolume } from '@/lib/units/format-number';
 
 import { SEGMENT_PRESETS, SIZE_PRESET_LABELS } from './concrete-presets';
 import { getSegmentId, getSegmentName, KIND_LABELS } from './segment-text';
@@ -24,25 +22,24 @@ const KIND_OPTIONS = (['slab', 'footing', 'pier'] as const).map((value) => ({
 interface Props {
   segment: ConcreteSegment;
   index: number;
-  /** Undefined while there is no result. */
-  volumeM3: number | undefined;
-  onChange: (segment: ConcreteSegment) => void;
-  onRemove: (() => void) | undefined;
+  onChange: (index: number, segment: ConcreteSegment) => void;
 }
 
-export function SegmentCard({ segment, index, volumeM3, onChange, onRemove }: Props): ReactElement {
+/** Memoized, so that a keystroke renders only the segment being edited. */
+export const SegmentFields = memo(function SegmentFields({ segment, index, onChange }: Props): ReactElement {
   const { unitSystem } = useUnits();
   const presets = SEGMENT_PRESETS[unitSystem];
   // Restores the sizes after a switch to another shape and back.
   const [segmentsByKind, setSegmentsByKind] = useState<Partial<Record<Kind, ConcreteSegment>>>({});
   const name = getSegmentName(segment, index);
   const pathPrefix = `${getSegmentId(index)}.`;
-  const bindField = bindFields<ConcreteSegment>(segment, onChange, pathPrefix);
+  const changeSegment = (changed: ConcreteSegment): void => onChange(index, changed);
+  const bindField = bindFields<ConcreteSegment>(segment, changeSegment, pathPrefix);
 
   function changeKind(kind: Kind): void {
     if (kind === segment.kind) return;
     setSegmentsByKind({ ...segmentsByKind, [segment.kind]: segment });
-    onChange(segmentsByKind[kind] ?? presets[kind].example);
+    changeSegment(segmentsByKind[kind] ?? presets[kind].example);
   }
 
   function createLabels(label: string): { label: string; accessibilityLabel: string } {
@@ -54,11 +51,11 @@ export function SegmentCard({ segment, index, volumeM3, onChange, onRemove }: Pr
       return (
         <LengthField
           {...createLabels('Diameter')}
-          {...bindFields(segment, onChange, pathPrefix)('diameterMm')}
+          {...bindFields(segment, changeSegment, pathPrefix)('diameterMm')}
         />
       );
     }
-    const bindBoxField = bindFields(segment, onChange, pathPrefix);
+    const bindBoxField = bindFields(segment, changeSegment, pathPrefix);
     return [
       <LengthField key="length" isLong {...createLabels('Length')} {...bindBoxField('lengthMm')} />,
       <LengthField key="width" isLong {...createLabels('Width')} {...bindBoxField('widthMm')} />,
@@ -66,11 +63,7 @@ export function SegmentCard({ segment, index, volumeM3, onChange, onRemove }: Pr
   }
 
   return (
-    <ItemCard
-      title={name}
-      value={volumeM3 === undefined ? undefined : formatVolume(volumeM3, unitSystem)}
-      onRemove={onRemove}
-    >
+    <>
       <ChoiceField label="Shape" options={KIND_OPTIONS} value={segment.kind} onChange={changeKind} />
       <FieldGrid>
         {renderPlanFields()}
@@ -81,8 +74,8 @@ export function SegmentCard({ segment, index, volumeM3, onChange, onRemove }: Pr
         label={SIZE_PRESET_LABELS[segment.kind]}
         presets={presets[segment.kind].sizes}
         values={segment}
-        onChange={onChange}
+        onChange={changeSegment}
       />
-    </ItemCard>
+    </>
   );
-}
+});
