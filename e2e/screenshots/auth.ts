@@ -42,6 +42,16 @@ defineScreenshots('auth', {
     await capture('session-ended');
   },
 
+  async 'storage failure'({ page, openApp, capture }) {
+    await openApp();
+    // A browser lets only one tab open the database.
+    await page.goto('about:blank');
+    await launchApp(await page.context().newPage());
+    await launchApp(page);
+    await expect(page.getByText('Couldn’t open your jobs')).toBeVisible();
+    await capture('storage-failure');
+  },
+
   async 'unknown link'({ page, capture }) {
     await launchApp(page, '/no-such-page');
     await capture('not-found');

@@ -7,7 +7,12 @@ const APP_ROUTE_NAME = '(app)';
 export function useReturnToApp(): () => void {
   const navigation = useNavigation();
   return () => {
-    const appRoute = navigation.getState()?.routes.find(({ name }) => name === APP_ROUTE_NAME);
-    navigation.dispatch(CommonActions.reset({ index: 0, routes: [appRoute ?? { name: APP_ROUTE_NAME }] }));
+    const state = navigation.getState();
+    const appRoute = state?.routes.find(({ name }) => name === APP_ROUTE_NAME);
+    navigation.dispatch(
+      state && appRoute
+        ? CommonActions.reset({ ...state, index: 0, routes: [appRoute] })
+        : CommonActions.reset({ routes: [{ name: APP_ROUTE_NAME }] }),
+    );
   };
 }

@@ -5,6 +5,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useAccount } from '@/features/session/use-account';
+import { ExportDataRow } from '@/features/sharing/ExportDataRow';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
@@ -22,6 +23,7 @@ export function AccountSection(): ReactElement {
           title={user.hasPassword ? 'Change password' : 'Set a password'}
           onPress={() => router.navigate('/password')}
         />
+        <ExportDataRow />
         <ListRow icon="log-out-outline" title="Sign out" onPress={() => setOpenSheet('signOut')} />
         <ListRow
           icon="trash-outline"

@@ -1,16 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { showError } from '@/components/flash';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useAccount } from '@/features/session/use-account';
-import { useLocalQuery } from '@/features/session/use-local-query';
 import { useSessionManager } from '@/features/session/use-session';
 import { formatChangeCount } from '@/features/sync/summarize-sync';
 import { describeWriteError } from '@/lib/session/describe-failure';
-import { readSyncProgress } from '@/lib/sync/sync-status';
+
+import { useUnsyncedWork } from './use-unsynced-work';
 
 function describeUnsynced(unsyncedCount: number, removesData: boolean): string {
   const consequence = removesData
@@ -19,22 +18,11 @@ function describeUnsynced(unsyncedCount: number, removesData: boolean): string {
   return `${formatChangeCount(unsyncedCount)} not synced yet. ${consequence}`;
 }
 
-/** Tries a push as it opens, and warns about whatever is left in the outbox. */
+/** Tries a push as it opens, and warns about whatever is left. */
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const manager = useSessionManager();
-  const { syncEngine, token } = useAccount();
-  const [isPushing, setIsPushing] = useState(token !== null);
+  const { unsyncedCount, isPushing } = useUnsyncedWork();
   const [removesData, setRemovesData] = useState(false);
-  const { data: progress } = useLocalQuery({
-    key: ['syncProgress'],
-    tables: ['outbox'],
-    query: (database) => database.read(readSyncProgress),
-  });
-  const unsyncedCount = progress && progress.pendingCount + progress.failedCount;
-
-  useEffect(() => {
-    if (token !== null) void syncEngine.syncNow().then(() => setIsPushing(false));
-  }, [syncEngine, token]);
 
   function signOut(): void {
     manager.signOut({ removesData }).catch((error: unknown) => showError(describeWriteError(error)));
@@ -62,7 +50,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       <Notice tone="muted" message="You need signal to sign in again." />
       <SwitchRow
         label="Erase this phone’s copy"
-        hint="For a phone that you are passing on"
+        hint="For a shared or old phone"
         isOn={removesData}
         onChange={setRemovesData}
       />

@@ -7,7 +7,7 @@ import { openAccountDatabase } from '@/features/session/account';
 import { getDatabaseFileName } from '@/lib/database/local-database';
 import { getTokenKey } from '@/lib/session/storage-keys';
 import { getValue } from '@/test/api/test-account';
-import { SAMPLE_JOB } from '@/test/database/sample-values';
+import { SAMPLE_CALCULATION, SAMPLE_JOB } from '@/test/database/sample-values';
 import { launchApp, renderApp, signInDevice } from '@/test/render-app';
 import { createTestDevice } from '@/test/test-device';
 import { openTab, pressButton, submitCredentials } from '@/test/user-actions';
@@ -189,6 +189,31 @@ describe('leaving', () => {
     await app.setOnline(true);
     await submitCredentials(app.account.credentials);
     await waitForAsync(async () => expect(await listServerJobs(app)).toHaveLength(1));
+  });
+
+  test('sign-out counts a voice clip that the server lacks as unsynced', async () => {
+    const audioId = randomUUID();
+    const calculation = { ...SAMPLE_CALCULATION, kind: 'running', inputs: { segments: [{ audioId }] } };
+    const app = await renderApp({
+      url: '/settings',
+      seed: (database) => database.write((transaction) => transaction.insert('calculations', calculation)),
+    });
+    await screen.findByText('Everything is backed up.');
+    await app.setOnline(false);
+    await app.services.openClipStore(app.account.user.id).writeClip(audioId, new Uint8Array(8));
+    await pressButton(/Sign out/);
+    expect(await screen.findByText(/1 change not synced yet/)).toBeVisible();
+  });
+
+  test('a removal that was interrupted is completed at the next start', async () => {
+    const app = await renderApp({ url: '/settings', seed: insertJob });
+    jest.spyOn(app.services.databases, 'delete').mockRejectedValueOnce(new Error('The app was killed'));
+    await pressButton(/Delete account/);
+    await pressControl('switch', 'I know this can’t be undone');
+    await pressButton('Delete everything');
+    await screen.findByText('Welcome');
+    await launchApp(app);
+    await expectNoLocalData(app);
   });
 
   test('sign-out can erase the local copy', async () => {

@@ -5,7 +5,7 @@ import { getDatabaseFileName } from '@/lib/database/local-database';
 import { SAMPLE_JOB } from '@/test/database/sample-values';
 import { launchApp, renderApp, signInDevice } from '@/test/render-app';
 import { createTestDevice } from '@/test/test-device';
-import { openTab, pressButton } from '@/test/user-actions';
+import { openTab, pressButton, typeText } from '@/test/user-actions';
 
 function insertJob(database) {
   return database.write((transaction) => transaction.insert('jobs', SAMPLE_JOB));
@@ -54,6 +54,16 @@ test.each([
   failingOpen.mockRestore();
   await pressButton('Try again');
   expect(await screen.findByRole('tab', { name: 'Tools' })).toBeSelected();
+});
+
+test('a save on a full disk says so, and keeps the typed text', async () => {
+  const app = await renderApp();
+  failScripts(app, 'database or disk is full');
+  await launchApp(app, '/jobs/new');
+  await typeText('Job name', 'Sample Job');
+  await pressButton(/^(Save|Create)/);
+  expect(await screen.findByText(/your phone is out of storage/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Job name')).toHaveDisplayValue('Sample Job');
 });
 
 test('a file of a newer app version is left intact', async () => {
