@@ -8,6 +8,7 @@ import {
   type TimberValue,
 } from '@/lib/calculators/timber-order';
 import type { LabelledValue } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -25,7 +26,7 @@ function listTimberInputs(inputs: TimberInputs, units: UnitPreferences): Labelle
       label: 'Stock lengths',
       value: stockLengthsMm.map((lengthMm) => formatStockLength(lengthMm, units)).join(', '),
     },
-    { label: 'Saw kerf', value: formatLength(inputs.kerfMm, { ...units, precision: 'fine' }) },
+    { label: 'Saw kerf', value: formatEnteredLength(inputs.kerfMm, units) },
     ...inputs.pieces.map((piece, index) => ({
       label: getPieceName(piece, index),
       value: `${piece.quantity} × ${formatLength(piece.lengthMm, units)}`,

@@ -37,7 +37,7 @@ export function formatTotalLength(lengthMm: number, { unitSystem }: UnitPreferen
 
 /** Metric sections read width first (`90 × 45`), and imperial ones thickness first. */
 export function formatSection(
-  { thicknessMm, widthMm }: TimberInputs,
+  { thicknessMm, widthMm }: Pick<TimberInputs, 'thicknessMm' | 'widthMm'>,
   units: UnitPreferences,
 ): string | undefined {
   if (thicknessMm === undefined || widthMm === undefined) return undefined;

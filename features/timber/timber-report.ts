@@ -1,6 +1,7 @@
 import type { Solution } from '@/features/calculator/calculator-definition';
 import type { TimberInputs, TimberLayout, TimberValue } from '@/lib/calculators/timber-order';
 import type { Report, ReportRow } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength } from '@/lib/units/format-length';
 import { formatCount, formatPercent } from '@/lib/units/format-number';
 import { floorLength } from '@/lib/units/round-length';
@@ -52,7 +53,7 @@ export function buildTimberReport(
 ): Report {
   const { order, layouts } = value;
   const section = formatSection(inputs, units);
-  const kerf = formatLength(inputs.kerfMm, { ...units, precision: 'fine' });
+  const kerf = formatEnteredLength(inputs.kerfMm, units);
   return {
     caption: section === undefined ? 'Buy' : `Buy in ${section}`,
     headline:

@@ -1,5 +1,6 @@
 import type { OpeningInputs, WallInputs } from '@/lib/calculators/models/wall';
 import type { LabelledValue } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -18,7 +19,7 @@ function formatOpening(opening: OpeningInputs, units: UnitPreferences): string {
 export function listWallInputs(inputs: WallInputs, units: UnitPreferences): LabelledValue[] {
   const createLine = (key: keyof typeof WALL_LABELS, lengthMm: number): LabelledValue => ({
     label: WALL_LABELS[key],
-    value: formatLength(lengthMm, { ...units, precision: 'fine' }),
+    value: formatEnteredLength(lengthMm, units),
   });
   const { timberDepthMm, noggingRowCount, openings } = inputs;
   return [
