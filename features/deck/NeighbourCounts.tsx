@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
-import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
+import { useIsKeypadOpen } from '@/components/keypad/keypad-store';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
@@ -23,7 +23,7 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
   const styles = useStyles();
   const units = useUnits();
   // The options come and go with the result, which would move the field being typed in.
-  const isKeypadOpen = useKeypad((state) => getActiveTarget(state) !== undefined);
+  const isKeypadOpen = useIsKeypadOpen();
   if (isReadOnly || isKeypadOpen || !value || value.neighbours.length === 0) return null;
   return (
     <View style={styles.options}>

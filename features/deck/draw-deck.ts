@@ -1,3 +1,4 @@
+import { createSpanDimension } from '@/features/calculator/create-span-dimension';
 import { listMarkNotes } from '@/features/calculator/list-mark-notes';
 import type { DeckValue } from '@/lib/calculators/deck';
 import { deckModel, type DeckInputs } from '@/lib/calculators/models/deck';
@@ -88,16 +89,7 @@ export function drawDeck(inputs: DeckInputs, deck: DeckValue, units: UnitPrefere
     title: 'Deck plan',
     summary: `A deck of ${deckModel.formatSummary(inputs, deck, units)}, over ${formatEnteredLength(spanMm, units)}.`,
     shapes: [...listPlanShapes(inputs, deck), ...joint.shapes],
-    dimensions: [
-      {
-        id: 'spanMm',
-        side: 'below',
-        from: { x: 0, y: 0 },
-        to: { x: spanMm, y: 0 },
-        text: formatLengthInput(spanMm, units),
-      },
-      ...joint.dimensions,
-    ],
+    dimensions: [createSpanDimension('spanMm', spanMm, units), ...joint.dimensions],
     notes: [...joint.notes, ...listMarkNotes(deck.marksMm, units)],
     callouts: [{ id: 'boardCount', at: centre, text: formatCount(deck.boardCount, 'board') }],
   };

@@ -1,3 +1,4 @@
+import { createSpanDimension } from '@/features/calculator/create-span-dimension';
 import { listMarkNotes } from '@/features/calculator/list-mark-notes';
 import { isRowRipped, type FlooringInputs, type FlooringValue } from '@/lib/calculators/flooring';
 import { flooringModel } from '@/lib/calculators/models/flooring';
@@ -112,15 +113,7 @@ export function drawFlooring(inputs: FlooringInputs, floor: FlooringValue, units
     title: 'Row layout',
     summary: `A plan of ${flooringModel.formatSummary(inputs, floor, units)}, with ${gaps}.`,
     shapes: [...listShapes(inputs, floor, lengthMm), ...listGapPointers(inputs, floor, lengthMm)],
-    dimensions: [
-      {
-        id: 'areaWidthMm',
-        side: 'below',
-        from: { x: 0, y: 0 },
-        to: { x: areaWidthMm, y: 0 },
-        text: formatLengthInput(areaWidthMm, units),
-      },
-    ],
+    dimensions: [createSpanDimension('areaWidthMm', areaWidthMm, units)],
     notes: [...listUpperNotes(inputs, floor, pointerTopY, units), ...listMarkNotes(floor.marksMm, units)],
     callouts: listCallouts(inputs, floor, lengthMm / 2, units),
   };
