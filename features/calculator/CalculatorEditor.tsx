@@ -39,7 +39,7 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
   const [inputs, setInputs] = useState(openingInputs);
   const [hasEdits, setHasEdits] = useState(false);
   const [replacement, replaceSolution] = useState<Solution<Inputs, Value>>();
-  const [solutionToSave, setSolutionToSave] = useState<Solution<Inputs, Value>>();
+  const [isSaving, setIsSaving] = useState(false);
 
   // Opening a copy or an example leaves the stored inputs alone until the user changes something.
   if (!hasEdits && inputs !== openingInputs) setHasEdits(true);
@@ -69,7 +69,7 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
   function openSaveSheet(): void {
     if (!requireAccess({ type: 'saveCalculation' })) return;
     if (outcome.status === 'solved' && model.inputsSchema.safeParse(inputs).success) {
-      setSolutionToSave(outcome.solution);
+      setIsSaving(true);
     } else {
       showError('There is no result to save yet. Check the measurements.');
     }
@@ -94,16 +94,16 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
           />
         }
       />
-      {solutionToSave && (
+      {isSaving && outcome.status === 'solved' && (
         <SaveToJobSheet
           calculation={{
             kind: model.kind,
-            inputs: serializeInputs(model, solutionToSave.inputs),
-            results: Object.assign({}, solutionToSave.value),
+            inputs: serializeInputs(model, inputs),
+            results: Object.assign({}, outcome.solution.value),
             unitsAtSave: units.unitSystem,
           }}
           defaultTitle={TOOLS[model.kind].name}
-          onClose={() => setSolutionToSave(undefined)}
+          onClose={() => setIsSaving(false)}
         />
       )}
     </>

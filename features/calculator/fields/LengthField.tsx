@@ -12,16 +12,18 @@ const MIN_PLAUSIBLE_LONG_LENGTH_MM = 100;
 interface Props extends MeasurementFieldProps {
   /** The length is usually metres long, so `2.4` gets the offer "2.4 m?". */
   isLong?: boolean;
+  /** Shows `96″` rather than `8′ 0″`, whatever the user's setting. */
+  isInchesOnly?: boolean;
 }
 
 /** A length in millimetres, typed and shown in the user's units. */
-export function LengthField({ isLong = false, ...props }: Props): ReactElement {
+export function LengthField({ isLong = false, isInchesOnly = false, ...props }: Props): ReactElement {
   const units = useUnits();
   return (
     <MeasurementField
       {...props}
       layoutName={units.unitSystem}
-      formattedText={formatLengthInput(props.value, units)}
+      formattedText={formatLengthInput(props.value, isInchesOnly ? { ...units, isInchesOnly } : units)}
       readText={(text) => readLengthText(text, units, isLong ? MIN_PLAUSIBLE_LONG_LENGTH_MM : 0)}
       suffix={units.unitSystem === 'metric' ? 'mm' : 'in'}
     />

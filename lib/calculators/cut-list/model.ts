@@ -20,6 +20,12 @@ const placementSchema = sizeSchema.extend({
   yMm: z.number(),
 });
 
+export const cutListValueSchema = z.object({
+  sheets: z.array(z.object({ placements: z.array(placementSchema).max(MAX_ITEM_COUNT) })).max(MAX_ITEM_COUNT),
+  wastePercent: z.number(),
+  sheetCountLowerBound: z.int().positive(),
+});
+
 export const cutListModel: CalculatorModel<CutListInput, CutListValue, CutListError> = {
   kind: 'cutlist',
   schemaVersion: 1,
@@ -30,13 +36,7 @@ export const cutListModel: CalculatorModel<CutListInput, CutListValue, CutListEr
     parts: z.array(partSchema).max(MAX_ITEM_COUNT),
   }),
   calculate: packFirstFitDecreasing,
-  valueSchema: z.object({
-    sheets: z
-      .array(z.object({ placements: z.array(placementSchema).max(MAX_ITEM_COUNT) }))
-      .max(MAX_ITEM_COUNT),
-    wastePercent: z.number(),
-    sheetCountLowerBound: z.int().positive(),
-  }),
+  valueSchema: cutListValueSchema,
   formatSummary: ({ parts }, { sheets, wastePercent }) =>
     `${formatCount(countPieces(parts), 'part')} on ${formatCount(sheets.length, 'sheet')}, ${formatPercent(wastePercent)} waste`,
   listMaterials: ({ sheet }, { sheets }) => [

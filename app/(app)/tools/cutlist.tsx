@@ -1,0 +1,1 @@
+export { CutListScreen as default } from '@/features/cut-list/CutListScreen';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { CalculatorScreen } from '@/features/calculator/CalculatorScreen';
+
+import { cutListDefinition } from './cut-list-definition';
+import { CUT_ORDER_TABLE_ID } from './cut-list-report';
+import { CutStepper } from './CutStepper';
+import { PartsForm } from './form/PartsForm';
+import { SheetForm } from './form/SheetForm';
+import { SearchStatus } from './search/SearchStatus';
+
+export function CutListScreen(): ReactElement {
+  return (
+    <CalculatorScreen
+      definition={cutListDefinition}
+      forms={[
+        { title: 'Parts', Form: PartsForm },
+        { title: 'Sheet', Form: SheetForm },
+      ]}
+      Status={SearchStatus}
+      tableActions={[{ tableId: CUT_ORDER_TABLE_ID, Action: CutStepper }]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { SCREEN_STYLES } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+import { useUnits } from '@/features/preferences/use-units';
+
+import type { CutListPartProps } from './cut-list-part-props';
+import { listCutSteps } from './cut-steps';
+
+/** Walks through the cuts one at a time. The drawing follows the selection. */
+export function CutStepper({ inputs, value, selectedId, select }: CutListPartProps): ReactElement | null {
+  const units = useUnits();
+  const steps = useMemo(() => (value ? listCutSteps({ inputs, value }, units) : []), [inputs, value, units]);
+  const index = steps.findIndex(({ id }) => id === selectedId);
+  const step = steps[index];
+  const nextStep = steps[index + 1];
+  if (!step) {
+    return nextStep ? (
+      <Button label="Start cutting" icon="play" variant="tinted" onPress={() => select(nextStep.id)} />
+    ) : null;
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous cut"
+          isDisabled={index === 0}
+          onPress={() => select(steps[index - 1]?.id)}
+        />
+        <View aria-live="polite" style={SCREEN_STYLES.fill}>
+          <Text variant="label" tone="muted">{`Cut ${step.number}`}</Text>
+          <Text variant="title">{step.distance}</Text>
+        </View>
+        <Button label={nextStep ? 'Next cut' : 'Finish'} onPress={() => select(nextStep?.id)} />
+      </View>
+      <Text variant="caption" tone="secondary">{`On the ${step.pieceSize} piece. ${step.instruction}`}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, padding: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,97 @@
+import * as fc from 'fast-check';
+
+import { getOutcome, IMPERIAL, METRIC } from '@/test/calculator-outcome';
+import { listDrawingFaults } from '@/test/diagram/label-faults';
+
+import { cutListDefinition } from './cut-list-definition';
+import { getPartLetter } from './cut-list-names';
+
+const SHEET = { sheet: { widthMm: 2440, heightMm: 1220 }, kerfMm: 3, trimMm: 0 };
+const createInputs = (part, settings = {}) => ({
+  ...SHEET,
+  ...settings,
+  parts: [{ name: 'Door', quantity: 1, canRotate: false, ...part }],
+});
+
+test.each([
+  [0, 'A'],
+  [25, 'Z'],
+  [26, 'AA'],
+  [702, 'AAA'],
+])('part %i has the letter %s', (index, expected) => {
+  expect(getPartLetter(index)).toBe(expected);
+});
+
+test.each([
+  ['rotation', createInputs({ widthMm: 600, heightMm: 2000 }), 'Allow it to rotate, and it will fit.'],
+  [
+    'less trim',
+    createInputs({ widthMm: 2440, heightMm: 600 }, { trimMm: 5 }),
+    'Use less edge trim, and it will fit.',
+  ],
+  [
+    'a larger sheet',
+    createInputs({ widthMm: 3000, heightMm: 600 }),
+    'Make it smaller, or use a larger sheet.',
+  ],
+])('an oversize part is named, with the remedy of %s', (_name, inputs, remedy) => {
+  expect(getOutcome(cutListDefinition, inputs).message).toBe(
+    `Door is too big for a 2440 × 1220 sheet. ${remedy}`,
+  );
+});
+
+test('the cut order gives each measurement and the part that it finishes', () => {
+  const { report } = getOutcome(cutListDefinition, createInputs({ widthMm: 700, heightMm: 1220 }));
+
+  expect(report.tables[0].listRows()).toEqual([
+    {
+      id: 'cut-0-0',
+      cells: ['1.1', '2440 × 1220', '700'],
+      detail: 'From the left edge, blade past the line. Finishes A Door.',
+    },
+  ]);
+});
+
+test('an offcut is measured without the kerf', () => {
+  const { report } = getOutcome(cutListDefinition, createInputs({ widthMm: 700, heightMm: 1220 }));
+
+  expect(report.tables[1].listRows()[0].cells).toEqual(['Sheet 1', '1737 × 1220']);
+});
+
+test('"Fewest possible" needs the lower bound', () => {
+  const inputs = createInputs({ widthMm: 2000, heightMm: 1000, quantity: 2 });
+  const { value } = getOutcome(cutListDefinition, inputs).solution;
+  const getCaption = (sheetCountLowerBound) =>
+    cutListDefinition.buildReport({ inputs, value: { ...value, sheetCountLowerBound } }, METRIC).caption;
+
+  expect([getCaption(2), getCaption(1)]).toEqual(['Fewest possible', 'Best found']);
+});
+
+test('no label on a sheet overlaps or clips', () => {
+  const partArbitrary = fc.record({
+    name: fc.constantFrom(undefined, 'Side', 'A very long name for a drawer front'),
+    widthMm: fc.integer({ min: 20, max: 2400 }),
+    heightMm: fc.integer({ min: 20, max: 1200 }),
+    quantity: fc.integer({ min: 1, max: 12 }),
+    canRotate: fc.boolean(),
+  });
+  const highlightArbitrary = fc.constantFrom(
+    undefined,
+    'cut-0-0',
+    'cut-0-5',
+    'offcut-0-0',
+    'parts.0.widthMm',
+  );
+  fc.assert(
+    fc.property(
+      fc.array(partArbitrary, { minLength: 1 }),
+      fc.constantFrom(METRIC, IMPERIAL),
+      highlightArbitrary,
+      (parts, units, highlightId) => {
+        const [buildDrawing] = getOutcome(cutListDefinition, { ...SHEET, trimMm: 5, parts }, units).drawings;
+        expect(listDrawingFaults(buildDrawing(highlightId), highlightId)).toEqual([]);
+      },
+    ),
+    { seed: 4, numRuns: 60 },
+  );
+});

@@ -1,0 +1,42 @@
+import type { CutListPart, Size } from '@/lib/calculators/cut-list';
+import { formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+const LETTER_COUNT = 26;
+
+/** A, B, … Z, AA, AB, as a spreadsheet names its columns. */
+export function getPartLetter(partIndex: number): string {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (partIndex % LETTER_COUNT));
+  return partIndex < LETTER_COUNT ? letter : getPartLetter(Math.floor(partIndex / LETTER_COUNT) - 1) + letter;
+}
+
+/** "Side", or "Part A" for a part without a name. */
+export function getPartName(part: CutListPart | undefined, partIndex: number): string {
+  return part?.name?.trim() || `Part ${getPartLetter(partIndex)}`;
+}
+
+/** "A Side": the letter that the drawing shows, and the name if there is one. */
+export function getPartLabel(part: CutListPart | undefined, partIndex: number): string {
+  return `${getPartLetter(partIndex)} ${part?.name ?? ''}`.trim();
+}
+
+/** Sheet goods are measured in inches, never in feet. */
+export function getSheetUnits(units: UnitPreferences): UnitPreferences & { precision: 'fine' } {
+  return { ...units, isInchesOnly: true, precision: 'fine' };
+}
+
+/** A size that the layout produced, such as an offcut. */
+export function formatSize({ widthMm, heightMm }: Size, units: UnitPreferences): string {
+  return [widthMm, heightMm].map((sideMm) => formatLengthValue(sideMm, getSheetUnits(units))).join(' × ');
+}
+
+/** A size that the user typed, with `?` for a side that is still empty. */
+export function formatEnteredSize({ widthMm, heightMm }: Size, units: UnitPreferences): string {
+  return [widthMm, heightMm]
+    .map((sideMm) => formatLengthInput(sideMm, getSheetUnits(units)) || '?')
+    .join(' × ');
+}
+
+export function describePart(part: CutListPart, units: UnitPreferences): string {
+  return formatEnteredSize(part, units) + (part.canRotate ? '' : ' · grain locked');
+}

@@ -1,0 +1,64 @@
+import type { Solution } from '@/features/calculator/calculator-definition';
+import {
+  countPieces,
+  isFewestPossible,
+  type CutListInput,
+  type CutListValue,
+} from '@/lib/calculators/cut-list';
+import type { Report, ReportRow } from '@/lib/reports/report';
+import { formatCount, formatPercent } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { getPlanItemId } from './cut-list-ids';
+import { formatSize } from './cut-list-names';
+import { listCutSteps } from './cut-steps';
+import { getCutPlan } from './get-cut-plan';
+
+export const CUT_ORDER_TABLE_ID = 'cut-order';
+
+type CutListSolution = Solution<CutListInput, CutListValue>;
+
+function listOffcutRows({ inputs, value }: CutListSolution, units: UnitPreferences): ReportRow[] {
+  const rows = value.sheets.flatMap((sheet, sheetIndex) =>
+    getCutPlan(inputs, sheet).offcuts.map((offcut, index) => ({
+      id: getPlanItemId('offcut', { sheetIndex, index }),
+      cells: [`Sheet ${sheetIndex + 1}`, formatSize(offcut, units)],
+    })),
+  );
+  return rows.length > 0 ? rows : [{ id: 'no-offcuts', cells: ['Every sheet', 'None'] }];
+}
+
+export function buildCutListReport(solution: CutListSolution, units: UnitPreferences): Report {
+  const { inputs, value } = solution;
+  const cutCount = value.sheets.reduce((sum, sheet) => sum + getCutPlan(inputs, sheet).cuts.length, 0);
+  return {
+    caption: isFewestPossible(value) ? 'Fewest possible' : 'Best found',
+    headline: formatCount(value.sheets.length, 'sheet'),
+    stats: [
+      { label: 'Waste', value: formatPercent(value.wastePercent) },
+      { label: 'Parts', value: `${countPieces(inputs.parts)}` },
+      { label: 'Cuts', value: `${cutCount}` },
+    ],
+    notices: [],
+    tables: [
+      {
+        id: CUT_ORDER_TABLE_ID,
+        title: 'Cut order',
+        columns: ['Cut', 'Piece', 'Measure'],
+        note: 'Cut 2.5 is the fifth on sheet 2. Keep each piece the way up that it is drawn.',
+        listRows: () =>
+          listCutSteps(solution, units).map(({ id, number, pieceSize, distance, instruction }) => ({
+            id,
+            cells: [number, pieceSize, distance],
+            detail: instruction,
+          })),
+      },
+      {
+        id: 'offcuts',
+        title: 'Offcuts',
+        note: 'What is left of each sheet, largest first.',
+        listRows: () => listOffcutRows(solution, units),
+      },
+    ],
+  };
+}

@@ -1,0 +1,46 @@
+import type { Solution } from '@/features/calculator/calculator-definition';
+import type { Cut, CutListInput, CutListValue, SheetLayout } from '@/lib/calculators/cut-list';
+import { formatLengthValue } from '@/lib/units/format-length';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { getPlanItemId } from './cut-list-ids';
+import { formatSize, getPartLabel, getSheetUnits } from './cut-list-names';
+import { getCutPlan } from './get-cut-plan';
+
+/** One cut in the user's words. */
+export interface CutStep {
+  id: string;
+  /** The sheet's number and the cut's, as in `2.5`. */
+  number: string;
+  pieceSize: string;
+  distance: string;
+  instruction: string;
+}
+
+function describeCut(cut: Cut, sheet: SheetLayout, { parts }: CutListInput): string {
+  const edge = cut.direction === 'vertical' ? 'left' : 'top';
+  const bladeSide = cut.kerfSide === 'after' ? 'past' : 'short of';
+  const freedLabels = sheet.placements
+    .filter((_placement, index) => cut.freedPlacementIndexes.includes(index))
+    .map(({ partIndex }) => getPartLabel(parts[partIndex], partIndex));
+  return [
+    `${cut.kind === 'trim' ? 'Trim from' : 'From'} the ${edge} edge, blade ${bladeSide} the line.`,
+    ...(freedLabels.length > 0 ? [`Finishes ${[...new Set(freedLabels)].join(' and ')}.`] : []),
+  ].join(' ');
+}
+
+/** Every cut of every sheet, in sawing order. */
+export function listCutSteps(
+  { inputs, value }: Solution<CutListInput, CutListValue>,
+  units: UnitPreferences,
+): CutStep[] {
+  return value.sheets.flatMap((sheet, sheetIndex) =>
+    getCutPlan(inputs, sheet).cuts.map((cut, index) => ({
+      id: getPlanItemId('cut', { sheetIndex, index }),
+      number: `${sheetIndex + 1}.${index + 1}`,
+      pieceSize: formatSize(cut.piece, units),
+      distance: formatLengthValue(cut.distanceMm, getSheetUnits(units)),
+      instruction: describeCut(cut, sheet, inputs),
+    })),
+  );
+}

@@ -1,0 +1,119 @@
+import { use, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { showUndo } from '@/components/flash';
+import { useKeypad } from '@/components/keypad/keypad-store';
+import { ListCard } from '@/components/ListCard';
+import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
+import { createListEditor } from '@/features/calculator/fields/create-list-editor';
+import { FormContext } from '@/features/calculator/fields/form-context';
+import type { CutListPart } from '@/lib/calculators/cut-list';
+
+import { getPartId, parsePartId } from '../cut-list-ids';
+import { getPartName } from '../cut-list-names';
+import type { CutListPartProps } from '../cut-list-part-props';
+import { ImportSheet } from '../import/ImportSheet';
+import { PartEditor } from './PartEditor';
+import { PartRow } from './PartRow';
+
+const PAGE_SIZE = 40;
+
+/** The list of parts. The selected part, and one with an error, open in place for editing. */
+export function PartsForm({
+  inputs: { parts },
+  setInputs,
+  isReadOnly,
+  selectedId,
+  select,
+}: CutListPartProps): ReactElement {
+  const focusField = useKeypad((state) => state.focusField);
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  const [listedCount, setListedCount] = useState(PAGE_SIZE);
+  const [isImporting, setIsImporting] = useState(false);
+  const invalidIndex = parsePartId(use(FormContext).error?.field);
+  const openIndexes = isReadOnly ? [] : [parsePartId(selectedId), invalidIndex];
+
+  function updateParts(update: (parts: readonly CutListPart[]) => CutListPart[]): void {
+    setInputs((current) => ({ ...current, parts: update(current.parts) }));
+  }
+  const listEditor = createListEditor(parts, updateParts);
+
+  function replaceParts(newParts: CutListPart[], message: string): void {
+    select(undefined);
+    updateParts(() => newParts);
+    showUndo(message, () => updateParts(() => parts));
+  }
+
+  function editPart(index: number): void {
+    select(getPartId(index));
+    focusField(`${getPartId(index)}.widthMm`);
+  }
+
+  function closeEditor(): void {
+    closeKeypad();
+    select(undefined);
+  }
+
+  function renderPart(part: CutListPart | undefined, index: number): ReactElement | null {
+    if (!openIndexes.includes(index)) {
+      if (!part || index >= listedCount) return null;
+      return <PartRow key={index} part={part} index={index} onPress={() => select(getPartId(index))} />;
+    }
+    return (
+      <PartEditor
+        key={index}
+        index={index}
+        part={part}
+        onChange={(changedPart) => {
+          // A part that opened for its error stays open once the error is mended.
+          select(getPartId(index));
+          if (part) listEditor.replace(index, changedPart);
+          else listEditor.append(changedPart);
+        }}
+        onNextPart={() => (part ? editPart(index + 1) : closeEditor())}
+        onRemove={() => {
+          closeEditor();
+          listEditor.remove(index, getPartName(part, index));
+        }}
+        onClose={closeEditor}
+      />
+    );
+  }
+
+  const rows = [...parts, undefined].map(renderPart).filter((row) => row !== null);
+  return (
+    <>
+      {rows.length > 0 && <ListCard>{rows}</ListCard>}
+      {parts.length > listedCount && (
+        <Button
+          label={`Show more (${parts.length - listedCount} left)`}
+          variant="secondary"
+          onPress={() => setListedCount(listedCount + PAGE_SIZE)}
+        />
+      )}
+      <AddItemButton label="Add a part" onPress={() => editPart(parts.length)} />
+      {!isReadOnly && (
+        <Button
+          label="Import a list"
+          icon="clipboard-outline"
+          variant="secondary"
+          onPress={() => {
+            closeEditor();
+            setIsImporting(true);
+          }}
+        />
+      )}
+      {!isReadOnly && parts.length > 0 && (
+        <Button
+          label="Clear the list"
+          icon="trash-outline"
+          variant="secondary"
+          onPress={() => replaceParts([], 'List cleared')}
+        />
+      )}
+      {isImporting && (
+        <ImportSheet currentParts={parts} onImport={replaceParts} onClose={() => setIsImporting(false)} />
+      )}
+    </>
+  );
+}
