@@ -3,6 +3,7 @@ import { runningModel } from '@/lib/calculators/models/running';
 import type { RunningError, RunningInputs, RunningValue } from '@/lib/calculators/running';
 import { getMarkId, MARKS_TABLE_ID } from '@/lib/reports/marks-table';
 import type { Report, ReportTable } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -64,7 +65,7 @@ export const runningDefinition: CalculatorDefinition<RunningInputs, RunningValue
   listInputs: ({ segments }, units) =>
     segments.map((segment, index) => ({
       label: getSegmentLabel(segment) ?? getSegmentTitle(index),
-      value: appendQuantity(formatLength(segment.lengthMm, { ...units, precision: 'fine' }), segment),
+      value: appendQuantity(formatEnteredLength(segment.lengthMm, units), segment),
     })),
   listDrawings: (solution, units) => [(highlightId) => drawRun(solution, units, highlightId)],
 };

@@ -22,8 +22,8 @@ import { useMarkVoice } from './use-mark-voice';
 const TITLE = 'Set-out marks';
 const INTERVALS = [
   { value: 0, label: 'On tap' },
-  { value: 5, label: 'Every 5 s' },
-  { value: 10, label: 'Every 10 s' },
+  { value: 5, label: 'Auto 5 s' },
+  { value: 10, label: 'Auto 10 s' },
 ];
 
 function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {

@@ -91,7 +91,7 @@ it('speaks each mark on tap', async () => {
 
 it('counts an interval from the end of the spoken mark', async () => {
   await openMarks();
-  await chooseInterval('Every 5 s');
+  await chooseInterval('Auto 5 s');
 
   await advanceTime(SOUND_DURATION_MS + 4_900);
   expectMark('1755');
@@ -102,7 +102,7 @@ it('counts an interval from the end of the spoken mark', async () => {
 
 it('does not advance while the app is in the background', async () => {
   await openMarks();
-  await chooseInterval('Every 5 s');
+  await chooseInterval('Auto 5 s');
 
   await changeAppState('background');
   await advanceTime(20_000);
@@ -114,7 +114,7 @@ it('does not advance when the speech engine fails', async () => {
   const { services } = await openMarks();
   services.speech.speakText = () => Promise.reject(new Error('No engine'));
 
-  await chooseInterval('Every 5 s');
+  await chooseInterval('Auto 5 s');
   await screen.findByText(/could not read aloud/);
   await advanceTime(20_000);
 
@@ -124,7 +124,7 @@ it('does not advance when the speech engine fails', async () => {
 it('opens the Paywall when a free user picks an interval', async () => {
   const { getPathname } = await openMarks({ tier: 'free' });
 
-  await chooseInterval('Every 5 s, needs Pro');
+  await chooseInterval('Auto 5 s, needs Pro');
 
   expect(getPathname()).toBe('/paywall');
 });

@@ -13,7 +13,7 @@ import { createSpeechService } from './speech';
 
 let mockLanguageCode;
 
-jest.mock('expo-audio', () => require('@/test/measuring/expo-audio-model'));
+jest.mock('expo-audio', () => jest.requireActual('@/test/measuring/expo-audio-model'));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: mockLanguageCode }] }));
 
