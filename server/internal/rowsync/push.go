@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"sync"
 	"time"
 
 	"gorm.io/gorm"
@@ -47,8 +48,20 @@ func (s *Service) Push(ctx context.Context, userID string, request api.PushReque
 	return response, err
 }
 
+// parseMutations uses every core, because decoding is most of a push's time outside PostgreSQL.
 func parseMutations(encodedMutations []api.Mutation) (valid []mutation, results []api.MutationResult) {
-	mutations, rejections := mapInParallel(encodedMutations, parseMutation)
+	const chunkLength = 32
+	mutations, rejections := make([]mutation, len(encodedMutations)), make([]*apperror.Error, len(encodedMutations))
+	var group sync.WaitGroup
+	for start := 0; start < len(mutations); start += chunkLength {
+		group.Go(func() {
+			for index := start; index < min(start+chunkLength, len(mutations)); index++ {
+				mutations[index], rejections[index] = parseMutation(encodedMutations[index])
+			}
+		})
+	}
+	group.Wait()
+
 	results = make([]api.MutationResult, len(mutations))
 	for index, parsed := range mutations {
 		if rejection := rejections[index]; rejection != nil {

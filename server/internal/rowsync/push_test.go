@@ -35,6 +35,16 @@ func TestRowsOfEveryTableRoundTripUnchanged(t *testing.T) {
 	assert.Equal(t, rows, client.PullAll())
 }
 
+func TestUploadingEveryRowAgainCausesNoConflict(t *testing.T) {
+	client := testkit.StartServer(t).SignUp(t)
+	rows := append(testkit.NewRows(10), testkit.NewTimer(5), testkit.NewJob().With(object{"deletedAt": "0001-01-01T00:00:00.001Z"}))
+	client.InsertRows(rows...)
+
+	client.InsertRows(rows...)
+
+	assert.Equal(t, rows, client.PullAll())
+}
+
 func TestCutListOfTwoThousandPiecesCanBeEdited(t *testing.T) {
 	client := testkit.StartServer(t).SignUp(t)
 	pieces := make([]any, 2000)

@@ -1,7 +1,6 @@
 package rowsync
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/jackc/pgx/v5/pgtype"
@@ -54,45 +53,6 @@ func logMutations(tx *gorm.DB, userID string, mutations []mutation) (map[string]
 		isUnapplied[id] = true
 	}
 	return isUnapplied, nil
-}
-
-// LIMIT keeps one index lookup per id. With id = ANY, the planner can scan all of the user's rows.
-const readRowsSQL = `
-	SELECT payload FROM unnest(?::text[]) AS requested (id), LATERAL (
-		SELECT payload FROM sync_rows WHERE user_id = ? AND table_name = ? AND id = requested.id::uuid LIMIT 1
-	) AS stored`
-
-// readAffectedRows returns the rows that mutations name, and the timers that they could stop.
-func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[rowKey]row, error) {
-	idsByTable := map[*table][]string{}
-	for _, change := range mutations {
-		idsByTable[change.table] = append(idsByTable[change.table], change.payload.getText("id"))
-	}
-	if idsByTable[timeEntriesTable] != nil {
-		var timerIDs []string
-		err := tx.Table("time_entries").Where("user_id = ? AND running AND deleted_at IS NULL", userID).
-			Pluck("id", &timerIDs).Error
-		if err != nil {
-			return nil, fmt.Errorf("read running timers: %w", err)
-		}
-		idsByTable[timeEntriesTable] = append(idsByTable[timeEntriesTable], timerIDs...)
-	}
-
-	rows := make(map[rowKey]row, len(mutations))
-	for source, ids := range idsByTable {
-		var payloads []string
-		if err := tx.Raw(readRowsSQL, newSQLArray(ids), userID, source.name).Find(&payloads).Error; err != nil {
-			return nil, fmt.Errorf("read %s: %w", source.name, err)
-		}
-		storedRows, failures := mapInParallel(payloads, func(payload string) (row, error) { return decodeObject([]byte(payload)) })
-		if err := errors.Join(failures...); err != nil {
-			return nil, fmt.Errorf("decode %s: %w", source.name, err)
-		}
-		for _, stored := range storedRows {
-			rows[rowKey{source, stored.getText("id")}] = stored
-		}
-	}
-	return rows, nil
 }
 
 func writeHeadVersion(tx *gorm.DB, userID string, headVersion int64) error {

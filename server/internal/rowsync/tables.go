@@ -23,7 +23,7 @@ func (r row) getText(name string) string {
 
 func (r row) isDeleted() bool { return r["deletedAt"] != nil }
 
-// field maps one wire field to its column. The sync_rows view is the reverse mapping.
+// field maps one wire field to its column. A pull reads the same mapping from the sync_rows view.
 type field struct {
 	name      string
 	column    string

@@ -19,6 +19,8 @@ var errTooLarge = errors.New("is too large")
 type valueType struct {
 	sqlType  string
 	validate func(value any) error
+	// timeLayout is the wire format of a date or a timestamp.
+	timeLayout string
 }
 
 var (
@@ -61,10 +63,12 @@ func newEnumType[T enum]() valueType {
 
 // newTimeType accepts only text that PostgreSQL returns unchanged. It has no year 0.
 func newTimeType(sqlType, layout string) valueType {
-	return newScalarType(sqlType, "a valid "+sqlType+" in the form "+layout, func(text string) bool {
+	timeType := newScalarType(sqlType, "a valid "+sqlType+" in the form "+layout, func(text string) bool {
 		instant, err := time.Parse(layout, text)
 		return err == nil && instant.Year() > 0 && instant.Format(layout) == text
 	})
+	timeType.timeLayout = layout
+	return timeType
 }
 
 func newObjectType(maxBytes, maxDepth int) valueType {
@@ -84,10 +88,12 @@ func newObjectType(maxBytes, maxDepth int) valueType {
 }
 
 func allowNull(required valueType) valueType {
-	return valueType{sqlType: required.sqlType, validate: func(value any) error {
+	nullable := required
+	nullable.validate = func(value any) error {
 		if value == nil {
 			return nil
 		}
 		return required.validate(value)
-	}}
+	}
+	return nullable
 }
