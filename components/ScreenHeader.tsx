@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
@@ -8,6 +8,10 @@ import { IconButton } from './IconButton';
 import { navigateBack } from './navigate-back';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 import { applyOpacity, createStylesHook } from './theme';
+
+/** In a narrower window, a title beside a header action drops its dot and a size, to keep to one line. */
+const MIN_REGULAR_WIDTH = 360;
+const LARGE_TITLE_MAX_LENGTH = 12;
 
 export interface ScreenHeaderProps {
   /** Text gets the accent dot; an element, such as the wordmark, stands alone. */
@@ -20,6 +24,8 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, navigation = 'back', headerAction }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact =
+    useWindowDimensions().width < MIN_REGULAR_WIDTH && navigation !== 'none' && !!headerAction;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.row}>
@@ -28,13 +34,13 @@ export function ScreenHeader({ title, navigation = 'back', headerAction }: Scree
         <View style={styles.titleRow}>
           {typeof title === 'string' ? (
             <>
-              <View style={styles.dot} />
+              {!isCompact && <View style={styles.dot} />}
               <Text
-                variant={title.length > 12 ? 'value' : 'title'}
+                variant={title.length > LARGE_TITLE_MAX_LENGTH ? 'value' : 'title'}
                 role="heading"
                 numberOfLines={2}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.title}
+                style={[styles.title, isCompact && styles.compactTitle]}
               >
                 {title}
               </Text>
@@ -65,4 +71,5 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   titleRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dot: { width: 10, height: 10, marginLeft: 2, borderRadius: RADII.pill, backgroundColor: accent },
   title: { flexShrink: 1 },
+  compactTitle: { fontSize: 16, lineHeight: 20 },
 }));

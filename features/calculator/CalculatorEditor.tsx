@@ -1,51 +1,42 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { showError, showUndo } from '@/components/flash';
+import { showError } from '@/components/flash';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { TOOLS } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
 import { SaveToJobSheet } from '@/features/jobs/SaveToJobSheet';
 import { useUnits } from '@/features/preferences/use-units';
 import type { CalculationError } from '@/lib/calculators/calculator-model';
-import { serializeInputs } from '@/lib/calculators/saved-calculation';
+import { serializeInputs, serializeValue } from '@/lib/calculators/saved-calculation';
 import { createSuccess } from '@/lib/result';
 
 import { buildOutcome, type Outcome } from './build-outcome';
 import type { Solution } from './calculator-definition';
 import type { CalculatorProps } from './calculator-props';
 import { CalculatorView } from './CalculatorView';
+import { useEditedInputs, type InputsSource } from './use-edited-inputs';
 
 interface Props<Inputs, Value, Failure extends CalculationError> extends CalculatorProps<
   Inputs,
   Value,
   Failure
 > {
-  initialInputs: Inputs;
-  onEdit: (inputs: Inputs) => void;
+  source: InputsSource<Inputs>;
 }
 
 /** Holds the inputs being edited, and resets and saves them. */
 export function CalculatorEditor<Inputs, Value, Failure extends CalculationError>({
-  initialInputs,
-  onEdit,
+  source,
   ...props
 }: Props<Inputs, Value, Failure>): ReactElement {
   const { definition } = props;
   const { model } = definition;
   const units = useUnits();
   const { isAllowed, requireAccess } = useGate();
-  const [openingInputs] = useState(initialInputs);
-  const [inputs, setInputs] = useState(openingInputs);
-  const [hasEdits, setHasEdits] = useState(false);
+  const { inputs, setInputs, offerUndo } = useEditedInputs(source);
   const [replacement, replaceSolution] = useState<Solution<Inputs, Value>>();
   const [isSaving, setIsSaving] = useState(false);
-
-  // Opening a copy or an example leaves the stored inputs alone until the user changes something.
-  if (!hasEdits && inputs !== openingInputs) setHasEdits(true);
-  useEffect(() => {
-    if (hasEdits) onEdit(inputs);
-  }, [hasEdits, inputs, onEdit]);
 
   const result = useMemo(
     () => (replacement?.inputs === inputs ? createSuccess(replacement.value) : model.calculate(inputs)),
@@ -58,12 +49,8 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
   }, [definition, inputs, result, units, isAllowed]);
 
   function resetInputs(): void {
-    setInputs(definition.createExample(units.unitSystem));
-    showUndo('Inputs reset', () => {
-      setInputs(inputs);
-      // The message outlives the screen, so an undo after leaving must still reach storage.
-      onEdit(inputs);
-    });
+    setInputs(definition.createExample(units.unitSystem, inputs));
+    offerUndo('Inputs reset', inputs);
   }
 
   function openSaveSheet(): void {
@@ -99,7 +86,7 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
           calculation={{
             kind: model.kind,
             inputs: serializeInputs(model, inputs),
-            results: Object.assign({}, outcome.solution.value),
+            results: serializeValue(model, outcome.solution.value),
             unitsAtSave: units.unitSystem,
           }}
           defaultTitle={TOOLS[model.kind].name}

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAndroidBack } from '@/components/use-android-back';
 import { SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
+import { ShareCalculationButton } from '@/features/sharing/ShareCalculationButton';
 import type { CalculationError } from '@/lib/calculators/calculator-model';
 import type { ReportTable } from '@/lib/reports/report';
 
@@ -122,6 +123,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
         !focus.isKeypadOpen && (
           <>
             {props.secondaryAction}
+            <ShareCalculationButton definition={definition} title={title} solution={solved?.solution} />
             {props.primaryAction}
           </>
         )

@@ -47,8 +47,11 @@ export function EditableCalculator<Inputs, Value, Failure extends CalculationErr
   return (
     <CalculatorEditor
       {...props}
-      initialInputs={initialInputs ?? storedInputs ?? definition.createExample(unitSystem)}
-      onEdit={storeInputs}
+      source={{
+        initialInputs: initialInputs ?? storedInputs ?? definition.createExample(unitSystem),
+        displacedInputs: initialInputs === undefined ? undefined : storedInputs,
+        storeInputs,
+      }}
     />
   );
 }

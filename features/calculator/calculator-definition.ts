@@ -23,8 +23,8 @@ export type DrawingBuilder = (highlightId?: string) => Drawing;
 /** How one calculator reads on a screen and on paper. It holds no React, so benchmarks can call it. */
 export interface CalculatorDefinition<Inputs, Value, Failure extends CalculationError = CalculationError> {
   model: CalculatorModel<Inputs, Value, Failure>;
-  /** Inputs in round numbers of `unitSystem`, for a first visit and for Reset. */
-  createExample(unitSystem: UnitSystem): Inputs;
+  /** Inputs in round numbers of `unitSystem`, for a first visit and for Reset, which passes `currentInputs`. */
+  createExample(unitSystem: UnitSystem, currentInputs?: Inputs): Inputs;
   buildReport(solution: Solution<Inputs, Value>, units: UnitPreferences): Report;
   /** The inputs as a shared cut sheet lists them. */
   listInputs(inputs: Inputs, units: UnitPreferences): LabelledValue[];

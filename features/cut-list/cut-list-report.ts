@@ -14,7 +14,7 @@ import { formatSize } from './cut-list-names';
 import { listCutSteps } from './cut-steps';
 import { getCutPlan } from './get-cut-plan';
 
-export const CUT_ORDER_TABLE_ID = 'cut-order';
+export const CUT_ORDER_TABLE_ID = 'order';
 
 type CutListSolution = Solution<CutListInput, CutListValue>;
 

@@ -142,6 +142,20 @@ describe('a saved calculation', () => {
     expect(getFieldText('Total rise')).toBe('2600');
   });
 
+  test('Undo brings back the unsaved inputs that an edited copy replaced', async () => {
+    const app = await renderSavedStairs();
+    await launchApp(app, URL);
+    await screen.findByLabelText('Total rise');
+    await enterText('Total rise', '3000');
+    await launchApp(app, `${URL}?calculationId=${app.seeded.id}&duplicate=1`);
+    await screen.findByRole('button', { name: 'Reset' });
+    await enterText('Total rise', '2500');
+
+    await pressButton('Undo');
+
+    expect(getFieldText('Total rise')).toBe('3000');
+  });
+
   test('asks for an update when a newer version saved it', async () => {
     await renderSavedStairs({ schemaVersion: 99 });
 

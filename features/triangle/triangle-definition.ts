@@ -57,7 +57,8 @@ function describeFix(inputs: TriangleInputs, units: UnitPreferences): string {
 
 export const triangleDefinition: CalculatorDefinition<TriangleInputs, TriangleValue, TriangleError> = {
   model: triangleModel,
-  createExample: (unitSystem) => TRIANGLE_PRESETS[unitSystem].examples.solve,
+  createExample: (unitSystem, currentInputs) =>
+    TRIANGLE_PRESETS[unitSystem].examples[currentInputs?.mode ?? 'solve'],
   buildReport: (solution, units) => {
     const { mode, inputs, value } = narrowSolution(solution);
     return mode === 'solve'

@@ -24,6 +24,20 @@ export function serializeInputs<Inputs, Value>(
   return { ...inputs, schemaVersion: model.schemaVersion };
 }
 
+/**
+ * Gives the `results` column. A result that is recalculated on opening is stored without
+ * its lists, since those of a long wall would exceed the server's limit for a row.
+ */
+export function serializeValue<Inputs, Value>(
+  model: CalculatorModel<Inputs, Value>,
+  value: Value,
+): Record<string, unknown> {
+  const entries = Object.entries(value as object);
+  return Object.fromEntries(
+    model.valueSchema ? entries : entries.filter(([, member]) => !Array.isArray(member)),
+  );
+}
+
 /** Validates a saved row. The value is recalculated, unless the model has a `valueSchema`. */
 export function readSavedCalculation<Inputs, Value>(
   model: CalculatorModel<Inputs, Value>,

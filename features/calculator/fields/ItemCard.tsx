@@ -1,13 +1,11 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
-import { useKeypad } from '@/components/keypad/keypad-store';
 import { Text } from '@/components/Text';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 
-import { FormContext } from './form-context';
+import { RemoveItemButton } from './RemoveItemButton';
 
 interface Props {
   title: string;
@@ -20,8 +18,6 @@ interface Props {
 
 /** The fields of one item in a list of inputs, such as a slab or an opening. */
 export function ItemCard({ title, value, onRemove, children }: Props): ReactElement {
-  const { isReadOnly } = use(FormContext);
-  const closeKeypad = useKeypad((state) => state.closeKeypad);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -33,19 +29,7 @@ export function ItemCard({ title, value, onRemove, children }: Props): ReactElem
             {value}
           </Text>
         )}
-        {onRemove && !isReadOnly && (
-          <IconButton
-            icon="trash-outline"
-            label={`Remove ${title}`}
-            variant="plain"
-            tone="muted"
-            onPress={() => {
-              closeKeypad();
-              onRemove();
-            }}
-            style={styles.removeButton}
-          />
-        )}
+        {onRemove && <RemoveItemButton itemName={title} onRemove={onRemove} style={styles.removeButton} />}
       </View>
       {children}
     </Card>

@@ -44,8 +44,8 @@ export function SearchStatus(props: CutListPartProps): ReactElement | null {
     <View style={styles.row}>
       <Text variant="control" tone="muted" style={styles.message}>
         {isFewestPossible(value)
-          ? 'No layout can use fewer sheets.'
-          : `It can’t be under ${formatCount(value.sheetCountLowerBound, 'sheet')}.`}
+          ? 'Try for simpler cuts?'
+          : `${formatCount(value.sheetCountLowerBound, 'sheet')} may be possible.`}
       </Text>
       <Chip label="Search longer" icon="search" onPress={searchLonger} />
     </View>

@@ -1,10 +1,9 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { useKeypad } from '@/components/keypad/keypad-store';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { FormContext } from '@/features/calculator/fields/form-context';
+import { RemoveItemButton } from '@/features/calculator/fields/RemoveItemButton';
 
 /** Lines the button up with the fields' boxes, under their labels. */
 const BUTTON_OFFSET = 24;
@@ -19,24 +18,12 @@ interface Props {
 /** One line of fields with a remove button at its end. */
 export function RemovableRow({ name, onRemove, children }: Props): ReactElement {
   const { isReadOnly } = use(FormContext);
-  const closeKeypad = useKeypad((state) => state.closeKeypad);
   return (
     <View style={styles.row}>
       <View style={styles.fields}>{children}</View>
       {!isReadOnly && (
         <View style={styles.button}>
-          {onRemove && (
-            <IconButton
-              icon="trash-outline"
-              label={`Remove ${name}`}
-              variant="plain"
-              tone="muted"
-              onPress={() => {
-                closeKeypad();
-                onRemove();
-              }}
-            />
-          )}
+          {onRemove && <RemoveItemButton itemName={name} onRemove={onRemove} />}
         </View>
       )}
     </View>
