@@ -18,7 +18,7 @@ const documents: DocumentService = {
     else downloadText(`${file.name}.${file.format}`, MIME_TYPES[file.format], file.text);
   },
   async shareText({ subject, text }) {
-    downloadText(`${subject}.txt`, 'text/plain', text);
+    downloadText(`${subject}.txt`, MIME_TYPES.txt, text);
   },
   async readFontBase64(assetId) {
     const response = await fetch(Asset.fromModule(assetId).uri);

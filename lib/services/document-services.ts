@@ -9,7 +9,7 @@ export interface Paper {
 
 export type SharedFile =
   | { format: 'pdf'; name: string; html: string; paper: Paper }
-  | { format: 'csv' | 'json'; name: string; text: string };
+  | { format: 'csv' | 'json' | 'txt'; name: string; text: string };
 
 export interface PickedTextFile {
   name: string;
@@ -41,4 +41,5 @@ export const MIME_TYPES: Record<SharedFile['format'], string> = {
   pdf: 'application/pdf',
   csv: 'text/csv',
   json: 'application/json',
+  txt: 'text/plain',
 };

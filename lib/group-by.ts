@@ -1,0 +1,11 @@
+/** Groups keep the order in which their keys first occur. Hermes has no `Map.groupBy`. */
+export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string): [Item, ...Item[]][] {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}
