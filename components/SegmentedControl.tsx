@@ -48,7 +48,13 @@ export function SegmentedControl<Value extends string | number>({
             }}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                options.length > 3 && styles.denseSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               {option.isLocked && <Icon name="lock-closed" size={13} tone={tone} />}
               <Text
                 variant="control"
@@ -78,13 +84,15 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,
+    minWidth: 44,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  denseSegment: { paddingHorizontal: SPACING.xs },
   selected: { backgroundColor: accent },
   label: { flexShrink: 1 },
 }));
