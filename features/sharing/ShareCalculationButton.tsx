@@ -52,7 +52,7 @@ export function ShareCalculationButton<Inputs, Value>({
           items={[
             {
               label: 'PDF cut sheet',
-              hint: 'Drawings, measurements and every list, ready to print',
+              hint: 'Drawings and lists, ready to print',
               icon: 'document-text-outline',
               onPress: () => shareCalculation('pdf'),
             },

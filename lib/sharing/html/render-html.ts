@@ -16,7 +16,7 @@ import { renderStylesheet, type EmbeddedFonts } from './stylesheet';
 
 const DRAWING_WIDTH = 690;
 const MIN_DRAWING_HEIGHT = 150;
-const MAX_DRAWING_HEIGHT = 320;
+const MAX_DRAWING_HEIGHT = 280;
 /** The height that dimension lines and the caption add to a drawing's shapes. */
 const ANNOTATION_HEIGHT = 110;
 
@@ -39,7 +39,7 @@ function renderDrawing(drawing: Drawing, accentColor: string): string {
   return renderElement('div', 'block drawing', [renderSvg(scene, getDiagramColors('light', accentColor))]);
 }
 
-function renderBlock(block: DocumentBlock, accentColor: string): string {
+function renderBlock(block: DocumentBlock, { title, accent }: DocumentSection): string {
   switch (block.type) {
     case 'summary':
       return renderElement('div', 'block summary', [
@@ -57,16 +57,16 @@ function renderBlock(block: DocumentBlock, accentColor: string): string {
         renderTextElement('p', '', block.text),
       ]);
     case 'drawing':
-      return renderDrawing(block.buildDrawing(), accentColor);
+      return renderDrawing(block.buildDrawing(), ACCENTS[accent].light);
     case 'table':
-      return renderTable(block);
+      return renderTable(block, title);
   }
 }
 
-function renderSection({ title, accent, blocks }: DocumentSection): string {
-  const accentColor = ACCENTS[accent].light;
-  const content = blocks.map((block) => renderBlock(block, accentColor)).join('');
-  return `<section style="--accent: ${accentColor}">${renderTextElement('h2', 'new-page', title)}${content}</section>`;
+function renderSection(section: DocumentSection): string {
+  const { title, accent, blocks } = section;
+  const content = blocks.map((block) => renderBlock(block, section)).join('');
+  return `<section style="--accent: ${ACCENTS[accent].light}">${renderTextElement('h2', 'new-page', title)}${content}</section>`;
 }
 
 /** A self-contained page to print: it has no script and loads nothing. */

@@ -8,7 +8,7 @@ const DETAIL_LINE_HEIGHT = 0.7;
 /** Characters that fit one line across the page. */
 const PAGE_LINE_LENGTH = 108;
 /** A shorter table reads better in one piece than side by side. */
-const MIN_SIDE_BY_SIDE_ROW_COUNT = 4;
+const MIN_SIDE_BY_SIDE_ROW_COUNT = 6;
 const MIN_THREE_PANEL_ROW_COUNT = 12;
 
 function getRowLength({ cells }: DocumentRow): number {
@@ -46,39 +46,57 @@ function splitRows(table: TableBlock): DocumentRow[][][] {
   return parts.filter((part) => part.some((panel) => panel.length > 0));
 }
 
-function renderRows(table: TableBlock, rows: readonly DocumentRow[]): string {
+function getCellClass({ textColumnCount = 1 }: TableBlock, columnIndex: number): string {
+  return columnIndex < textColumnCount ? 'text' : 'value';
+}
+
+/** A row and its detail share a `tbody`, which a page break cannot enter. */
+function renderRow(table: TableBlock, { cells, detail }: DocumentRow, isDetailInline: boolean): string {
+  const detailElement = renderTextElement('span', 'detail', detail);
+  const cellElements = cells.map((cell, index) =>
+    renderElement('td', getCellClass(table, index), [
+      renderTextElement('span', '', cell),
+      index === 0 && isDetailInline ? detailElement : '',
+    ]),
+  );
+  const checkbox = table.hasCheckboxes ? '<td class="checkbox"><span></span></td>' : '';
+  const indent = table.hasCheckboxes ? '<td></td>' : '';
+  const detailRow = `<tr>${indent}<td class="second-line" colspan="${cells.length}">${detailElement}</td></tr>`;
+  return `<tbody><tr>${checkbox}${cellElements.join('')}</tr>${detail && !isDetailInline ? detailRow : ''}</tbody>`;
+}
+
+function renderPanel(table: TableBlock, rows: readonly DocumentRow[], isFullWidth: boolean): string {
   const { columns, textColumnCount = 1, hasCheckboxes } = table;
-  const getClassName = (index: number): string => (index < textColumnCount ? 'text' : 'value');
-  const checkboxGap = hasCheckboxes ? '<td class="checkbox"></td>' : '';
-  const checkbox = hasCheckboxes ? '<td class="checkbox"><span></span></td>' : '';
-  const headings = columns?.map((heading, index) => renderTextElement('th', getClassName(index), heading));
-  const head = headings ? `<thead><tr>${checkboxGap}${headings.join('')}</tr></thead>` : '';
-  const bodies = rows.map(({ cells, detail }) => {
-    const cellElements = cells.map((cell, index) => renderTextElement('td', getClassName(index), cell));
-    const detailRow = detail
-      ? `<tr>${checkboxGap}<td class="detail" colspan="${cells.length}">${renderTextElement('span', '', detail)}</td></tr>`
-      : '';
-    return `<tbody><tr>${checkbox}${cellElements.join('')}</tr>${detailRow}</tbody>`;
-  });
-  return renderElement('table', columns ? `text-columns-${textColumnCount}` : 'pairs', [head, ...bodies]);
+  const bodies = rows.map((row) => renderRow(table, row, isFullWidth && !columns));
+  if (!columns) return renderElement('table', 'pairs', bodies);
+  const headings = columns.map((heading, index) =>
+    renderTextElement('th', getCellClass(table, index), heading),
+  );
+  const head = `<thead><tr>${hasCheckboxes ? '<td></td>' : ''}${headings.join('')}</tr></thead>`;
+  return renderElement('table', `text-columns-${textColumnCount}`, [head, ...bodies]);
 }
 
 /**
  * WebKit, which prints on iOS, does not repeat a table's header on each page. So a table is split into
  * parts that a page break cannot enter, each with its own title and header. A narrow table's part has
- * panels side by side.
+ * panels side by side. Each part names `sectionTitle`, so that a loose page says which wall it is for.
  */
-export function renderTable(table: TableBlock): string {
+export function renderTable(table: TableBlock, sectionTitle: string | undefined): string {
   const { title, note, total } = table;
   const parts = splitRows(table);
   const renderedParts = parts.map((panels, index) => {
-    const tables = panels.map((rows) => `<div>${rows.length > 0 ? renderRows(table, rows) : ''}</div>`);
+    const tables = panels.map(
+      (rows) => `<div>${rows.length > 0 ? renderPanel(table, rows, panels.length === 1) : ''}</div>`,
+    );
     const totalElements = total && [
       renderTextElement('span', '', total.label),
       renderTextElement('span', '', total.value),
     ];
     return renderElement('div', 'block', [
-      renderTextElement('h3', '', index === 0 ? title : `${title}, continued`),
+      renderElement('div', 'table-title', [
+        renderTextElement('h3', '', index === 0 ? title : `${title}, continued`),
+        renderTextElement('p', 'label', sectionTitle),
+      ]),
       renderTextElement('p', 'note', index === 0 ? note : undefined),
       renderElement('div', 'panels', tables),
       totalElements && index === parts.length - 1 ? renderElement('div', 'total', totalElements) : '',

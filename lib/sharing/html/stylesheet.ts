@@ -36,7 +36,7 @@ th, dt, .label { color: ${textMuted}; font-size: 10px; letter-spacing: 0.06em; t
 h1 { margin-top: 12px; padding-bottom: 8px; border-bottom: 2px solid ${text}; font-size: 27px; line-height: 1.15; }
 dl { display: flex; flex-wrap: wrap; }
 .details { padding-bottom: 8px; border-bottom: 1px solid ${borderStrong}; }
-.details div { max-width: 100%; padding: 8px 28px 0 0; }
+.details div { max-width: 100%; padding: 8px 22px 0 0; }
 
 h2 { padding-bottom: 6px; border-bottom: 2px solid var(--accent); font-size: 21px; line-height: 1.2; }
 h3 { margin-bottom: 4px; color: var(--accent); font-size: 15px; }
@@ -57,6 +57,8 @@ h3 { margin-bottom: 4px; color: var(--accent); font-size: 15px; }
 .success { color: ${success}; }
 .drawing svg { display: block; width: 100%; height: auto; border: 1px solid ${borderStrong}; border-radius: 6px; }
 
+.table-title { display: flex; align-items: baseline; justify-content: space-between; }
+.table-title .label { max-width: 50%; text-align: right; }
 .note { margin-bottom: 6px; color: ${textSecondary}; font-size: 12px; }
 .panels { display: flex; }
 .panels > div { flex: 1; min-width: 0; }
@@ -72,7 +74,9 @@ th, td { padding: 2.5px 0; vertical-align: baseline; }
 .text-columns-2 .text:first-child { width: 19%; }
 .text-columns-2 .value { width: 9%; }
 .text-columns-2 .value:nth-child(3) { width: 21%; }
-.detail { padding: 0 0 3px; color: ${textMuted}; font-size: 11px; line-height: 1.15; overflow-wrap: anywhere; }
+.detail { color: ${textMuted}; font-size: 11px; }
+.text .detail { margin-left: 10px; }
+.second-line { padding: 0 0 3px; line-height: 1; overflow-wrap: anywhere; }
 .checkbox { width: 20px; }
 .checkbox span { display: inline-block; width: 10px; height: 10px; border: 1px solid ${textMuted}; border-radius: 2px; }
 .total { display: flex; justify-content: space-between; padding-top: 4px; border-top: 1px solid ${text}; }

@@ -1,0 +1,1 @@
+export { ShareJobScreen as default } from '@/features/sharing/ShareJobScreen';

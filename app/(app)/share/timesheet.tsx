@@ -1,0 +1,1 @@
+export { ShareTimesheetScreen as default } from '@/features/sharing/ShareTimesheetScreen';

@@ -1,0 +1,150 @@
+import { formatStockLength, formatTotalLength } from '@/features/timber/timber-names';
+import type { Material } from '@/lib/calculators/calculator-model';
+import { calculateConcreteOrder } from '@/lib/calculators/concrete';
+import { groupBy } from '@/lib/group-by';
+import type { MaterialSource } from '@/lib/materials/material-source';
+import type { SavedRow } from '@/lib/materials/saved-row';
+import type { LabelledValue } from '@/lib/reports/report';
+import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatVolume } from '@/lib/units/format-number';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+import { formatTimberSize } from './timber-size';
+
+export interface OrderLine {
+  name: string;
+  quantity: string;
+  /** Which calculations the line came from. */
+  detail?: string;
+}
+
+export interface OrderGroup {
+  title: string;
+  note?: string;
+  lines: OrderLine[];
+}
+
+export interface OrderList {
+  /** One for each type of material on the list. */
+  totals: LabelledValue[];
+  groups: OrderGroup[];
+}
+
+type Item<Type extends Material['type']> = Extract<Material, { type: Type }> & { row: SavedRow };
+type CountedItem = Item<'timber' | 'sheet' | 'board'>;
+
+function sumBy<Value>(items: readonly Value[], getAmount: (item: Value) => number): number {
+  return items.reduce((sum, item) => sum + getAmount(item), 0);
+}
+
+const sumQuantities = (items: readonly CountedItem[]): number => sumBy(items, ({ quantity }) => quantity);
+const sumVolumes = (items: readonly Item<'concrete'>[]): number => sumBy(items, ({ volumeM3 }) => volumeM3);
+const sumLengths = (items: readonly Item<'timber'>[]): number =>
+  sumBy(items, ({ lengthMm, quantity }) => lengthMm * quantity);
+
+const isStockLength = ({ row }: Item<'timber'>): boolean => row.kind === 'timber';
+
+/** Sums the items that get the same name, and gives each origin its share when there are several. */
+function listLines<Counted extends CountedItem>(
+  items: readonly Counted[],
+  getName: (item: Counted) => string,
+  getOrigin: (item: Counted) => string = ({ row }) => row.title,
+): OrderLine[] {
+  return groupBy(items, getName).map((lineItems) => {
+    const origins = groupBy(lineItems, getOrigin);
+    const shares = origins.map(
+      (originItems) =>
+        getOrigin(originItems[0]) + (origins.length > 1 ? ` × ${sumQuantities(originItems)}` : ''),
+    );
+    return {
+      name: getName(lineItems[0]),
+      quantity: `× ${sumQuantities(lineItems)}`,
+      detail: shares.join(' · '),
+    };
+  });
+}
+
+function listTimberGroups(items: readonly Item<'timber'>[], units: UnitPreferences): OrderGroup[] {
+  const getTitle = (item: Item<'timber'>): string =>
+    `${formatTimberSize(item, units)} · ${isStockLength(item) ? 'stock lengths' : 'cut lengths'}`;
+  // What can be ordered as it stands comes first.
+  const getRank = (item: Item<'timber'>): number =>
+    isStockLength(item) ? 0 : item.thicknessMm === undefined ? 2 : 1;
+  const rankedItems = [...items].sort((first, second) => getRank(first) - getRank(second));
+  return groupBy(rankedItems, getTitle).map((groupItems) => {
+    const total = formatTotalLength(sumLengths(groupItems), units);
+    const isStock = isStockLength(groupItems[0]);
+    const longestFirst = [...groupItems].sort((first, second) => second.lengthMm - first.lengthMm);
+    return {
+      title: getTitle(groupItems[0]),
+      note: isStock ? `${total} in all.` : `${total} in all, with nothing added for waste.`,
+      lines: listLines(
+        longestFirst,
+        ({ lengthMm }) => (isStock ? formatStockLength : formatLength)(lengthMm, units),
+        ({ row, use }) => (isStock ? row.title : `${row.title}: ${use.toLowerCase()}`),
+      ),
+    };
+  });
+}
+
+function createSheetGroup(items: readonly Item<'sheet'>[], units: UnitPreferences): OrderGroup {
+  const format = { ...units, isInchesOnly: true };
+  const formatSize = ({ widthMm, heightMm }: Item<'sheet'>): string =>
+    `${formatLengthValue(Math.max(widthMm, heightMm), format)} × ${formatLength(Math.min(widthMm, heightMm), format)}`;
+  return { title: 'Sheets', lines: listLines(items, formatSize) };
+}
+
+function createBoardGroup(items: readonly Item<'board'>[], units: UnitPreferences): OrderGroup {
+  return {
+    title: 'Boards',
+    note: 'Counted by width. Measure their lengths on site.',
+    lines: listLines(items, ({ use, widthMm }) => `${use}, ${formatLength(widthMm, units)}`),
+  };
+}
+
+/** The order is rounded up once, after summing. */
+function createConcreteGroup(
+  items: readonly Item<'concrete'>[],
+  { unitSystem }: UnitPreferences,
+): OrderGroup {
+  const format = (volumeM3: number): string => formatVolume(volumeM3, unitSystem);
+  const { truckVolumeM3, bags } = calculateConcreteOrder(sumVolumes(items), unitSystem);
+  const shares = items.map(({ row, volumeM3 }) =>
+    items.length > 1 ? `${row.title} ${format(volumeM3)}` : row.title,
+  );
+  return {
+    title: 'Concrete',
+    note: `${format(sumVolumes(items))} in all, ordered as one pour.`,
+    lines: [
+      { name: 'By truck', quantity: format(truckVolumeM3), detail: shares.join(' · ') },
+      ...bags.map(({ size, count }) => ({ name: `Or ${size} bags`, quantity: `× ${count}` })),
+    ],
+  };
+}
+
+/** Sums the included sources. Sizes that display the same in `units` share a line. */
+export function buildOrderList(sources: readonly MaterialSource[], units: UnitPreferences): OrderList {
+  const items = sources
+    .filter(({ isIncluded }) => isIncluded)
+    .flatMap(({ row, materials }) => materials.map((material) => ({ ...material, row })));
+  const timber = items.filter((item) => item.type === 'timber');
+  const sheets = items.filter((item) => item.type === 'sheet');
+  const boards = items.filter((item) => item.type === 'board');
+  const concrete = items.filter((item) => item.type === 'concrete');
+  const totals = [
+    timber.length > 0 && { label: 'Timber', value: formatTotalLength(sumLengths(timber), units) },
+    sheets.length > 0 && { label: 'Sheets', value: `${sumQuantities(sheets)}` },
+    boards.length > 0 && { label: 'Boards', value: `${sumQuantities(boards)}` },
+    concrete.length > 0 && { label: 'Concrete', value: formatVolume(sumVolumes(concrete), units.unitSystem) },
+  ];
+  const groups = [
+    ...listTimberGroups(timber, units),
+    sheets.length > 0 && createSheetGroup(sheets, units),
+    boards.length > 0 && createBoardGroup(boards, units),
+    concrete.length > 0 && createConcreteGroup(concrete, units),
+  ];
+  return {
+    totals: totals.filter((total) => total !== false),
+    groups: groups.filter((group) => group !== false),
+  };
+}
