@@ -1,3 +1,6 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
@@ -6,8 +9,6 @@ import { Section } from '@/components/Section';
 import { useServices } from '@/features/services/services-context';
 import { loadSession } from '@/features/session/session-storage';
 import type { Entitlement } from '@/lib/api/api-types';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { devStore, grantEntitlement, type FakeStoreMode } from './fakeBilling';
 

@@ -1,7 +1,8 @@
-import { applyOpacity, createStylesHook } from '@/components/theme';
-import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+
+import { applyOpacity, createStylesHook } from '@/components/theme';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 
 import { BillingControls } from './BillingControls';
 

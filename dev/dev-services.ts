@@ -1,6 +1,7 @@
-import type { Services } from '@/lib/services/services';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import type { Services } from '@/lib/services/services';
 
 import { createDevBillingServices } from './fakeBilling';
 import { getDevUrl } from './ports';

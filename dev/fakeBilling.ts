@@ -1,10 +1,11 @@
+import { create as createAxios } from 'axios';
+
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/api-client';
 import type { Entitlement } from '@/lib/api/api-types';
 import { BillingError } from '@/lib/billing/billing-error';
 import type { BillingStore, StorePurchase } from '@/lib/billing/billing-store';
 import type { PaidPlan, PlanPrices } from '@/lib/billing/plans';
 import type { BillingServices } from '@/lib/services/billing-services';
-import { create as createAxios } from 'axios';
 
 /** How the fake store answers. `slow` never answers; `unreachable` and `unavailable` fail every call. */
 export type FakeStoreMode = 'success' | 'cancelled' | 'pending' | 'unreachable' | 'unavailable' | 'slow';

@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/features/shell/AppRoot';
 import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/features/shell/AppRoot';
 
 import { BillingPanel } from './BillingPanel';
 import { createDevServices } from './dev-services';

@@ -1,8 +1,9 @@
+import { format, isValid, parse } from 'date-fns';
+import { createElement, type ChangeEvent, type ReactElement } from 'react';
+
 import { COLORS, FONTS, RADII, SPACING } from '@/constants/theme';
 import type { PickerProps, PickerServices } from '@/lib/services/picker-services';
 import { getDateTimeSettings } from '@/services/date-time-settings';
-import { format, isValid, parse } from 'date-fns';
-import { createElement, type ChangeEvent, type ReactElement } from 'react';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

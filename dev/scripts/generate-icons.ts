@@ -1,3 +1,4 @@
+
 import { chromium } from '@playwright/test';
 
 import { LOGO_PATH } from '@/constants/logo';

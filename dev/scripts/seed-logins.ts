@@ -1,6 +1,7 @@
+import axios from 'axios';
+
 import { createApiClient } from '@/lib/api/api-client';
 import { hasErrorCode } from '@/lib/api/api-failure';
-import axios from 'axios';
 
 import type { DevPorts } from '../ports';
 import { TEST_LOGINS, TEST_PASSWORD } from '../test-logins';
