@@ -63,6 +63,12 @@ func TestSocketWithoutAValidTokenIsClosed(t *testing.T) {
 	}
 }
 
+func TestSocketWhoseFirstMessageTimesOutIsToldToRetry(t *testing.T) {
+	socket := testkit.StartServer(t).NewClient(t).DialSocketWithoutToken()
+
+	assert.Zero(t, socket.RequireClose(websocket.CloseTryAgainLater))
+}
+
 func TestLogOutClosesOnlyItsSessionsSocket(t *testing.T) {
 	server := testkit.StartServer(t)
 	server.WaitForListeners(t, 1)

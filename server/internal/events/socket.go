@@ -3,6 +3,7 @@ package events
 import (
 	"context"
 	"errors"
+	"net"
 	"net/http"
 	"time"
 
@@ -55,6 +56,10 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request) error {
 func (h *Hub) serveSocket(connection *websocket.Conn) int {
 	connection.SetReadLimit(maxMessageBytes)
 	token, err := readToken(connection)
+	// A token that a weak signal delayed was not refused, and must not send the app to Sign-in.
+	if networkError, ok := errors.AsType[net.Error](err); ok && networkError.Timeout() {
+		return websocket.CloseTryAgainLater
+	}
 	if err != nil {
 		return CloseUnauthorized
 	}
