@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@/lib/jobs/page';
+import { PAGE_SIZE } from '@/lib/database/page';
 import { SAMPLE_JOB } from '@/test/database/sample-values';
 
 import { getField } from './support/calculator';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/TextField';
 import type { ClientDraft } from '@/lib/clients/client-draft';
-import type { FieldErrors } from '@/lib/jobs/text-fields';
+import type { FieldErrors } from '@/lib/text-fields';
 
 interface Props {
   draft: ClientDraft;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { OptionList } from '@/components/OptionList';
+import { OptionRow } from '@/components/OptionRow';
 import { Sheet } from '@/components/Sheet';
-import { OptionList } from '@/features/jobs/shared/OptionList';
-import { OptionRow } from '@/features/jobs/shared/OptionRow';
 
 import { useClients } from './use-client-queries';
 

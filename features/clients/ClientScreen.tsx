@@ -7,14 +7,14 @@ import { EmptyState } from '@/components/EmptyState';
 import { showUndo } from '@/components/flash';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigate-back';
+import { QueryFallback } from '@/components/QueryFallback';
+import { RowLoader } from '@/components/RowLoader';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { SectionedList } from '@/components/SectionedList';
 import { JobRow } from '@/features/jobs/JobRow';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { RowLoader } from '@/features/jobs/shared/RowLoader';
-import { SectionedList } from '@/features/jobs/shared/SectionedList';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
 import { useJobs } from '@/features/jobs/use-job-queries';
 import { useNewJobButton } from '@/features/jobs/use-new-job-button';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { Client } from '@/lib/database/rows';
 
 import { ContactCard } from './ContactCard';

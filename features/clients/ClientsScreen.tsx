@@ -4,17 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
+import { ListToolbar } from '@/components/ListToolbar';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SectionedList } from '@/components/SectionedList';
 import { useGate } from '@/features/entitlement/use-gate';
+import { useCreateClientAction } from '@/features/entitlement/use-gated-actions';
 import { openClient } from '@/features/jobs/job-routes';
-import { ListToolbar } from '@/features/jobs/shared/ListToolbar';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList } from '@/features/jobs/shared/SectionedList';
-import { useClientCount, useCreateClientAction } from '@/features/jobs/shared/use-gated-actions';
 import { LATEST_JOB_COUNT, type ClientListItem } from '@/lib/clients/client-queries';
 
-import { useClients } from './use-client-queries';
+import { useClientCount, useClients } from './use-client-queries';
 
 function describeJobs({ jobCount, latestJobNames }: ClientListItem): string {
   if (latestJobNames === null) return 'No jobs';

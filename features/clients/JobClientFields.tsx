@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DiscardSheet } from '@/components/editor/DiscardSheet';
+import { SelectField } from '@/components/SelectField';
 import { useGate } from '@/features/entitlement/use-gate';
-import { DiscardSheet } from '@/features/jobs/shared/DiscardSheet';
-import { SelectField } from '@/features/jobs/shared/SelectField';
-import { useCreateClientAction } from '@/features/jobs/shared/use-gated-actions';
+import { useCreateClientAction } from '@/features/entitlement/use-gated-actions';
 import { createClientDraft, type ClientDraft } from '@/lib/clients/client-draft';
 import type { JobDraft } from '@/lib/jobs/job-draft';
-import type { FieldErrors } from '@/lib/jobs/text-fields';
+import type { FieldErrors } from '@/lib/text-fields';
 
 import { ClientFields } from './ClientFields';
 import { ClientPickerSheet } from './ClientPickerSheet';

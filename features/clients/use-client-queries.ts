@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '@/features/jobs/shared/use-paged-query';
 import { useLocalQuery } from '@/features/session/use-local-query';
-import { getClient, listClients, type ClientListItem } from '@/lib/clients/client-queries';
+import { usePagedQuery, type PagedQuery } from '@/features/session/use-paged-query';
+import { countClients, getClient, listClients, type ClientListItem } from '@/lib/clients/client-queries';
 import type { Client } from '@/lib/database/rows';
 
 export function useClients(searchText: string): PagedQuery<ClientListItem> {
@@ -19,4 +19,13 @@ export function useClient(id: string | null): UseQueryResult<Client | null> {
     tables: ['clients'],
     query: async (database) => (id === null ? null : database.read((queries) => getClient(queries, id))),
   });
+}
+
+/** Undefined while it loads. */
+export function useClientCount(): number | undefined {
+  return useLocalQuery({
+    key: ['client-count'],
+    tables: ['clients'],
+    query: (database) => database.read(countClients),
+  }).data;
 }

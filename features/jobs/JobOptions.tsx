@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { OptionList } from '@/features/jobs/shared/OptionList';
-import { OptionRow } from '@/features/jobs/shared/OptionRow';
-import { useLatestJob } from '@/features/jobs/shared/use-gated-actions';
+import { OptionList } from '@/components/OptionList';
+import { OptionRow } from '@/components/OptionRow';
 import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { describeJob } from './JobRow';
-import { useJobs } from './use-job-queries';
+import { useJobs, useLatestJob } from './use-job-queries';
 
 interface Props {
   selectedJobId: string | null | undefined;

@@ -5,20 +5,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { ListToolbar } from '@/components/ListToolbar';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
+import { SectionedList } from '@/components/SectionedList';
 import { SPACING } from '@/constants/theme';
-import { ListToolbar } from '@/features/jobs/shared/ListToolbar';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList } from '@/features/jobs/shared/SectionedList';
-import { useJobCount } from '@/features/jobs/shared/use-gated-actions';
 import { useRunningTimer } from '@/features/time/use-timer';
 import type { StatusFilter } from '@/lib/jobs/job-queries';
 
 import { STATUS_OPTIONS } from './job-status';
 import { JobRow } from './JobRow';
-import { useJobs } from './use-job-queries';
+import { useJobCount, useJobs } from './use-job-queries';
 import { useNewJobButton } from './use-new-job-button';
 
 const FILTERS: { value: StatusFilter; label: string }[] = [

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { FormSheet } from '@/components/editor/FormSheet';
 import { Field } from '@/components/Field';
 import { showSuccess } from '@/components/flash';
 import { playSuccessHaptic } from '@/components/haptics';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { useGate } from '@/features/entitlement/use-gate';
-import { FormSheet } from '@/features/jobs/shared/FormSheet';
-import { useLatestJob } from '@/features/jobs/shared/use-gated-actions';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { RowValues } from '@/lib/database/rows';
 import { calculationTitleSchema, jobNameSchema } from '@/lib/jobs/job-draft';
 import { saveCalculationToJob } from '@/lib/jobs/job-mutations';
@@ -16,6 +15,7 @@ import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { openJob } from './job-routes';
 import { JobOptions } from './JobOptions';
+import { useLatestJob } from './use-job-queries';
 
 const DESTINATIONS = [
   { value: 'existing', label: 'Existing job' },

@@ -1,13 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '@/features/jobs/shared/use-paged-query';
 import { useLocalQuery } from '@/features/session/use-local-query';
+import { usePagedQuery, type PagedQuery } from '@/features/session/use-paged-query';
 import {
+  countJobs,
   getJobWithClient,
+  getLatestJob,
   listJobs,
   type JobFilter,
   type JobListItem,
+  type JobReference,
   type JobWithClient,
+  type StatusFilter,
 } from '@/lib/jobs/job-queries';
 
 /** A search of the current jobs also finds archived ones, so that no job seems to be missing. */
@@ -28,4 +32,22 @@ export function useJob(id: string | null): UseQueryResult<JobWithClient | null> 
     query: async (database) =>
       id === null ? null : database.read((queries) => getJobWithClient(queries, id)),
   });
+}
+
+/** Undefined while it loads. */
+export function useJobCount(): number | undefined {
+  return useLocalQuery({
+    key: ['job-count'],
+    tables: ['jobs'],
+    query: (database) => database.read(countJobs),
+  }).data;
+}
+
+/** Undefined while it loads, and null if no job has `status`. */
+export function useLatestJob(status: StatusFilter): JobReference | null | undefined {
+  return useLocalQuery({
+    key: ['latest-job', status],
+    tables: ['jobs', 'time_entries'],
+    query: (database) => database.read((queries) => getLatestJob(queries, status)),
+  }).data;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useGate } from '@/features/entitlement/use-gate';
-import { useCreateJobAction } from '@/features/jobs/shared/use-gated-actions';
+import { useCreateJobAction } from '@/features/entitlement/use-gated-actions';
 
 interface NewJobButtonProps {
   label: string;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { SectionedList, type ListSection } from '@/components/SectionedList';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import { SectionedList, type ListSection } from '@/features/jobs/shared/SectionedList';
 import { useUnits } from '@/features/preferences/use-units';
 import { SummaryHeader } from '@/features/sharing/SummaryHeader';
 import { SwitchListRow } from '@/features/sharing/SwitchListRow';

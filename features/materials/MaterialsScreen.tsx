@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
 import { useUnits } from '@/features/preferences/use-units';
 import { LiveJobLoader } from '@/features/sharing/LiveJobLoader';
 import { ProScreenGate } from '@/features/sharing/ProScreenGate';

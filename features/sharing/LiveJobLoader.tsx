@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { RowLoader } from '@/components/RowLoader';
 import { DeletedJob } from '@/features/jobs/detail/DeletedJob';
-import { RowLoader } from '@/features/jobs/shared/RowLoader';
 import { useJob } from '@/features/jobs/use-job-queries';
 import type { JobWithClient } from '@/lib/jobs/job-queries';
 

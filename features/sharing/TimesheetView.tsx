@@ -2,11 +2,11 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/navigate-back';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SectionedList, type ListSection } from '@/components/SectionedList';
 import { Text } from '@/components/Text';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList, type ListSection } from '@/features/jobs/shared/SectionedList';
 import { useServices } from '@/features/services/services-context';
 import { useAccount } from '@/features/session/use-account';
 import { EntryRow } from '@/features/time/EntryRow';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/Sheet';
 import { useGate } from '@/features/entitlement/use-gate';
+import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 import { JobOptions } from '@/features/jobs/JobOptions';
-import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
 
 interface Props {
   title: string;

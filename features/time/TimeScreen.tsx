@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SectionedList } from '@/components/SectionedList';
 import { SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList } from '@/features/jobs/shared/SectionedList';
 import { useNewJobButton } from '@/features/jobs/use-new-job-button';
 import { useServices } from '@/features/services/services-context';
 import { useLocalQuery } from '@/features/session/use-local-query';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { useGate } from '@/features/entitlement/use-gate';
-import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
+import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 
 import { useStartTimer, useStopTimer } from './use-timer';
 

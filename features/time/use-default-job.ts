@@ -1,5 +1,5 @@
 import { useGate } from '@/features/entitlement/use-gate';
-import { useLatestJob } from '@/features/jobs/shared/use-gated-actions';
+import { useLatestJob } from '@/features/jobs/use-job-queries';
 import type { JobReference } from '@/lib/jobs/job-queries';
 
 /** The job that new hours most likely belong to. Undefined while it loads, and null if there is no job. */

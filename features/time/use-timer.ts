@@ -1,10 +1,10 @@
 import { showSuccess } from '@/components/flash';
 import { playSuccessHaptic } from '@/components/haptics';
 import { useGate } from '@/features/entitlement/use-gate';
+import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 import { openTimeEntry } from '@/features/jobs/job-routes';
-import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
 import { useLocalQuery } from '@/features/session/use-local-query';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { TimeEntry } from '@/lib/database/rows';
 import { formatDuration } from '@/lib/time/duration';
 import { getRunningTimer, type EntryWithJob } from '@/lib/time/entry-queries';

@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/EmptyState';
+import type { ListSection } from '@/components/SectionedList';
 import { Text } from '@/components/Text';
-import type { ListSection } from '@/features/jobs/shared/SectionedList';
 import { formatDuration } from '@/lib/time/duration';
 import type { EntryWithJob } from '@/lib/time/entry-queries';
 import type { TimeFormatter } from '@/lib/time/time-formatter';

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Client, RowValues } from '@/lib/database/rows';
-import { convertEmptyToNull, createTextSchema, parseDraft, type FieldErrors } from '@/lib/jobs/text-fields';
 import type { Result } from '@/lib/result';
+import { convertEmptyToNull, createTextSchema, parseDraft, type FieldErrors } from '@/lib/text-fields';
 
 import { createPhoneUrl } from './contact-links';
 

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@/lib/jobs/page';
+import { PAGE_SIZE } from '@/lib/database/page';
 import { openTestDatabase } from '@/test/database/open-test-database';
 import { SAMPLE_CLIENT, SAMPLE_JOB } from '@/test/database/sample-values';
 

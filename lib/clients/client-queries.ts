@@ -1,9 +1,9 @@
 import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
+import { matchEveryWord, PAGE_SIZE } from '@/lib/database/page';
 import type { Client } from '@/lib/database/rows';
 import { clients } from '@/lib/database/schema';
-import { matchEveryWord, PAGE_SIZE } from '@/lib/jobs/page';
 
 export const LATEST_JOB_COUNT = 2;
 

@@ -1,10 +1,9 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
+import { PAGE_SIZE } from '@/lib/database/page';
 import type { Calculation } from '@/lib/database/rows';
 import { calculations } from '@/lib/database/schema';
-
-import { PAGE_SIZE } from './page';
 
 const IS_LIVE = isNull(calculations.deletedAt);
 

@@ -5,8 +5,7 @@ import { validateClientDraft, type ClientDraft } from '@/lib/clients/client-draf
 import type { Job, JobStatus, RowValues } from '@/lib/database/rows';
 import { JOB_STATUSES } from '@/lib/database/schema';
 import { createFailure, createSuccess, type Result } from '@/lib/result';
-
-import { convertEmptyToNull, createTextSchema, parseDraft, type FieldErrors } from './text-fields';
+import { convertEmptyToNull, createTextSchema, parseDraft, type FieldErrors } from '@/lib/text-fields';
 
 const MAX_ADDRESS_LENGTH = 500;
 const MAX_TITLE_LENGTH = 200;

@@ -1,8 +1,8 @@
+import { PAGE_SIZE } from '@/lib/database/page';
 import { openTestDatabase } from '@/test/database/open-test-database';
 import { SAMPLE_CLIENT, SAMPLE_JOB, SAMPLE_TIME_ENTRY } from '@/test/database/sample-values';
 
 import { countJobs, getLatestJob, listJobs } from './job-queries';
-import { PAGE_SIZE } from './page';
 
 let database;
 let now;

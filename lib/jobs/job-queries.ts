@@ -1,10 +1,9 @@
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
+import { matchEveryWord, PAGE_SIZE } from '@/lib/database/page';
 import type { Client, Job, JobStatus } from '@/lib/database/rows';
 import { clients, jobs, timeEntries } from '@/lib/database/schema';
-
-import { matchEveryWord, PAGE_SIZE } from './page';
 
 /** `current` is every status but archived. */
 export type StatusFilter = JobStatus | 'current' | 'all';

@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
-
-import { getLengthError } from './text-fields';
+import { getLengthError } from '@/lib/text-fields';
 
 export const IDLE_DELAY_MS = 1_500;
 /** Bounds what a crash can lose while the user types without a pause. */

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@/lib/jobs/page';
+import { PAGE_SIZE } from '@/lib/database/page';
 import { addCalendarDays } from '@/lib/time/calendar-date';
 import { openTestDatabase } from '@/test/database/open-test-database';
 import { SAMPLE_JOB, SAMPLE_TIME_ENTRY } from '@/test/database/sample-values';

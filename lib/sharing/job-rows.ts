@@ -1,7 +1,7 @@
 import type { Queries } from '@/lib/database/local-database';
+import { PAGE_SIZE } from '@/lib/database/page';
 import type { Calculation, TimeEntry } from '@/lib/database/rows';
 import { listJobCalculations } from '@/lib/jobs/calculation-queries';
-import { PAGE_SIZE } from '@/lib/jobs/page';
 import { listJobEntries } from '@/lib/time/entry-queries';
 
 /** Reads every page of a newest-first query, and returns the rows oldest first. */

@@ -1,9 +1,9 @@
 import { and, between, count, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
+import { PAGE_SIZE } from '@/lib/database/page';
 import type { TimeEntry } from '@/lib/database/rows';
 import { jobs, timeEntries } from '@/lib/database/schema';
-import { PAGE_SIZE } from '@/lib/jobs/page';
 
 import { getWeekEnd } from './calendar-date';
 import { IS_RUNNING } from './timer';

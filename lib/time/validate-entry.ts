@@ -1,7 +1,7 @@
 import { MAX_TASK_LENGTH } from '@/constants/limits';
 import type { RowValues, TimeEntry } from '@/lib/database/rows';
-import { getLengthError } from '@/lib/jobs/text-fields';
 import { createFailure, createSuccess, type Result } from '@/lib/result';
+import { getLengthError } from '@/lib/text-fields';
 
 import type { EntryDraft } from './entry-draft';
 import { resolveEntryTimes, type EntryErrors } from './resolve-times';

@@ -5,7 +5,7 @@ import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { TOOLS } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
 import { openCalculationCopy } from '@/features/jobs/job-routes';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import { isCalculationKind } from '@/lib/calculators/registry';
 import type { Calculation } from '@/lib/database/rows';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { showUndo } from '@/components/flash';
 import { navigateBack } from '@/components/navigate-back';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import { useRunningTimer } from '@/features/time/use-timer';
 import type { Job } from '@/lib/database/rows';
 import { deleteJob, restoreJob } from '@/lib/jobs/job-mutations';

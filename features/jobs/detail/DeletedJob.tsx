@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { Job } from '@/lib/database/rows';
 import { restoreJob } from '@/lib/jobs/job-mutations';
 

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
+import { SectionedList, type ListItem } from '@/components/SectionedList';
 import { SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList, type ListItem } from '@/features/jobs/shared/SectionedList';
-import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
+import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 import { JobConflicts } from '@/features/sync/JobConflicts';
 import { EntryRow } from '@/features/time/EntryRow';
 import type { Calculation } from '@/lib/database/rows';

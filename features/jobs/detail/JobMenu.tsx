@@ -5,7 +5,7 @@ import { showUndo } from '@/components/flash';
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { useGate } from '@/features/entitlement/use-gate';
 import { openJobEditor } from '@/features/jobs/job-routes';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { Job, JobStatus } from '@/lib/database/rows';
 import type { GatedAction } from '@/lib/entitlement/gates';
 import { updateJob } from '@/lib/jobs/job-mutations';

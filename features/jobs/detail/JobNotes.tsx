@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProBadge } from '@/components/Badge';
+import { LeaveGuard } from '@/components/editor/LeaveGuard';
 import { useFieldStyles } from '@/components/Field';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -12,7 +13,6 @@ import { Text } from '@/components/Text';
 import { createStylesHook, useTheme } from '@/components/theme';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
-import { LeaveGuard } from '@/features/jobs/shared/LeaveGuard';
 import type { NotesAutosaver } from '@/lib/jobs/notes-autosaver';
 
 const PLACEHOLDER = 'Materials, access, things to remember';

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { QueryFallback } from '@/components/QueryFallback';
+import { RowLoader } from '@/components/RowLoader';
 import { Screen } from '@/components/Screen';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { RowLoader } from '@/features/jobs/shared/RowLoader';
 import { useJob } from '@/features/jobs/use-job-queries';
 import type { JobWithClient } from '@/lib/jobs/job-queries';
 

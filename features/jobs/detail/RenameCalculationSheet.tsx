@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { FormSheet } from '@/components/editor/FormSheet';
 import { TextField } from '@/components/TextField';
-import { FormSheet } from '@/features/jobs/shared/FormSheet';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { Calculation } from '@/lib/database/rows';
 import { calculationTitleSchema } from '@/lib/jobs/job-draft';
 

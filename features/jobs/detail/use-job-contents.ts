@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { usePagedQuery, type PagedQuery } from '@/features/jobs/shared/use-paged-query';
 import { useLocalQuery } from '@/features/session/use-local-query';
+import { usePagedQuery, type PagedQuery } from '@/features/session/use-paged-query';
 import type { Calculation, TimeEntry } from '@/lib/database/rows';
 import { countJobCalculations, listJobCalculations } from '@/lib/jobs/calculation-queries';
 import { getJobTimeTotal, listJobEntries, type JobTimeTotal } from '@/lib/time/entry-queries';

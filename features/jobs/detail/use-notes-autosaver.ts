@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useTransaction } from '@/features/session/use-transaction';
 import type { Job } from '@/lib/database/rows';
 import { updateJob } from '@/lib/jobs/job-mutations';
 import { createNotesAutosaver, type NotesAutosaver } from '@/lib/jobs/notes-autosaver';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { SelectField } from '@/components/SelectField';
 import { Sheet } from '@/components/Sheet';
 import { useTheme } from '@/components/theme';
-import { SelectField } from '@/features/jobs/shared/SelectField';
 import { useServices } from '@/features/services/services-context';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
 import { createClockInstant, createInstant, getCalendarDate, getClockTime } from '@/lib/time/calendar-date';

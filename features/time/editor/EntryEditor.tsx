@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { EditorScreen } from '@/components/editor/EditorScreen';
+import { useEditor } from '@/components/editor/use-editor';
 import { showSuccess, showUndo } from '@/components/flash';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { useGate } from '@/features/entitlement/use-gate';
-import { EditorScreen } from '@/features/jobs/shared/EditorScreen';
-import { useEditor } from '@/features/jobs/shared/use-editor';
-import { useLogHoursAction } from '@/features/jobs/shared/use-gated-actions';
-import { useTransaction } from '@/features/jobs/shared/use-transaction';
+import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
+import { useTransaction } from '@/features/session/use-transaction';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
 import type { TimeEntry } from '@/lib/database/rows';
 import { getCalendarDate } from '@/lib/time/calendar-date';

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LoadingState } from '@/components/LoadingState';
+import { RowLoader } from '@/components/RowLoader';
 import { Screen } from '@/components/Screen';
-import { RowLoader } from '@/features/jobs/shared/RowLoader';
-import { useBaseRow } from '@/features/jobs/shared/use-base-row';
+import { useBaseRow } from '@/features/session/use-base-row';
 import { useDefaultJob } from '@/features/time/use-default-job';
 import { getCalendarDate, isCalendarDate } from '@/lib/time/calendar-date';
 import { createEmptyEntryDraft, createEntryDraft } from '@/lib/time/entry-draft';

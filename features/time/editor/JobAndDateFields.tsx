@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { SelectField } from '@/features/jobs/shared/SelectField';
+import { SelectField } from '@/components/SelectField';
 import { useJob } from '@/features/jobs/use-job-queries';
 import { JobPickerSheet } from '@/features/time/JobPickerSheet';
 

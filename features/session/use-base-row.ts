@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
-import { useLocalQuery } from '@/features/session/use-local-query';
 import type { Queries } from '@/lib/database/local-database';
+
+import { useLocalQuery } from './use-local-query';
 
 /** Reads a row once, for an editor. It is never refreshed, because it holds the base values of the save. */
 export function useBaseRow<Row>(

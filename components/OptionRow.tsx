@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ProBadge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { createStylesHook } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
+
+import { ProBadge } from './Badge';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStylesHook } from './theme';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;

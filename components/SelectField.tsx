@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Field, useFieldStyles } from '@/components/Field';
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { FONTS, SPACING } from '@/constants/theme';
+
+import { Field, useFieldStyles } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
+import { EmptyState } from './EmptyState';
+import { LoadingState } from './LoadingState';
+
+export interface QueryStatus {
+  isError: boolean;
+  refetch: () => unknown;
+}
 
 interface Props {
-  query: { isError: boolean; refetch: () => unknown };
+  query: QueryStatus;
   /** Completes "Loading …". */
   subject: string;
 }

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 
-import { useLocalWrite } from '@/features/session/use-local-write';
 import type { WriteTransaction } from '@/lib/database/local-database';
 import type { Result } from '@/lib/result';
+
+import { useLocalWrite } from './use-local-write';
 
 export type RunTransaction = <Value>(
   operation: (transaction: WriteTransaction) => Promise<Value>,

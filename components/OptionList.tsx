@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
-
-import { QueryFallback } from './QueryFallback';
-import type { PagedQuery } from './use-paged-query';
+import { QueryFallback, type QueryStatus } from './QueryFallback';
+import { SearchField } from './SearchField';
+import { Text } from './Text';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 6;
@@ -13,7 +11,7 @@ const MIN_SEARCHABLE_COUNT = 6;
 interface Props<Row> {
   /** A plural noun, such as "jobs". */
   subject: string;
-  query: PagedQuery<Row>;
+  query: QueryStatus & { rows: Row[] | undefined; hasNextPage: boolean };
   searchText: string;
   onChangeSearchText: (text: string) => void;
   renderOption: (row: Row) => ReactElement | null;

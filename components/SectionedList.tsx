@@ -2,12 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/Divider';
-import { KeyboardScrollView } from '@/components/KeyboardScrollView';
-import { SCREEN_STYLES } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { createStylesHook } from '@/components/theme';
 import { RADII, SPACING } from '@/constants/theme';
+
+import { Divider } from './Divider';
+import { KeyboardScrollView } from './KeyboardScrollView';
+import { SCREEN_STYLES } from './Screen';
+import { Section } from './Section';
+import { createStylesHook } from './theme';
 
 export interface ListSection {
   key: string;

@@ -1,6 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 
-import { foldSearchText } from '@/lib/database/search-text';
+import { foldSearchText } from './search-text';
 
 export const PAGE_SIZE = 40;
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_STYLES } from '@/components/Screen';
 import { SPACING } from '@/constants/theme';
+
+import { SCREEN_STYLES } from './Screen';
 
 /** Search and filters, which stay in view above a list. */
 export function ListToolbar({ children }: { children: ReactNode }): ReactElement {

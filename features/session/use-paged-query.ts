@@ -1,10 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAccount } from '@/features/session/use-account';
 import type { Queries } from '@/lib/database/local-database';
+import { PAGE_SIZE } from '@/lib/database/page';
 import type { TableName } from '@/lib/database/rows';
-import { PAGE_SIZE } from '@/lib/jobs/page';
+
+import { useAccount } from './use-account';
 
 interface Options<Row> {
   key: QueryKey;

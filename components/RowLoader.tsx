@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/navigate-back';
-import { Screen } from '@/components/Screen';
-
+import { EmptyState } from './EmptyState';
+import { navigateBack } from './navigate-back';
 import { QueryFallback } from './QueryFallback';
+import { Screen } from './Screen';
 
 interface Props<Row> {
   query: UseQueryResult<Row | null>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { createFailure, createSuccess, type Result } from '@/lib/result';
 import { formatCount } from '@/lib/units/format-number';
+
+import { createFailure, createSuccess, type Result } from './result';
 
 export type FieldErrors<Draft> = Partial<Record<keyof Draft, string>>;
 
