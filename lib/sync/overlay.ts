@@ -23,13 +23,13 @@ export async function overlayPendingEdits(queries: Queries, pulledRows: TableRow
   return [...rowsByKey.values()];
 }
 
-function applyEdit(row: SyncRow, { payload, baseValues }: OutboxEntry): SyncRow {
+/** A delete and an edit that never saw each other are left for the server to merge, with a conflict. */
+function applyEdit(row: SyncRow, { op, payload, baseValues }: OutboxEntry): SyncRow {
   const editedAt = String(payload.updatedAt);
+  const isWholeRow = baseValues === null || op === 'delete';
   return {
     ...row,
-    ...(baseValues ? pickFields(payload, Object.keys(baseValues)) : payload),
-    // Another device's delete would hide the edit, so it waits until the server has merged the two.
-    ...(payload.deletedAt === null && { deletedAt: null }),
+    ...(isWholeRow ? payload : pickFields(payload, [...Object.keys(baseValues), 'deletedAt'])),
     updatedAt: editedAt > row.updatedAt ? editedAt : row.updatedAt,
   };
 }

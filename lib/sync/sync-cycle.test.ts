@@ -99,6 +99,21 @@ describe('pull', () => {
     expect(await device.listJobs()).toMatchObject([{ deletedAt: null }]);
   });
 
+  test('a delete that is still in the outbox takes in no content that it never saw', async () => {
+    const job = await device.insertJob();
+    await device.engine.syncNow();
+    const second = await createTestDevice(api);
+    await second.engine.syncNow();
+    await second.updateJob(job, { notes: 'Unseen' });
+    await second.engine.syncNow();
+    const deletedJob = await device.database.write((transaction) => transaction.softDelete('jobs', job.id));
+    jest.spyOn(device.api, 'pushMutations').mockResolvedValue(TOO_LARGE);
+
+    await device.engine.syncNow();
+
+    expect(await device.listJobs()).toMatchObject([{ notes: '', deletedAt: deletedJob.deletedAt }]);
+  });
+
   test('a pull that fails midway keeps its pages and resumes after them', async () => {
     const jobs = await Promise.all([device.insertJob(), device.insertJob()]);
     await device.engine.syncNow();
