@@ -2,6 +2,7 @@ import type { CalculatorDefinition, ErrorText } from '@/features/calculator/calc
 import type { DeckError, DeckValue } from '@/lib/calculators/deck';
 import { deckModel, type DeckInputs } from '@/lib/calculators/models/deck';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
+import { formatMinimumLength } from '@/lib/units/format-limit';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { DECK_PRESETS } from './deck-presets';
@@ -33,7 +34,7 @@ function describeDeckError(
     : ['two boards', 2 * inputs.boardWidthMm];
   return {
     title: 'Boards don’t fit',
-    message: `Use a span of at least ${boards}, ${formatEnteredLength(minSpanMm, units)}.`,
+    message: `Use a span of at least ${boards}, ${formatMinimumLength(minSpanMm, units)}.`,
   };
 }
 

@@ -2,11 +2,10 @@ import type { Solution } from '@/features/calculator/calculator-definition';
 import type { DeckValue } from '@/lib/calculators/deck';
 import { deckModel, type DeckInputs } from '@/lib/calculators/models/deck';
 import { LENGTH_TOLERANCE_MM } from '@/lib/calculators/validation';
+import { listDriftNotices } from '@/lib/reports/drift-notices';
 import { createMarksTable } from '@/lib/reports/marks-table';
 import type { Report, ReportNotice } from '@/lib/reports/report';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
-import { formatDecimal } from '@/lib/units/format-number';
-import { roundLength } from '@/lib/units/round-length';
+import { formatLengthValue } from '@/lib/units/format-length';
 import { MM_PER_INCH, type UnitPreferences } from '@/lib/units/unit-preferences';
 
 const MIN_USUAL_GAP_MM = 2;
@@ -22,23 +21,12 @@ function listGapWarnings({ gapMm }: DeckValue): ReportNotice[] {
   return [];
 }
 
-/** A spacer of the rounded gap repeats its rounding error at every board. The marks do not. */
-function listSpacerNotices({ gapMm, gapCount }: DeckValue, units: UnitPreferences): ReportNotice[] {
-  const spacerMm = roundLength(gapMm, units);
-  const driftMm = Math.abs(spacerMm - gapMm) * gapCount;
-  if (roundLength(driftMm, units) === 0) return [];
-  const drift = `${formatLength(spacerMm, units)} spacers drift ${formatLength(driftMm, units)}`;
-  const advice = spacerMm === 0 ? 'Use the marks.' : `Use the marks: ${drift}.`;
-  const rounding =
-    units.unitSystem === 'imperial' ? `The exact gap is ${formatDecimal(gapMm / MM_PER_INCH, 3)}″. ` : '';
-  return [{ tone: 'muted', message: rounding + advice }];
-}
-
 export function buildDeckReport(
   { inputs, value: deck }: Solution<DeckInputs, DeckValue>,
   units: UnitPreferences,
 ): Report {
   const fineUnits = { ...units, precision: 'fine' } as const;
+  const gaps = { name: 'gap', gaugeName: 'spacers', lengthMm: deck.gapMm, repeatCount: deck.gapCount };
   return {
     caption: 'Your deck',
     headline: deckModel.formatSummary(inputs, deck, units),
@@ -47,7 +35,7 @@ export function buildDeckReport(
       { label: 'Centres', value: formatLengthValue(inputs.boardWidthMm + deck.gapMm, fineUnits) },
       { label: 'Last mark', value: formatLengthValue(deck.marksMm.at(-1) ?? 0, units) },
     ],
-    notices: [...listGapWarnings(deck), ...listSpacerNotices(deck, units)],
+    notices: [...listGapWarnings(deck), ...listDriftNotices(gaps, units)],
     tables: [
       createMarksTable({
         itemName: 'Board',

@@ -7,10 +7,10 @@ import {
   type FlooringWarning,
 } from '@/lib/calculators/flooring';
 import { flooringModel } from '@/lib/calculators/models/flooring';
-import { getMarkId, MARKS_TABLE_ID } from '@/lib/reports/marks-table';
-import type { Report, ReportTable } from '@/lib/reports/report';
+import { createMarksTable } from '@/lib/reports/marks-table';
+import type { Report } from '@/lib/reports/report';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 type FlooringSolution = Solution<FlooringInputs, FlooringValue>;
@@ -31,26 +31,6 @@ function describeRow(
   return steps.length > 0 ? steps.join(' · ') : undefined;
 }
 
-function createRowsTable(solution: FlooringSolution, units: UnitPreferences): ReportTable {
-  const { marksMm } = solution.value;
-  return {
-    id: MARKS_TABLE_ID,
-    title: 'Marks',
-    columns: ['Row', 'Mark'],
-    note: 'Butt the tape to the starting wall. Each mark is the near edge of a row’s face: the board goes past it, away from that wall.',
-    listRows: () =>
-      marksMm.map((markMm, index) => ({
-        id: getMarkId(index),
-        cells: [`${index + 1}`, formatLengthValue(markMm, units)],
-        detail: describeRow(solution, index, units),
-      })),
-    listMarks: () => ({
-      origin: 'from the starting wall',
-      marks: marksMm.map((positionMm, index) => ({ positionMm, label: describeRow(solution, index, units) })),
-    }),
-  };
-}
-
 function describeWarning(warning: FlooringWarning, floor: FlooringValue, units: UnitPreferences): string {
   switch (warning) {
     case 'narrow_last_row':
@@ -64,7 +44,7 @@ export function buildFlooringReport(solution: FlooringSolution, units: UnitPrefe
   const { inputs, value: floor } = solution;
   const createRowStat = (position: string, widthMm: number): Report['stats'][number] => ({
     label: `${position} ${isRowRipped(inputs, widthMm) ? 'rip' : 'row'}`,
-    value: formatLengthValue(widthMm, units),
+    value: (isRowRipped(inputs, widthMm) ? formatLengthValue : formatLengthInput)(widthMm, units),
   });
   return {
     caption: 'Your layout',
@@ -78,6 +58,15 @@ export function buildFlooringReport(solution: FlooringSolution, units: UnitPrefe
       tone: 'warning',
       message: describeWarning(warning, floor, units),
     })),
-    tables: [createRowsTable(solution, units)],
+    tables: [
+      createMarksTable({
+        itemName: 'Row',
+        marksMm: floor.marksMm,
+        origin: 'from the starting wall',
+        note: 'Butt the tape to the starting wall. Each mark is the near edge of a row’s face: the board goes past it, away from that wall.',
+        units,
+        describeMark: (index) => describeRow(solution, index, units),
+      }),
+    ],
   };
 }

@@ -4,7 +4,9 @@ import type { RafterValue } from '@/lib/calculators/rafter';
 import { listLengthRows } from '@/lib/reports/length-rows';
 import type { Report, ReportNotice, ReportRow } from '@/lib/reports/report';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatComparedLengths } from '@/lib/units/format-limit';
 import { formatAngle, formatDecimal } from '@/lib/units/format-number';
+import { ceilLength } from '@/lib/units/round-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 export const BIRDSMOUTH_TABLE_ID = 'birdsmouth';
@@ -29,9 +31,10 @@ function listCutRows(inputs: RafterInputs, rafter: RafterValue, units: UnitPrefe
 
 function listNotices(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): ReportNotice[] {
   if (inputs.seatLengthMm === 0) return [];
-  const notch = `The ${formatLength(rafter.notchDepthMm, units)} notch`;
+  const [depth, limit] = formatComparedLengths(rafter.notchDepthMm, [inputs.rafterDepthMm / 3], units);
+  const notch = `The ${depth} notch`;
   return rafter.warnings.includes('notch_too_deep')
-    ? [{ tone: 'warning', message: `${notch} is over a third of the depth. Shorten the seat.` }]
+    ? [{ tone: 'warning', message: `${notch} is over ${limit}, a third of the depth. Shorten the seat.` }]
     : [{ tone: 'success', message: `${notch} is within a third` }];
 }
 
@@ -44,8 +47,8 @@ export function buildRafterReport(
     headline: `${formatLength(rafter.totalLengthMm, units)} overall`,
     stats: [
       { label: 'To heel', value: formatLengthValue(rafter.rafterLengthMm, units) },
-      { label: 'Plumb', value: formatAngle(rafter.plumbCutDegrees) },
-      { label: 'Seat', value: formatAngle(rafter.seatCutDegrees) },
+      { label: 'Plumb cut', value: formatAngle(rafter.plumbCutDegrees) },
+      { label: 'Seat cut', value: formatAngle(rafter.seatCutDegrees) },
     ],
     notices: listNotices(inputs, rafter, units),
     tables: [
@@ -54,7 +57,7 @@ export function buildRafterReport(
         title: 'Lengths',
         note: 'Hook the tape on the ridge cut’s long point, and measure down the top edge.',
         listRows: () =>
-          listLengthRows(rafter, units, [
+          listLengthRows({ ...rafter, boardLengthMm: ceilLength(rafter.boardLengthMm, units) }, units, [
             [
               'rafterLengthMm',
               'Ridge to heel',

@@ -1,7 +1,8 @@
 import type { SpacingInputs, SpacingValue } from '@/lib/calculators/spacing';
 import type { Drawing, Shape } from '@/lib/diagram/drawing';
 import { getMarkId } from '@/lib/reports/marks-table';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
+import { getFormatWithinLimit } from '@/lib/units/format-limit';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -16,8 +17,8 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
   const height = spanMm * HEIGHT_RATIO;
   const postWidth = spanMm * POST_WIDTH_RATIO;
   const railHeight = spanMm * RAIL_HEIGHT_RATIO;
-  const fineUnits = { ...units, precision: 'fine' } as const;
-  const gapText = `Gap ${formatLengthValue(spacing.gapMm, fineUnits)}`;
+  const gapFormat = getFormatWithinLimit(spacing.gapMm, inputs.maxGapMm, units);
+  const gapText = `Gap ${formatLengthValue(spacing.gapMm, gapFormat)}`;
   const markTexts = spacing.marksMm.map((markMm) => formatLengthValue(markMm, units));
   const top = height + railHeight;
 
@@ -49,7 +50,7 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
 
   return {
     title: 'Equal spacing',
-    summary: `${formatCount(spacing.itemCount, 'piece')} across ${formatLength(spanMm, units)}, with gaps of ${formatLength(spacing.gapMm, fineUnits)}.`,
+    summary: `${formatCount(spacing.itemCount, 'piece')} across ${formatLength(spanMm, units)}, with gaps of ${formatLength(spacing.gapMm, gapFormat)}.`,
     caption: gapText,
     shapes: [...posts, ...rails, ...items],
     dimensions: [
@@ -58,7 +59,7 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
         from: { x: 0, y: -railHeight },
         to: { x: spanMm, y: -railHeight },
         side: 'below',
-        text: formatLengthValue(spanMm, units),
+        text: formatLengthInput(spanMm, units),
       },
     ],
     notes: spacing.marksMm.map((x, index) => ({
@@ -71,7 +72,7 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
       {
         id: 'itemWidthMm',
         at: { x: spacing.gapMm + itemWidthMm / 2, y: height / 2 },
-        text: `Width ${formatLengthValue(itemWidthMm, fineUnits)}`,
+        text: `Width ${formatLengthInput(itemWidthMm, units)}`,
       },
       ...spacing.marksMm.map((x, index) => ({
         id: getMarkId(index),

@@ -1,10 +1,12 @@
 import type { CalculatorDefinition, Solution } from '@/features/calculator/calculator-definition';
 import { spacingModel } from '@/lib/calculators/models/spacing';
 import type { SpacingError, SpacingInputs, SpacingValue } from '@/lib/calculators/spacing';
+import { listDriftNotices } from '@/lib/reports/drift-notices';
 import { listLengthInputs } from '@/lib/reports/length-rows';
 import { createMarksTable } from '@/lib/reports/marks-table';
 import type { Report } from '@/lib/reports/report';
 import { formatLengthValue } from '@/lib/units/format-length';
+import { getFormatWithinLimit } from '@/lib/units/format-limit';
 import {
   MM_PER_FOOT,
   MM_PER_INCH,
@@ -25,7 +27,8 @@ function buildSpacingReport(
   { inputs, value }: Solution<SpacingInputs, SpacingValue>,
   units: UnitPreferences,
 ): Report {
-  const format = (lengthMm: number): string => formatLengthValue(lengthMm, { ...units, precision: 'fine' });
+  const gapFormat = getFormatWithinLimit(value.gapMm, inputs.maxGapMm, units);
+  const format = (lengthMm: number): string => formatLengthValue(lengthMm, gapFormat);
   const gapStat = { label: 'Gap', value: format(value.gapMm) };
   const caption = 'Equal gaps, ends included';
   if (value.itemCount === 0) {
@@ -40,7 +43,10 @@ function buildSpacingReport(
       { label: 'Centres', value: format(value.centreSpacingMm) },
       { label: 'Gaps', value: `${value.itemCount + 1}` },
     ],
-    notices: [],
+    notices: listDriftNotices(
+      { name: 'gap', gaugeName: 'spacers', lengthMm: value.gapMm, repeatCount: value.itemCount },
+      gapFormat,
+    ),
     tables: [
       createMarksTable({
         itemName: 'Piece',

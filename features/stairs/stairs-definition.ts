@@ -72,6 +72,6 @@ export const stairsDefinition: CalculatorDefinition<StairsInputs, StairsValue, S
       : undefined,
   formatPartialHeadline: (inputs, units) => {
     const risers = calculateRisers(inputs);
-    return risers.ok && risers.value.riserCount > 1 ? formatRisers(risers.value, units) : undefined;
+    return risers.ok && risers.value.riserCount > 1 ? formatRisers(inputs, risers.value, units) : undefined;
   },
 };

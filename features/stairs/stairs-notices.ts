@@ -1,3 +1,4 @@
+import { getStepFormat } from '@/lib/calculators/models/stairs';
 import { STAIR_REGIONS, type StairRegion } from '@/lib/calculators/stair-regions';
 import {
   MAX_STEP_FORMULA_MM,
@@ -7,29 +8,38 @@ import {
   type StairsValue,
   type StairsWarning,
 } from '@/lib/calculators/stairs';
+import { listDriftNotices } from '@/lib/reports/drift-notices';
 import type { ReportNotice } from '@/lib/reports/report';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import type { LengthFormat } from '@/lib/units/format-length';
+import { formatComparedLengths } from '@/lib/units/format-limit';
+import { formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 function describeRegionWarning(
   warning: StairsWarning,
+  stairs: StairsValue,
   region: StairRegion,
-  units: UnitPreferences,
+  format: LengthFormat,
 ): string | undefined {
-  const format = (lengthMm = 0): string => formatLength(lengthMm, units);
+  const describeBreach = (lengthMm: number, limitMm = NaN): string => {
+    const [length, limit] = formatComparedLengths(lengthMm, [limitMm], format);
+    return `${limit}, not ${length}`;
+  };
   switch (warning) {
     case 'riser_too_low':
-      return `risers of at least ${format(region.minRiserMm)}. Raise the max riser.`;
+      return `risers of at least ${describeBreach(stairs.riserHeightMm, region.minRiserMm)}. Raise the max riser.`;
     case 'riser_too_high':
-      return `risers of at most ${format(region.maxRiserMm)}. Lower the max riser.`;
+      return `risers of at most ${describeBreach(stairs.riserHeightMm, region.maxRiserMm)}. Lower the max riser.`;
     case 'going_too_short':
-      return `a going of at least ${format(region.minGoingMm)}. Allow more run.`;
+      return `a going of at least ${describeBreach(stairs.goingMm, region.minGoingMm)}. Allow more run.`;
     case 'going_too_long':
-      return `a going of at most ${format(region.maxGoingMm)}. Shorten the run.`;
-    case 'pitch_too_steep':
-      return `a pitch of at most ${region.maxPitchDegrees}°. Allow more run.`;
+      return `a going of at most ${describeBreach(stairs.goingMm, region.maxGoingMm)}. Shorten the run.`;
+    case 'pitch_too_steep': {
+      const pitch = formatDecimal(Math.ceil(stairs.angleDegrees * 100) / 100, 2);
+      return `a pitch of at most ${region.maxPitchDegrees}°, not ${pitch}°. Allow more run.`;
+    }
     case 'flight_too_high':
-      return `at most ${format(region.maxFlightRiseMm)} of rise in one flight. Add a landing.`;
+      return `a rise in one flight of at most ${describeBreach(stairs.finishedRiseMm, region.maxFlightRiseMm)}. Add a landing.`;
     case 'too_many_risers':
       return `at most ${region.maxFlightRiserCount} risers in one flight. Add a landing.`;
     default:
@@ -37,22 +47,32 @@ function describeRegionWarning(
   }
 }
 
-function listRegionNotices(stairs: StairsValue, region: StairRegion, units: UnitPreferences): ReportNotice[] {
-  const messages = stairs.warnings.flatMap((warning) => describeRegionWarning(warning, region, units) ?? []);
+function listRegionNotices(stairs: StairsValue, region: StairRegion, format: LengthFormat): ReportNotice[] {
+  const messages = stairs.warnings.flatMap(
+    (warning) => describeRegionWarning(warning, stairs, region, format) ?? [],
+  );
   if (messages.length === 0) return [{ tone: 'success', message: `Within ${region.name} guidance` }];
   return messages.map((message) => ({ tone: 'warning', message: `${region.name} guidance: ${message}` }));
 }
 
-function createStepFormulaNotice(stairs: StairsValue, units: UnitPreferences): ReportNotice {
-  const format = (lengthMm: number): string =>
-    formatLengthValue(lengthMm, { ...units, isInchesOnly: true, precision: 'fine' });
-  const formula = `2R + G is ${format(stairs.stepFormulaMm)}`;
-  const range = `${format(MIN_STEP_FORMULA_MM)}–${format(MAX_STEP_FORMULA_MM)}`;
+function createStepFormulaNotice(stairs: StairsValue, format: LengthFormat): ReportNotice {
+  const [sum, ...limits] = formatComparedLengths(
+    stairs.stepFormulaMm,
+    [MIN_STEP_FORMULA_MM, MAX_STEP_FORMULA_MM],
+    { ...format, isInchesOnly: true },
+  ).map((text) => text.replace(' mm', ''));
+  const range = limits.join('–');
   if (!stairs.warnings.includes('step_formula_out_of_range')) {
-    return { tone: 'success', message: `${formula}, within ${range}` };
+    return { tone: 'success', message: `2R + G is ${sum}, within ${range}` };
   }
   const advice = stairs.stepFormulaMm < MIN_STEP_FORMULA_MM ? 'Allow more run.' : 'Shorten the run.';
-  return { tone: 'warning', message: `${formula}, outside ${range}. ${advice}` };
+  return { tone: 'warning', message: `2R + G is ${sum}, outside ${range}. ${advice}` };
+}
+
+function listThroatNotices(stairs: StairsValue, format: LengthFormat): ReportNotice[] {
+  if (!stairs.warnings.includes('throat_too_small')) return [];
+  const [throat, minimum] = formatComparedLengths(stairs.throatMm, [MIN_THROAT_MM], format);
+  return [{ tone: 'warning', message: `The throat is ${throat}, under ${minimum}. Use a wider stringer.` }];
 }
 
 export function listStairsNotices(
@@ -60,16 +80,18 @@ export function listStairsNotices(
   stairs: StairsValue,
   units: UnitPreferences,
 ): ReportNotice[] {
-  const notices = [createStepFormulaNotice(stairs, units)];
-  if (stairs.warnings.includes('throat_too_small')) {
-    const throat = formatLength(stairs.throatMm, { ...units, precision: 'fine' });
-    const minimum = formatLength(MIN_THROAT_MM, units);
-    notices.push({
-      tone: 'warning',
-      message: `The throat is ${throat}, under ${minimum}. Use a wider stringer.`,
-    });
-  }
-  return inputs.region
-    ? [...notices, ...listRegionNotices(stairs, STAIR_REGIONS[inputs.region], units)]
-    : notices;
+  const format = getStepFormat(inputs, stairs, units);
+  const risers = {
+    name: 'riser',
+    gaugeName: 'steps',
+    lengthMm: stairs.riserHeightMm,
+    repeatCount: stairs.riserCount,
+  };
+  return [
+    createStepFormulaNotice(stairs, format),
+    ...listThroatNotices(stairs, format),
+    ...(inputs.region ? listRegionNotices(stairs, STAIR_REGIONS[inputs.region], format) : []),
+    // A metric riser is shown to 0.1 mm, which does not drift.
+    ...(units.unitSystem === 'imperial' ? listDriftNotices(risers, format) : []),
+  ];
 }

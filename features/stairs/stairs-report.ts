@@ -1,11 +1,14 @@
 import type { Solution } from '@/features/calculator/calculator-definition';
-import { stairsModel } from '@/lib/calculators/models/stairs';
+import { convertToRadians } from '@/lib/calculators/geometry';
+import { getStepFormat, stairsModel } from '@/lib/calculators/models/stairs';
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
 import { listLengthRows } from '@/lib/reports/length-rows';
 import { createMarksTable } from '@/lib/reports/marks-table';
 import type { Report, ReportRow } from '@/lib/reports/report';
 import { formatLengthValue } from '@/lib/units/format-length';
+import { formatMinimumLength } from '@/lib/units/format-limit';
 import { formatAngle, formatCount } from '@/lib/units/format-number';
+import { ceilLength } from '@/lib/units/round-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { listStairsNotices } from './stairs-notices';
@@ -24,22 +27,28 @@ export const STRINGER_FOCUS_IDS = [
   'stringerWidthMm',
 ];
 
-function listCutRows(stairs: StairsValue, units: UnitPreferences): ReportRow[] {
+function listCutRows(inputs: StairsInputs, stairs: StairsValue, units: UnitPreferences): ReportRow[] {
   return [
-    ...listLengthRows(stairs, { ...units, precision: 'fine' }, [
+    ...listLengthRows(stairs, getStepFormat(inputs, stairs, units), [
       ['riserHeightMm', 'Riser', `${formatCount(stairs.riserCount, 'riser')}, finished`],
       ['goingMm', 'Going', `${formatCount(stairs.treadCount, 'tread')}, nosing to nosing`],
       ['firstRiserCutMm', 'First riser cut', 'Allows for the tread and the bottom flooring'],
       ['topTreadCutMm', 'Top tread cut', 'The trimmer face is the top riser'],
       ['topDropMm', 'Top drop', 'From the unfinished upper floor down to the top seat'],
     ]),
-    ...listLengthRows(stairs, units, [
+    ...listLengthRows({ ...stairs, boardLengthMm: ceilLength(stairs.boardLengthMm, units) }, units, [
       ['throatMm', 'Throat', 'Timber left under the notches'],
       ['stringerLengthMm', 'Stringer length', 'Along the pitch line, first nosing to last'],
-      ['boardLengthMm', 'Board to buy', 'The shortest board for one stringer'],
+      ['boardLengthMm', 'Board to buy', 'For one stringer, with about a step spare for the ends'],
       ['finishedRiseMm', 'Finished rise', 'From finished floor to finished floor'],
     ]),
   ];
+}
+
+function describeMarks(stairs: StairsValue, units: UnitPreferences): string {
+  // The first riser cut runs back from the first mark, towards the end of the board.
+  const endDistanceMm = stairs.firstRiserCutMm * Math.sin(convertToRadians(stairs.angleDegrees));
+  return `Along the stringer’s top edge, from the first step’s point. Put that point at least ${formatMinimumLength(endDistanceMm, units)} from the end of the board. The last mark is past the top cut: it only lines up the square.`;
 }
 
 export function buildStairsReport(
@@ -50,7 +59,7 @@ export function buildStairsReport(
     caption: 'Your stair',
     headline: stairsModel.formatSummary(inputs, stairs, units),
     stats: [
-      { label: 'Going', value: formatLengthValue(stairs.goingMm, { ...units, precision: 'fine' }) },
+      { label: 'Going', value: formatLengthValue(stairs.goingMm, getStepFormat(inputs, stairs, units)) },
       { label: 'Stringer', value: formatLengthValue(stairs.stringerLengthMm, units) },
       { label: 'Angle', value: formatAngle(stairs.angleDegrees) },
     ],
@@ -60,13 +69,13 @@ export function buildStairsReport(
         id: CUTS_TABLE_ID,
         title: 'Cuts',
         note: 'Tap a line to copy it and see it on the drawing.',
-        listRows: () => listCutRows(stairs, units),
+        listRows: () => listCutRows(inputs, stairs, units),
       },
       createMarksTable({
         itemName: 'Step',
         marksMm: stairs.marksMm,
         origin: 'from the first step',
-        note: 'Along the stringer’s top edge, from the first step’s point.',
+        note: describeMarks(stairs, units),
         units,
       }),
     ],

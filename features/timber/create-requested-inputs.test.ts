@@ -23,3 +23,13 @@ it('orders each length as the cut list shows it', () => {
   const request = { listPieces: () => [{ lengthMm: 532.5, quantity: 8 }] };
   expect(createRequestedInputs(request, undefined, METRIC).pieces).toEqual([{ lengthMm: 533, quantity: 8 }]);
 });
+
+it('does not round a piece past stock that was chosen in the other unit system', () => {
+  const request = { listPieces: (longestStockMm) => [{ lengthMm: longestStockMm, quantity: 1 }] };
+  const lastInputs = { pieces: [], stockLengthsMm: [4800], kerfMm: 3 };
+  const { pieces } = createRequestedInputs(request, lastInputs, {
+    unitSystem: 'imperial',
+    fractionDenominator: 16,
+  });
+  expect(pieces[0].lengthMm).toBeLessThanOrEqual(4800);
+});

@@ -1,6 +1,6 @@
 import type { TimberInputs } from '@/lib/calculators/timber-order';
 import { checkLength, checkLengthOrZero } from '@/lib/calculators/validation';
-import { roundLength } from '@/lib/units/round-length';
+import { floorLength, roundLength } from '@/lib/units/round-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { TIMBER_EXAMPLES } from './timber-presets';
@@ -21,7 +21,7 @@ export function createRequestedInputs(
   const validStockMm = last.stockLengthsMm.filter((lengthMm) => !checkLength('stockLengthsMm', lengthMm));
   const stockLengthsMm = validStockMm.length > 0 ? validStockMm : example.stockLengthsMm;
   const kerfMm = checkLengthOrZero('kerfMm', last.kerfMm) ? example.kerfMm : last.kerfMm;
-  const pieces = listPieces(Math.max(...stockLengthsMm))
+  const pieces = listPieces(floorLength(Math.max(...stockLengthsMm), units))
     .map((piece) => ({ ...piece, lengthMm: roundLength(piece.lengthMm, units) }))
     .filter(({ lengthMm }) => lengthMm > 0);
   return { pieces, stockLengthsMm, kerfMm, thicknessMm, widthMm };

@@ -2,7 +2,7 @@ import type { Solution } from '@/features/calculator/calculator-definition';
 import type { TimberCut, TimberInputs, TimberLayout, TimberValue } from '@/lib/calculators/timber-order';
 import type { Drawing, Shape } from '@/lib/diagram/drawing';
 import { getPartStyle } from '@/lib/diagram/styles';
-import { formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -47,8 +47,8 @@ function listBarShapes(
     x: cut.startMm,
     width: cut.lengthMm,
     labels: [
-      formatLengthValue(cut.lengthMm, units),
-      formatLengthValue(cut.lengthMm, { ...units, isInchesOnly: true }),
+      formatLengthInput(cut.lengthMm, units),
+      formatLengthInput(cut.lengthMm, { ...units, isInchesOnly: true }),
     ],
   }));
   if (offcutMm === 0) return pieces;

@@ -73,3 +73,13 @@ it('draws no overlapping or clipped labels', () => {
     40,
   );
 });
+
+it('keeps the sixteenths of a piece at a coarser fraction', () => {
+  const inputs = { pieces: [{ lengthMm: 92.625 * 25.4, quantity: 1 }], stockLengthsMm: [2438.4], kerfMm: 3 };
+  const units = { unitSystem: 'imperial', fractionDenominator: 2 };
+  const report = timberDefinition.buildReport(
+    { inputs, value: timberDefinition.model.calculate(inputs).value },
+    units,
+  );
+  expect(report.tables[1].listRows()[0].cells[1]).toBe('1 × 7′ 8 5/8″');
+});

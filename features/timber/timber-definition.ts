@@ -9,7 +9,6 @@ import {
 } from '@/lib/calculators/timber-order';
 import type { LabelledValue } from '@/lib/reports/report';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
-import { formatLength } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { drawLayouts, findLayoutIndex, LAYOUTS_PER_PAGE } from './draw-layouts';
@@ -29,7 +28,7 @@ function listTimberInputs(inputs: TimberInputs, units: UnitPreferences): Labelle
     { label: 'Saw kerf', value: formatEnteredLength(inputs.kerfMm, units) },
     ...inputs.pieces.map((piece, index) => ({
       label: getPieceName(piece, index),
-      value: `${piece.quantity} × ${formatLength(piece.lengthMm, units)}`,
+      value: `${piece.quantity} × ${formatEnteredLength(piece.lengthMm, units)}`,
     })),
   ];
 }

@@ -1,5 +1,5 @@
 import type { TimberInputs, TimberLayout, TimberPiece } from '@/lib/calculators/timber-order';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput } from '@/lib/units/format-length';
 import { formatDecimal } from '@/lib/units/format-number';
 import { MM_PER_FOOT, type UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -18,7 +18,7 @@ export function getStockId(stockLengthMm: number): string {
 /** Stock is sold in metres or whole feet: `4.8 m`, `16′`. Any other length reads as usual. */
 export function formatStockLength(lengthMm: number, units: UnitPreferences): string {
   if (units.unitSystem === 'imperial') {
-    return formatLength(lengthMm, { ...units, isInchesOnly: false }).replace(/ 0″$/, '');
+    return formatLengthInput(lengthMm, { ...units, isInchesOnly: false }).replace(/ 0″$/, '');
   }
   return `${formatDecimal(lengthMm / 1000, 3)} m`;
 }
@@ -42,5 +42,5 @@ export function formatSection(
 ): string | undefined {
   if (thicknessMm === undefined || widthMm === undefined) return undefined;
   const sidesMm = units.unitSystem === 'metric' ? [widthMm, thicknessMm] : [thicknessMm, widthMm];
-  return sidesMm.map((sideMm) => formatLengthValue(sideMm, units)).join(' × ');
+  return sidesMm.map((sideMm) => formatLengthInput(sideMm, units)).join(' × ');
 }

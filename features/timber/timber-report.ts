@@ -19,7 +19,7 @@ import {
 function formatCuts({ cuts }: TimberLayout, units: UnitPreferences): string {
   const counts = new Map<string, number>();
   for (const { lengthMm } of cuts) {
-    const text = formatLength(lengthMm, units);
+    const text = formatEnteredLength(lengthMm, units);
     counts.set(text, (counts.get(text) ?? 0) + 1);
   }
   return [...counts].map(([text, count]) => `${count} × ${text}`).join(',\n');

@@ -1,6 +1,6 @@
 import type { SquareCheck, SquareCheckInputs } from '@/lib/calculators/triangle';
 import type { Report } from '@/lib/reports/report';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -32,7 +32,7 @@ export function buildSquareReport(
 
   const stats = [
     { label: 'Should be', value: formatLengthValue(diagonalMm, units) },
-    { label: 'Measured', value: formatLengthValue(measuredDiagonalMm, units) },
+    { label: 'Measured', value: formatLengthInput(measuredDiagonalMm, units) },
     { label: 'Corner', value: `${formatDecimal(cornerAngleDegrees, 2)}°` },
   ];
   const correction = findSquareCorrection(inputs, check, units);

@@ -2,20 +2,10 @@ import type { ErrorText } from '@/features/calculator/calculator-definition';
 import { describeCommonError } from '@/features/calculator/describe-error';
 import type { WallInputs } from '@/lib/calculators/models/wall';
 import type { OpeningError, WallError } from '@/lib/calculators/wall';
-import { formatLength } from '@/lib/units/format-length';
-import { ceilLength, floorLength } from '@/lib/units/round-length';
+import { formatMaximumLength, formatMinimumLength } from '@/lib/units/format-limit';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { getIntersectionName, getOpeningName } from './wall-names';
-
-/** A limit is rounded towards the valid side, so that typing it back is accepted. */
-function formatMaximum(lengthMm: number, units: UnitPreferences): string {
-  return formatLength(floorLength(lengthMm, units), units);
-}
-
-function formatMinimum(lengthMm: number, units: UnitPreferences): string {
-  return formatLength(ceilLength(lengthMm, units), units);
-}
 
 function describeOpeningError(error: OpeningError, inputs: WallInputs, units: UnitPreferences): ErrorText {
   const name = getOpeningName(inputs.openings, error.openingIndex);
@@ -23,19 +13,19 @@ function describeOpeningError(error: OpeningError, inputs: WallInputs, units: Un
     case 'opening_outside_wall':
       return {
         title: `${name} doesn’t fit there`,
-        message: `Put it between ${formatMinimum(error.minimumPositionMm, units)} and ${formatMaximum(error.maximumPositionMm, units)} from the left end.`,
+        message: `Put it between ${formatMinimumLength(error.minimumPositionMm, units)} and ${formatMaximumLength(error.maximumPositionMm, units)} from the left end.`,
       };
     case 'opening_too_wide':
       return {
         title: `${name} is too wide`,
-        message: `This wall takes an opening up to ${formatMaximum(error.maximumWidthMm, units)} wide.`,
+        message: `This wall takes an opening up to ${formatMaximumLength(error.maximumWidthMm, units)} wide.`,
       };
     case 'opening_too_tall':
       return {
         title: `${name} is too high`,
         message:
           error.maximumHeadHeightMm > inputs.timberThicknessMm
-            ? `Its lintel hits the top plate. Keep the head to ${formatMaximum(error.maximumHeadHeightMm, units)}, or use a shallower lintel.`
+            ? `Its lintel hits the top plate. Keep the head to ${formatMaximumLength(error.maximumHeadHeightMm, units)}, or use a shallower lintel.`
             : 'Its lintel is deeper than the wall allows. Check the lintel depth and the wall height.',
       };
     case 'opening_below_floor':
@@ -43,20 +33,20 @@ function describeOpeningError(error: OpeningError, inputs: WallInputs, units: Un
     case 'opening_sill_too_low':
       return {
         title: `${name} is too low`,
-        message: `Its sill hits the bottom plate. Leave ${formatMinimum(error.minimumSillHeightMm, units)} under the opening.`,
+        message: `Its sill hits the bottom plate. Leave ${formatMinimumLength(error.minimumSillHeightMm, units)} under the opening.`,
       };
     case 'opening_overlaps_opening': {
       const otherName = getOpeningName(inputs.openings, error.otherOpeningIndex);
       return {
         title: `${name} hits ${otherName}`,
-        message: `Keep it ${formatMinimum(3 * inputs.timberThicknessMm, units)} clear of ${otherName}.`,
+        message: `Keep it ${formatMinimumLength(3 * inputs.timberThicknessMm, units)} clear of ${otherName}.`,
       };
     }
     case 'opening_overlaps_intersection': {
       const otherName = getIntersectionName(error.intersectionIndex);
       return {
         title: `${name} hits ${otherName}`,
-        message: `Keep it ${formatMinimum(inputs.timberThicknessMm, units)} clear of ${otherName}.`,
+        message: `Keep it ${formatMinimumLength(inputs.timberThicknessMm, units)} clear of ${otherName}.`,
       };
     }
   }
@@ -69,7 +59,7 @@ function describeOutsideIntersection(index: number, inputs: WallInputs, units: U
     message:
       2 * halfWidthMm > inputs.lengthMm
         ? 'It is thicker than this wall is long. Check its thickness.'
-        : `Put its centre between ${formatMinimum(halfWidthMm, units)} and ${formatMaximum(inputs.lengthMm - halfWidthMm, units)} from the left end.`,
+        : `Put its centre between ${formatMinimumLength(halfWidthMm, units)} and ${formatMaximumLength(inputs.lengthMm - halfWidthMm, units)} from the left end.`,
   };
 }
 
@@ -102,7 +92,7 @@ export function describeWallError(
       const minimumMm = (inputs.doubleStuds === 'all' ? 2 : 1) * inputs.timberThicknessMm;
       return {
         title: 'The studs would touch',
-        message: `Use a spacing over ${formatMinimum(minimumMm, units)}.`,
+        message: `Use a spacing over ${formatMinimumLength(minimumMm, units)}.`,
       };
     }
     case 'intersection_outside_wall':

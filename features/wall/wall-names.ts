@@ -1,6 +1,6 @@
 import type { OpeningInputs } from '@/lib/calculators/models/wall';
 import type { MarkRole } from '@/lib/calculators/wall';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 export const WALL_LABELS = {
@@ -41,7 +41,7 @@ export function getIntersectionName(intersectionIndex: number): string {
 
 /** Framers give a spacing in inches: 16″, not 1′ 4″. */
 export function formatStudSpacing(spacingMm: number, units: UnitPreferences): string {
-  return formatLengthValue(spacingMm, { ...units, isInchesOnly: true });
+  return formatLengthInput(spacingMm, { ...units, isInchesOnly: true });
 }
 
 export function describeNoggingRows(heightsMm: readonly number[], units: UnitPreferences): string {

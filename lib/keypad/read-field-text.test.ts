@@ -20,6 +20,10 @@ describe('readLengthText', () => {
     expect(readLengthText('2400 − 90', METRIC)).toEqual({ value: 2310, hint: '= 2310 mm' });
   });
 
+  test('shows how a hyphen was read', () => {
+    expect(readLengthText('1-1/2', METRIC).hint).toBe('= 0.5 mm');
+  });
+
   test('gives an example for unreadable text', () => {
     expect(readLengthText('2x4', METRIC)).toEqual({
       value: NaN,

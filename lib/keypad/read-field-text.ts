@@ -1,4 +1,4 @@
-import { formatLength } from '@/lib/units/format-length';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { parseLength } from '@/lib/units/parse-length';
 import { parseNumber } from '@/lib/units/parse-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -30,8 +30,9 @@ export function readLengthText(text: string, units: UnitPreferences, minPlausibl
   const isBareMetricNumber = units.unitSystem === 'metric' && /^[\d.,]+$/.test(trimmedText);
   if (isBareMetricNumber && value > 0 && value < minPlausibleMm)
     return { value, suggestion: `${trimmedText} m` };
-  const isSum = /.[+−]/.test(trimmedText);
-  return isSum ? { value, hint: `= ${formatLength(value, { ...units, precision: 'fine' })}` } : { value };
+  // A hyphen can join or subtract, so its reading is shown too.
+  const hasOperator = /.[+−-]/.test(trimmedText);
+  return hasOperator ? { value, hint: `= ${formatEnteredLength(value, units)}` } : { value };
 }
 
 export function readNumberText(text: string): FieldReading {

@@ -10,6 +10,8 @@ interface MarksTableOptions {
   origin: string;
   note: string;
   units: UnitPreferences;
+  /** An instruction for one mark, shown in its row and in the set-out view. */
+  describeMark?: (index: number) => string | undefined;
 }
 
 export const MARKS_TABLE_ID = 'marks';
@@ -19,7 +21,8 @@ export function getMarkId(index: number): string {
 }
 
 /** A numbered list of marks that opens in the set-out view. */
-export function createMarksTable({ itemName, marksMm, origin, note, units }: MarksTableOptions): ReportTable {
+export function createMarksTable(options: MarksTableOptions): ReportTable {
+  const { itemName, marksMm, origin, note, units, describeMark } = options;
   return {
     id: MARKS_TABLE_ID,
     title: 'Marks',
@@ -29,7 +32,11 @@ export function createMarksTable({ itemName, marksMm, origin, note, units }: Mar
       marksMm.map((markMm, index) => ({
         id: getMarkId(index),
         cells: [`${index + 1}`, formatLengthValue(markMm, units)],
+        detail: describeMark?.(index),
       })),
-    listMarks: () => ({ origin, marks: marksMm.map((positionMm) => ({ positionMm })) }),
+    listMarks: () => ({
+      origin,
+      marks: marksMm.map((positionMm, index) => ({ positionMm, label: describeMark?.(index) })),
+    }),
   };
 }

@@ -45,6 +45,14 @@ describe('formatLength', () => {
     expect(formatLength(193.2178, { ...IMPERIAL, fractionDenominator: 4 })).toBe('7 1/2″');
   });
 
+  it('uses sixteenths for a length that the chosen fraction would round to zero', () => {
+    expect(formatLength(4.9, { ...IMPERIAL, fractionDenominator: 2 })).toBe('3/16″');
+  });
+
+  it('shows a gap under 1/32″ as a decimal', () => {
+    expect(formatLength(0.5, { ...IMPERIAL, precision: 'fine' })).toBe('0.02″');
+  });
+
   it('shows inches only when set', () => {
     expect(formatLength(927.1, { ...IMPERIAL, isInchesOnly: true })).toBe('36 1/2″');
   });
@@ -63,6 +71,10 @@ describe('formatLengthInput', () => {
   ])('shows %d as "%s" in metric', (lengthMm, expected) =>
     expect(formatLengthInput(lengthMm, METRIC)).toBe(expected),
   );
+
+  it('shows typed decimal inches to the nearest sixteenth at a coarser precision', () => {
+    expect(formatLengthInput(19.2 * MM_PER_INCH, { ...IMPERIAL, fractionDenominator: 2 })).toBe('1′ 7 3/16″');
+  });
 
   it('keeps a typed sixteenth at a coarser precision', () => {
     expect(formatLengthInput(4.7625, { ...IMPERIAL, fractionDenominator: 2 })).toBe('3/16″');

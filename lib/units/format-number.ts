@@ -32,5 +32,6 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** Keeps two decimals, or three below 1, where two would hide most of a post hole. */
 export function formatVolume(volumeM3: number, unitSystem: UnitSystem): string {
   const volume = unitSystem === 'metric' ? volumeM3 : volumeM3 / M3_PER_CUBIC_YARD;
-  return `${formatDecimal(volume, volume < 1 ? 3 : 2)} ${unitSystem === 'metric' ? 'm³' : 'yd³'}`;
+  const text = volume > 0 && volume < 0.0005 ? '< 0.001' : formatDecimal(volume, volume < 1 ? 3 : 2);
+  return `${text} ${unitSystem === 'metric' ? 'm³' : 'yd³'}`;
 }

@@ -10,7 +10,7 @@ export interface Quantity {
   unit: LengthUnit | undefined;
   /** The index after the unit, or after the number when there is no unit. */
   endIndex: number;
-  /** Present when the number holds an improper fraction, which is usually a missed space. */
+  /** Present when the number has two readings, as an improper fraction does: it is usually a missed space. */
   correction?: Correction;
 }
 
@@ -81,21 +81,28 @@ function readFraction(text: string, index: number, unitSystem: UnitSystem): Quan
   return { ...quantity, correction: { startIndex: index, endIndex: numberEndIndex, replacement } };
 }
 
-function readDecimal(text: string, index: number): Quantity | undefined {
+function readDecimal(text: string, index: number, unitSystem: UnitSystem): Quantity | undefined {
   const rest = text.slice(index);
   const commaGrouped = COMMA_GROUPED_PATTERN.exec(rest)?.[0];
-  if (commaGrouped) {
-    const suffix = readUnit(text, index + commaGrouped.length);
-    // No length reaches 1,000 m, so the comma of `2,400 m` is a decimal separator.
-    if (suffix.unit !== 'm') return { amount: Number(commaGrouped.replace(/,/g, '')), ...suffix };
+  const grouped = commaGrouped ?? SPACE_GROUPED_PATTERN.exec(rest)?.[0];
+  const groupedSuffix = readUnit(text, index + (grouped?.length ?? 0));
+  // No length reaches 1,000 m, so the comma of `2,400 m` is a decimal separator.
+  const isGrouped = grouped !== undefined && !(commaGrouped && groupedSuffix.unit === 'm');
+  if (isGrouped && !isImperialUnit(groupedSuffix.unit, unitSystem)) {
+    const digits = commaGrouped ? grouped.replace(/,/g, '') : grouped.replace(/ /g, '').replace(',', '.');
+    return { amount: Number(digits), ...groupedSuffix };
   }
-  const digits = (SPACE_GROUPED_PATTERN.exec(rest) ?? DECIMAL_PATTERN.exec(rest))?.[0];
+
+  const digits = DECIMAL_PATTERN.exec(rest)?.[0];
   if (digits === undefined) return undefined;
-  const amount = Number(digits.replace(/ /g, '').replace(',', '.'));
-  return { amount, ...readUnit(text, index + digits.length) };
+  const replacement = digits.replace(',', '.');
+  const quantity = { amount: Number(replacement), ...readUnit(text, index + digits.length) };
+  if (!isGrouped || !commaGrouped) return quantity;
+  // `1,125` inches is more likely 1 1/8″ than 93′ 9″.
+  return { ...quantity, correction: { startIndex: index, endIndex: index + digits.length, replacement } };
 }
 
 /** Reads the quantity that starts at `index` of normalized `text`. */
 export function readQuantity(text: string, index: number, unitSystem: UnitSystem): Quantity | undefined {
-  return readFraction(text, index, unitSystem) ?? readDecimal(text, index);
+  return readFraction(text, index, unitSystem) ?? readDecimal(text, index, unitSystem);
 }

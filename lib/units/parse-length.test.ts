@@ -32,6 +32,8 @@ describe('parseLength in imperial', () => {
     ['36 - 1/2', 901.7],
     ["8' 6 + 1 1/2", 2628.9],
     ['254mm', 254],
+    ['2,400 mm', 2400],
+    ['1,5', 38.1],
     ["8' - 100mm", 2338.4],
     ['0', 0],
   ])('reads %s as %d mm', (text, expectedMm) => {
@@ -52,6 +54,9 @@ describe('parseLength in imperial', () => {
     ['4/4', '1'],
     ["8' 61/2", '8′ 6 1/2'],
     ['8-6 + 11/4', '8′ 6 + 1 1/4'],
+    ['1,125', '1.125'],
+    [`8' - 14"`, '8′ − 14″'],
+    ['2 116', '2′ 116'],
   ])('finds %s ambiguous and suggests %s', (text, suggestion) => {
     expect(getError(parseLength(text, 'imperial'))).toEqual({ code: 'ambiguous_length', suggestion });
   });

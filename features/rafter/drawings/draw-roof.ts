@@ -29,7 +29,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
     width: wallWidth,
     height: wallHeight,
   }));
-  const toRightSide = ({ x, y }: typeof peak): typeof peak => ({ x: spanMm - x, y });
+  const mirrorPoint = ({ x, y }: typeof peak): typeof peak => ({ x: spanMm - x, y });
   const seat = getBottomPoint(inputs.seatLengthMm);
 
   return {
@@ -37,9 +37,9 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
     summary: `Rafters ${formatLength(rafter.totalLengthMm, units)} long at ${formatAngle(rafter.angleDegrees)}, over a span of ${formatLength(spanMm, units)}.`,
     shapes: [
       ...walls,
-      { kind: 'line', style: 'guide', points: [seat, toRightSide(seat)] },
+      { kind: 'line', style: 'guide', points: [seat, mirrorPoint(seat)] },
       { kind: 'polygon', style: 'timber', points: outline },
-      { kind: 'polygon', style: 'timber', points: outline.map(toRightSide) },
+      { kind: 'polygon', style: 'timber', points: outline.map(mirrorPoint) },
       {
         kind: 'rectangle',
         style: 'cutFace',
@@ -68,8 +68,8 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
       },
       {
         id: 'riseMm',
-        from: toRightSide(heel),
-        to: toRightSide(peak),
+        from: mirrorPoint(heel),
+        to: mirrorPoint(peak),
         side: 'right',
         text: format(rafter.riseMm),
       },
@@ -78,7 +78,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
       {
         id: inputs.pitchMode === 'degrees' ? 'angleDegrees' : 'risePer12',
         vertex: seat,
-        from: toRightSide(seat),
+        from: mirrorPoint(seat),
         to: getBottomPoint(rafter.runMm),
         text: formatAngle(rafter.angleDegrees),
       },

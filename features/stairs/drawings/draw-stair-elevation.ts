@@ -1,6 +1,8 @@
+import { getStepFormat } from '@/lib/calculators/models/stairs';
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
 import type { AngleMark, Callout, Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { addScaled } from '@/lib/diagram/geometry';
+import { getMarkId } from '@/lib/reports/marks-table';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -18,7 +20,7 @@ function drawSteps(inputs: StairsInputs, stairs: StairsValue): Shape[] {
   const { nosingMm, treadThicknessMm, riserThicknessMm } = inputs;
   const shapes: Shape[] = [];
   for (let index = 0; index < stairs.treadCount; index++) {
-    const id = `mark-${index}`;
+    const id = getMarkId(index);
     const { x, y } = getStepCorner(inputs, stairs, index);
     const riserX = x - riserThicknessMm;
     const width = stairs.goingMm + nosingMm;
@@ -69,7 +71,7 @@ function drawFloorFinishes(inputs: StairsInputs): Shape[] {
 
 function listDimensions(inputs: StairsInputs, stairs: StairsValue, units: UnitPreferences): Dimension[] {
   const { totalRiseMm, availableRunMm, bottomFloorThicknessMm } = inputs;
-  const fineUnits = { ...units, precision: 'fine' } as const;
+  const stepFormat = getStepFormat(inputs, stairs, units);
   const firstTreadY = bottomFloorThicknessMm + stairs.riserHeightMm;
   const rightX = availableRunMm + FLOOR_LENGTH_MM;
   return [
@@ -102,7 +104,7 @@ function listDimensions(inputs: StairsInputs, stairs: StairsValue, units: UnitPr
       side: 'left',
       isLocal: true,
       isOptional: true,
-      text: formatLengthValue(stairs.riserHeightMm, fineUnits),
+      text: formatLengthValue(stairs.riserHeightMm, stepFormat),
     },
     {
       id: 'goingMm',
@@ -111,7 +113,7 @@ function listDimensions(inputs: StairsInputs, stairs: StairsValue, units: UnitPr
       side: 'above',
       isLocal: true,
       isOptional: true,
-      text: formatLengthValue(stairs.goingMm, fineUnits),
+      text: formatLengthValue(stairs.goingMm, stepFormat),
     },
   ];
 }
@@ -141,22 +143,22 @@ export function drawStairElevation(
   const pitchLine: Shape = { kind: 'line', style: 'guide', points: [pitch.vertex, pitch.to] };
   const markCallouts = stairs.marksMm.map((markMm, index): Callout => ({
     side: 'below',
-    id: `mark-${index}`,
+    id: getMarkId(index),
     at: getStepCorner(inputs, stairs, index),
     text: `Mark ${index + 1} · ${formatLengthValue(markMm, units)}`,
   }));
-  const fineUnits = { ...units, precision: 'fine' } as const;
+  const stepFormat = getStepFormat(inputs, stairs, units);
   return {
     title: 'Stair elevation',
     summary:
-      `${stairs.riserCount} risers of ${formatLength(stairs.riserHeightMm, fineUnits)} ` +
-      `with a going of ${formatLength(stairs.goingMm, fineUnits)}, at ${formatAngle(stairs.angleDegrees)}. ` +
+      `${stairs.riserCount} risers of ${formatLength(stairs.riserHeightMm, stepFormat)} ` +
+      `with a going of ${formatLength(stairs.goingMm, stepFormat)}, at ${formatAngle(stairs.angleDegrees)}. ` +
       `Total rise ${formatLength(inputs.totalRiseMm, units)}, run ${formatLength(inputs.availableRunMm, units)}, ` +
       `stringer ${formatLength(stairs.stringerLengthMm, units)}.`,
     groundY: 0,
     shapes: [
       ...(pitch.vertex === stringer.heel ? [] : [pitchLine]),
-      { ...drawTrimmer(stringer, FLOOR_LENGTH_MM), id: `mark-${stairs.treadCount}` },
+      { ...drawTrimmer(stringer, FLOOR_LENGTH_MM), id: getMarkId(stairs.treadCount) },
       { kind: 'polygon', style: 'timber', points: stringer.outline },
       ...drawFloorFinishes(inputs),
       ...drawSteps(inputs, stairs),

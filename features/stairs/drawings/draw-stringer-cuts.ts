@@ -1,3 +1,4 @@
+import { getStepFormat } from '@/lib/calculators/models/stairs';
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
 import type { Dimension, Drawing, Point, Shape, Side } from '@/lib/diagram/drawing';
 import { addScaled } from '@/lib/diagram/geometry';
@@ -42,7 +43,7 @@ function listDimensions(
 
 /** Both ends of the bare stringer, enlarged, with the cuts that differ from the other steps marked. */
 export function drawStringerCuts(inputs: StairsInputs, stairs: StairsValue, units: UnitPreferences): Drawing {
-  const format = { ...units, precision: 'fine' } as const;
+  const format = getStepFormat(inputs, stairs, units);
   const stringerBreak = locateBreak(inputs, stairs);
   const drawnTreadCount = Math.min(stairs.treadCount, stringerBreak.treadCount);
   const stringer = traceStringer(inputs, stairs, drawnTreadCount);

@@ -1,7 +1,8 @@
+import { getStepFormat } from '@/lib/calculators/models/stairs';
 import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
 import type { Callout, Point, Side } from '@/lib/diagram/drawing';
 import { getMidpoint } from '@/lib/diagram/geometry';
-import { formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { FLOOR_LENGTH_MM, getStepCorner, type StringerGeometry } from './stringer-geometry';
@@ -20,18 +21,19 @@ export function listInputCallouts(
     y: corner.y - (stairs.riserHeightMm - treadThicknessMm) / 2,
   };
   const treadY = corner.y + treadThicknessMm;
+  const riserHeight = formatLengthValue(stairs.riserHeightMm, getStepFormat(inputs, stairs, units));
   const createCallout = (id: string, name: string, lengthMm: number, at: Point, side: Side): Callout => ({
     id,
     at,
     side,
-    text: `${name} ${formatLengthValue(lengthMm, { ...units, precision: 'fine' })}`,
+    text: `${name} ${formatLengthInput(lengthMm, units)}`,
   });
   const { heel, plumbCutBottom } = stringer;
   const lowerEdge = plumbCutBottom.y > 0 ? getMidpoint(heel, plumbCutBottom) : plumbCutBottom;
   const lowerFloor = { x: nosingMm - FLOOR_LENGTH_MM / 2, y: inputs.bottomFloorThicknessMm };
   const upperFloor = { x: stringer.trimmerX + FLOOR_LENGTH_MM / 2, y: stringer.upperFloorY };
   return [
-    createCallout('maxRiserMm', 'Each riser', stairs.riserHeightMm, riser, 'left'),
+    { id: 'maxRiserMm', at: riser, side: 'left', text: `Each riser ${riserHeight}` },
     createCallout('nosingMm', 'Nosing', nosingMm, { x: riser.x - nosingMm, y: treadY }, 'left'),
     createCallout(
       'treadThicknessMm',

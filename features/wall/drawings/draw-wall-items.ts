@@ -2,7 +2,7 @@ import type { OpeningInputs, WallInputs } from '@/lib/calculators/models/wall';
 import type { WallIntersection } from '@/lib/calculators/wall';
 import { getPlateUndersideMm, type Wall } from '@/lib/calculators/wall-framing/wall-geometry';
 import type { Callout, Shape } from '@/lib/diagram/drawing';
-import { formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { getOpeningName } from '../wall-names';
@@ -23,8 +23,8 @@ function drawOpening(
   const { positionMm, widthMm, heightMm, headHeightMm, lintelDepthMm } = opening;
   const bottomMm = Math.max(wall.timberThicknessMm, headHeightMm - heightMm);
   const centre = { x: positionMm + widthMm / 2, y: (bottomMm + headHeightMm) / 2 };
-  const width = formatLengthValue(widthMm, units);
-  const height = formatLengthValue(heightMm, units);
+  const width = formatLengthInput(widthMm, units);
+  const height = formatLengthInput(heightMm, units);
   return {
     shape: {
       kind: 'rectangle',
@@ -41,7 +41,7 @@ function drawOpening(
         id: `${pathPrefix}positionMm`,
         at: { x: positionMm, y: centre.y },
         side: 'left',
-        text: `${formatLengthValue(positionMm, units)} from left`,
+        text: `${formatLengthInput(positionMm, units)} from left`,
       },
       { id: `${pathPrefix}widthMm`, at: { x: centre.x, y: headHeightMm }, text: `${width} wide` },
       {
@@ -53,12 +53,12 @@ function drawOpening(
       {
         id: `${pathPrefix}headHeightMm`,
         at: { x: centre.x, y: headHeightMm },
-        text: `Head ${formatLengthValue(headHeightMm, units)}`,
+        text: `Head ${formatLengthInput(headHeightMm, units)}`,
       },
       {
         id: `${pathPrefix}lintelDepthMm`,
         at: { x: centre.x, y: headHeightMm + lintelDepthMm / 2 },
-        text: `Lintel ${formatLengthValue(lintelDepthMm, units)}`,
+        text: `Lintel ${formatLengthInput(lintelDepthMm, units)}`,
       },
     ],
   };
@@ -85,8 +85,8 @@ function drawIntersection(
       ],
     },
     callouts: [
-      { id: `${pathPrefix}positionMm`, at, text: `Centre ${formatLengthValue(positionMm, units)} from left` },
-      { id: `${pathPrefix}widthMm`, at, text: `${formatLengthValue(widthMm, units)} thick` },
+      { id: `${pathPrefix}positionMm`, at, text: `Centre ${formatLengthInput(positionMm, units)} from left` },
+      { id: `${pathPrefix}widthMm`, at, text: `${formatLengthInput(widthMm, units)} thick` },
     ],
   };
 }

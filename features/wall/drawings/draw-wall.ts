@@ -3,7 +3,7 @@ import type { MemberRole, WallMember, WallValue } from '@/lib/calculators/wall';
 import { createWall, type Wall } from '@/lib/calculators/wall-framing/wall-geometry';
 import type { Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { getMarkId } from '@/lib/reports/marks-table';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -41,14 +41,14 @@ function listDimensions(inputs: WallInputs, wall: Wall, units: UnitPreferences):
     side,
     from: { x, y: 0 },
     to: { x, y: heightMm },
-    text: formatLengthValue(heightMm, units),
+    text: formatLengthInput(heightMm, units),
   });
   const length: Dimension = {
     id: 'lengthMm',
     side: 'below',
     from: { x: 0, y: 0 },
     to: { x: lengthMm, y: 0 },
-    text: formatLengthValue(lengthMm, units),
+    text: formatLengthInput(lengthMm, units),
   };
   if (inputs.wallType === 'straight')
     return [length, createHeight('heightMm', 'right', lengthMm, endHeightMm)];

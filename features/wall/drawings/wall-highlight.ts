@@ -3,7 +3,7 @@ import type { WallMember, WallPoint, WallValue } from '@/lib/calculators/wall';
 import type { Point } from '@/lib/diagram/drawing';
 import { getMidpoint } from '@/lib/diagram/geometry';
 import { getMarkId } from '@/lib/reports/marks-table';
-import { formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -58,7 +58,7 @@ export function findMemberHighlight(
 ): MemberHighlight | undefined {
   const listMembers = (role: WallMember['role']): WallMember[] =>
     wall.members.filter((member) => member.role === role);
-  const formatSize = (lengthMm = NaN): string => formatLengthValue(lengthMm, { ...units, precision: 'fine' });
+  const formatSize = (lengthMm = NaN): string => formatLengthInput(lengthMm, units);
   switch (highlightId) {
     case 'studSpacingMm':
       return {

@@ -1,7 +1,9 @@
 import type { WallInputs } from '@/lib/calculators/models/wall';
 import type { WallCutListEntry, WallValue } from '@/lib/calculators/wall';
 import type { ReportTable } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength } from '@/lib/units/format-length';
+import { formatMinimumLength } from '@/lib/units/format-limit';
 import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -16,11 +18,11 @@ export function getCutId(entryIndex: number): string {
 function describeCut(entry: WallCutListEntry, wall: WallValue, units: UnitPreferences): string | undefined {
   const { lengthMm, shortPointMm, blankLengthMm, lintelDepthMm } = entry;
   const angle = formatAngle(wall.rakeAngleDegrees);
-  if (lintelDepthMm !== undefined) return `${formatLength(lintelDepthMm, units)} deep`;
+  if (lintelDepthMm !== undefined) return `${formatEnteredLength(lintelDepthMm, units)} deep`;
   if (shortPointMm < lengthMm)
     return `Long point. Short point ${formatLength(shortPointMm, units)}, at ${angle}`;
   if (blankLengthMm > lengthMm) {
-    return `Along one edge, both ends cut plumb at ${angle}. Takes ${formatLength(blankLengthMm, units)} of timber`;
+    return `Along one edge, both ends cut plumb at ${angle}. Takes ${formatMinimumLength(blankLengthMm, units)} of timber`;
   }
   return undefined;
 }

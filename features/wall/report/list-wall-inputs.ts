@@ -1,7 +1,7 @@
 import type { OpeningInputs, WallInputs } from '@/lib/calculators/models/wall';
 import type { LabelledValue } from '@/lib/reports/report';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -9,10 +9,10 @@ import { DOUBLE_STUD_NAMES, getIntersectionName, getOpeningName, WALL_LABELS } f
 
 function formatOpening(opening: OpeningInputs, units: UnitPreferences): string {
   return [
-    `${formatLengthValue(opening.widthMm, units)} × ${formatLength(opening.heightMm, units)}`,
-    `${formatLength(opening.positionMm, units)} from the left end`,
-    `head at ${formatLength(opening.headHeightMm, units)}`,
-    `${formatLength(opening.lintelDepthMm, units)} lintel`,
+    `${formatLengthInput(opening.widthMm, units)} × ${formatEnteredLength(opening.heightMm, units)}`,
+    `${formatEnteredLength(opening.positionMm, units)} from the left end`,
+    `head at ${formatEnteredLength(opening.headHeightMm, units)}`,
+    `${formatEnteredLength(opening.lintelDepthMm, units)} lintel`,
   ].join(', ');
 }
 
@@ -36,7 +36,7 @@ export function listWallInputs(inputs: WallInputs, units: UnitPreferences): Labe
     ...(noggingRowCount > 0 ? [{ label: 'Noggings', value: formatCount(noggingRowCount, 'row') }] : []),
     ...inputs.intersections.map(({ positionMm, widthMm }, index) => ({
       label: getIntersectionName(index),
-      value: `${formatLength(widthMm, units)} thick, centre ${formatLength(positionMm, units)} from the left end`,
+      value: `${formatEnteredLength(widthMm, units)} thick, centre ${formatEnteredLength(positionMm, units)} from the left end`,
     })),
     ...openings.map((opening, index) => ({
       label: getOpeningName(openings, index),

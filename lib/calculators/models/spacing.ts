@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatLength } from '@/lib/units/format-length';
+import { getFormatWithinLimit } from '@/lib/units/format-limit';
 import { formatCount } from '@/lib/units/format-number';
 
 import type { CalculatorModel } from '../calculator-model';
@@ -13,8 +14,8 @@ export const spacingModel: CalculatorModel<SpacingInputs, SpacingValue, SpacingE
   schemaVersion: 1,
   inputsSchema: z.object({ spanMm: z.number(), itemWidthMm: z.number(), maxGapMm: z.number() }),
   calculate: calculateSpacing,
-  formatSummary: (_inputs, { itemCount, gapMm }, units) =>
-    `${formatCount(itemCount, 'piece')}, ${formatLength(gapMm, { ...units, precision: 'fine' })} gap`,
+  formatSummary: ({ maxGapMm }, { itemCount, gapMm }, units) =>
+    `${formatCount(itemCount, 'piece')}, ${formatLength(gapMm, getFormatWithinLimit(gapMm, maxGapMm, units))} gap`,
   listMaterials: ({ itemWidthMm }, { itemCount }) =>
     itemCount === 0
       ? []

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { formatLength } from '@/lib/units/format-length';
+import { formatLength, type LengthFormat } from '@/lib/units/format-length';
+import { getFormatWithinLimit } from '@/lib/units/format-limit';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -9,6 +10,7 @@ import { STAIR_REGION_IDS } from '../stair-regions';
 import {
   calculateStairs,
   type Risers,
+  type RisersInputs,
   type StairsError,
   type StairsInputs,
   type StairsValue,
@@ -43,8 +45,14 @@ function listStairsMaterials(inputs: StairsInputs, stairs: StairsValue): Materia
   ];
 }
 
-export function formatRisers({ riserCount, riserHeightMm }: Risers, units: UnitPreferences): string {
-  return `${formatCount(riserCount, 'riser')} at ${formatLength(riserHeightMm, { ...units, precision: 'fine' })}`;
+/** The format of a step's dimensions. It never shows a riser above `maxRiserMm`. */
+export function getStepFormat(inputs: RisersInputs, risers: Risers, units: UnitPreferences): LengthFormat {
+  return getFormatWithinLimit(risers.riserHeightMm, inputs.maxRiserMm, units);
+}
+
+export function formatRisers(inputs: RisersInputs, risers: Risers, units: UnitPreferences): string {
+  const height = formatLength(risers.riserHeightMm, getStepFormat(inputs, risers, units));
+  return `${formatCount(risers.riserCount, 'riser')} at ${height}`;
 }
 
 export const stairsModel: CalculatorModel<StairsInputs, StairsValue, StairsError> = {
@@ -63,6 +71,6 @@ export const stairsModel: CalculatorModel<StairsInputs, StairsValue, StairsError
     region: z.enum(STAIR_REGION_IDS).optional(),
   }),
   calculate: calculateStairs,
-  formatSummary: (_inputs, stairs, units) => formatRisers(stairs, units),
+  formatSummary: formatRisers,
   listMaterials: listStairsMaterials,
 };
