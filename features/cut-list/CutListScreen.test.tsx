@@ -90,3 +90,14 @@ test('the steps walk through the cuts', async () => {
 
   expect(screen.getByText('Cut 1.2')).toBeOnTheScreen();
 });
+
+test('renaming a part keeps the searched layout', async () => {
+  await pasteTable('Width,Height,Qty\n970,1220,2\n720,1220,4');
+  await pressButton('Replace my list');
+  await screen.findByText('2 sheets', {}, { timeout: 60_000 });
+  await pressButton(/Part A/);
+
+  await fireEvent.changeText(screen.getByLabelText('Part A name'), 'Door');
+
+  expect(screen.getByText('2 sheets')).toBeOnTheScreen();
+});

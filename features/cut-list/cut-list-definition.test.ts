@@ -95,3 +95,22 @@ test('no label on a sheet overlaps or clips', () => {
     { seed: 4, numRuns: 60 },
   );
 });
+
+test('a cut keeps the sixteenths of its part at a coarser fraction', () => {
+  const inputs = createInputs({ widthMm: 23.1875 * 25.4, heightMm: 1220 });
+  const { report } = getOutcome(cutListDefinition, inputs, { ...IMPERIAL, fractionDenominator: 2 });
+
+  expect(report.tables[0].listRows()[0].cells[2]).toBe('23 3/16″');
+});
+
+test('a long list is not packed on the keystroke', () => {
+  const inputs = createInputs({ widthMm: 100, heightMm: 100, quantity: 2000 });
+
+  expect(getOutcome(cutListDefinition, inputs).title).toBe('Laying out 2000 parts…');
+});
+
+test('an error in a long list shows on the keystroke', () => {
+  const inputs = createInputs({ widthMm: 3000, heightMm: 100, quantity: 2000 });
+
+  expect(getOutcome(cutListDefinition, inputs).title).toBe('Door doesn’t fit');
+});

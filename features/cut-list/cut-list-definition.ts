@@ -1,19 +1,20 @@
 import type { CalculatorDefinition, ErrorText, Solution } from '@/features/calculator/calculator-definition';
-import type {
-  CutListError,
-  CutListInput,
-  CutListPart,
-  CutListValue,
-  PartTooLargeError,
+import {
+  countPieces,
+  type CutListInput,
+  type CutListPart,
+  type CutListValue,
+  type PartTooLargeError,
 } from '@/lib/calculators/cut-list';
 import { cutListModel } from '@/lib/calculators/cut-list/model';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { MM_PER_INCH, type UnitPreferences, type UnitSystem } from '@/lib/units/unit-preferences';
 
 import { parsePartId, parsePlanItemId } from './cut-list-ids';
-import { describePart, formatEnteredSize, getPartLabel, getPartName } from './cut-list-names';
+import { describePart, formatSize, getPartLabel, getPartName } from './cut-list-names';
 import { buildCutListReport } from './cut-list-report';
 import { drawSheet } from './draw-sheet';
+import { calculateInstantLayout, type InstantLayoutError } from './search/instant-layout';
 
 type ExamplePart = [name: string, width: number, height: number, quantity: number, canRotate: boolean];
 
@@ -65,7 +66,7 @@ function describeOversizePart(
   const remedy = remedies[0] ? `${remedies[0]}, and it will fit.` : 'Make it smaller, or use a larger sheet.';
   return {
     title: `${name} doesn’t fit`,
-    message: `${name} is too big for a ${formatEnteredSize(inputs.sheet, units)} sheet. ${remedy}`,
+    message: `${name} is too big for a ${formatSize(inputs.sheet, units)} sheet. ${remedy}`,
   };
 }
 
@@ -83,12 +84,12 @@ function findSheetIndex(
   return sheetIndex < 0 ? undefined : sheetIndex;
 }
 
-export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue, CutListError> = {
-  model: cutListModel,
+export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue, InstantLayoutError> = {
+  model: { ...cutListModel, calculate: calculateInstantLayout },
   createExample: (unitSystem) => EXAMPLES[unitSystem],
   buildReport: buildCutListReport,
   listInputs: (inputs, units) => [
-    { label: 'Sheet', value: formatEnteredSize(inputs.sheet, units) },
+    { label: 'Sheet', value: formatSize(inputs.sheet, units) },
     { label: 'Kerf', value: formatEnteredLength(inputs.kerfMm, units) },
     { label: 'Edge trim', value: formatEnteredLength(inputs.trimMm ?? 0, units) },
     ...inputs.parts.map((part, index) => ({
@@ -102,6 +103,9 @@ export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue,
   drawingPageName: 'Sheet',
   describeError: (error, inputs, units) => {
     if (error.code === 'part_too_large') return describeOversizePart(error, inputs, units);
+    if (error.code === 'layout_pending') {
+      return { title: `Laying out ${countPieces(inputs.parts)} parts…`, message: 'You can keep typing.' };
+    }
     if (error.code === 'no_parts') return { title: 'No parts yet', message: 'Add a part, or import a list.' };
     if (error.code === 'out_of_range' && parsePartId(error.field) === undefined) {
       return {

@@ -1,5 +1,5 @@
 import type { CutListPart, Size } from '@/lib/calculators/cut-list';
-import { formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
+import { formatLengthInput } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 const LETTER_COUNT = 26;
@@ -20,23 +20,16 @@ export function getPartLabel(part: CutListPart | undefined, partIndex: number): 
   return `${getPartLetter(partIndex)} ${part?.name ?? ''}`.trim();
 }
 
-/** Sheet goods are measured in inches, never in feet. */
-export function getSheetUnits(units: UnitPreferences): UnitPreferences & { precision: 'fine' } {
-  return { ...units, isInchesOnly: true, precision: 'fine' };
+/** Sheet goods are measured in inches, never in feet, and a cut keeps the sixteenths of its part. */
+export function formatSheetLength(lengthMm: number, units: UnitPreferences): string {
+  return formatLengthInput(lengthMm, { ...units, isInchesOnly: true });
 }
 
-/** A size that the layout produced, such as an offcut. */
+/** Shows `?` for a side that is still empty. */
 export function formatSize({ widthMm, heightMm }: Size, units: UnitPreferences): string {
-  return [widthMm, heightMm].map((sideMm) => formatLengthValue(sideMm, getSheetUnits(units))).join(' × ');
-}
-
-/** A size that the user typed, with `?` for a side that is still empty. */
-export function formatEnteredSize({ widthMm, heightMm }: Size, units: UnitPreferences): string {
-  return [widthMm, heightMm]
-    .map((sideMm) => formatLengthInput(sideMm, getSheetUnits(units)) || '?')
-    .join(' × ');
+  return [widthMm, heightMm].map((sideMm) => formatSheetLength(sideMm, units) || '?').join(' × ');
 }
 
 export function describePart(part: CutListPart, units: UnitPreferences): string {
-  return formatEnteredSize(part, units) + (part.canRotate ? '' : ' · grain locked');
+  return formatSize(part, units) + (part.canRotate ? '' : ' · grain locked');
 }

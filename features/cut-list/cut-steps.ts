@@ -1,10 +1,9 @@
 import type { Solution } from '@/features/calculator/calculator-definition';
 import type { Cut, CutListInput, CutListValue, SheetLayout } from '@/lib/calculators/cut-list';
-import { formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { getPlanItemId } from './cut-list-ids';
-import { formatSize, getPartLabel, getSheetUnits } from './cut-list-names';
+import { formatSheetLength, formatSize, getPartLabel } from './cut-list-names';
 import { getCutPlan } from './get-cut-plan';
 
 /** One cut in the user's words. */
@@ -39,7 +38,7 @@ export function listCutSteps(
       id: getPlanItemId('cut', { sheetIndex, index }),
       number: `${sheetIndex + 1}.${index + 1}`,
       pieceSize: formatSize(cut.piece, units),
-      distance: formatLengthValue(cut.distanceMm, getSheetUnits(units)),
+      distance: formatSheetLength(cut.distanceMm, units),
       instruction: describeCut(cut, sheet, inputs),
     })),
   );

@@ -2,12 +2,11 @@ import type { Solution } from '@/features/calculator/calculator-definition';
 import type { Cut, CutListInput, CutListValue, Rectangle, SheetLayout } from '@/lib/calculators/cut-list';
 import type { Dimension, Drawing, Shape, ShapeStyle } from '@/lib/diagram/drawing';
 import { getPartStyle } from '@/lib/diagram/styles';
-import { formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { getPartId, getPlanItemId, parsePartId, parsePlanItemId } from './cut-list-ids';
-import { formatEnteredSize, formatSize, getPartLabel, getPartLetter, getSheetUnits } from './cut-list-names';
+import { formatSheetLength, formatSize, getPartLabel, getPartLetter } from './cut-list-names';
 import { getCutPlan } from './get-cut-plan';
 
 /** A real kerf is too thin to see, so the highlighted cut is this share of the sheet's longer side. */
@@ -30,7 +29,7 @@ function drawCutLine({ line }: Cut, thicknessMm: number): Shape {
 
 function dimensionCut({ piece, line, direction, distanceMm }: Cut, units: UnitPreferences): Dimension {
   const from = { x: piece.xMm, y: -piece.yMm };
-  const text = formatLengthValue(distanceMm, getSheetUnits(units));
+  const text = formatSheetLength(distanceMm, units);
   return {
     from,
     to: { x: line.x1Mm, y: -line.y1Mm },
@@ -62,7 +61,7 @@ export function drawSheet(
     const { partIndex } = placement;
     const label = getPartLabel(inputs.parts[partIndex], partIndex);
     const letter = getPartLetter(partIndex);
-    const size = formatEnteredSize(placement, units);
+    const size = formatSize(placement, units);
     const isSetAside = cut !== undefined && !isOnPiece(placement, cut.piece);
     return {
       ...drawRectangle(placement, isSetAside ? 'guide' : getPartStyle(partIndex)),
@@ -83,7 +82,7 @@ export function drawSheet(
   return {
     title,
     summary: `${formatCount(sheet.placements.length, 'part')}, ${formatCount(cuts.length, 'cut')} and ${formatCount(offcuts.length, 'offcut')}.`,
-    caption: `${title} · ${formatEnteredSize(inputs.sheet, units)}`,
+    caption: `${title} · ${formatSize(inputs.sheet, units)}`,
     shapes: [
       drawRectangle({ xMm: 0, yMm: 0, ...inputs.sheet }, 'outline'),
       ...offcutShapes,

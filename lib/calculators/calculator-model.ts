@@ -45,10 +45,10 @@ export interface CalculatorModel<Inputs, Value, Failure extends CalculationError
   /** An input that is empty or unreadable arrives as NaN, and gives `out_of_range`. */
   calculate(inputs: Inputs): Result<Value, Failure>;
   /**
-   * Validates a saved result. Only a calculator whose result cannot be derived again from its inputs
-   * has one; the others are recalculated when reopened.
+   * Returns a saved result, or undefined if it is not one of `inputs`. Only a calculator whose result
+   * cannot be derived again has this; the others are recalculated when reopened.
    */
-  valueSchema?: ZodType<Value>;
+  readValue?(inputs: Inputs, stored: unknown): Value | undefined;
   /** One line for lists, such as "15 risers at 180 mm". */
   formatSummary(inputs: Inputs, value: Value, units: UnitPreferences): string;
   listMaterials(inputs: Inputs, value: Value): Material[];

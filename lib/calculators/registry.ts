@@ -1,6 +1,6 @@
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
-import type { CalculationKind, CalculatorModel, Material } from './calculator-model';
+import type { CalculationKind, CalculatorModel } from './calculator-model';
 import { cutListModel } from './cut-list/model';
 import { concreteModel } from './models/concrete';
 import { deckModel } from './models/deck';
@@ -36,7 +36,7 @@ const MODELS: CalculatorModel<unknown, unknown>[] = [
   timberModel,
 ];
 
-function findModel(kind: string): CalculatorModel<unknown, unknown> | undefined {
+export function findModel(kind: string): CalculatorModel<unknown, unknown> | undefined {
   return MODELS.find((model) => model.kind === kind);
 }
 
@@ -51,12 +51,4 @@ export function summarizeCalculation(row: SavedCalculationRow, units: UnitPrefer
   const saved = readSavedCalculation(model, row);
   if (saved.ok) return model.formatSummary(saved.value.inputs, saved.value.value, units);
   return saved.error.code === 'newer_version' ? NEWER_VERSION_SUMMARY : INVALID_SUMMARY;
-}
-
-/** What a row adds to its job's order list; nothing when the row cannot be read. */
-export function listCalculationMaterials(row: SavedCalculationRow): Material[] {
-  const model = findModel(row.kind);
-  if (!model) return [];
-  const saved = readSavedCalculation(model, row);
-  return saved.ok ? model.listMaterials(saved.value.inputs, saved.value.value) : [];
 }

@@ -15,7 +15,7 @@ it('reads back the inputs that it serialized, and recalculates the value', () =>
   });
 });
 
-it('keeps the stored value of a model that has a value schema', () => {
+it('keeps the stored value of a model that has readValue', () => {
   const results = { ...SAVED_ROWS.cutlist.results, wastePercent: 12 };
   expect(getValue(readSavedCalculation(cutListModel, { ...SAVED_ROWS.cutlist, results })).value).toEqual(
     results,

@@ -34,11 +34,11 @@ export function serializeValue<Inputs, Value>(
 ): Record<string, unknown> {
   const entries = Object.entries(value as object);
   return Object.fromEntries(
-    model.valueSchema ? entries : entries.filter(([, member]) => !Array.isArray(member)),
+    model.readValue ? entries : entries.filter(([, member]) => !Array.isArray(member)),
   );
 }
 
-/** Validates a saved row. The value is recalculated, unless the model has a `valueSchema`. */
+/** Validates a saved row. The value is recalculated, unless the model has `readValue`. */
 export function readSavedCalculation<Inputs, Value>(
   model: CalculatorModel<Inputs, Value>,
   saved: SavedCalculationData,
@@ -51,10 +51,10 @@ export function readSavedCalculation<Inputs, Value>(
   const inputs = model.inputsSchema.safeParse(saved.inputs);
   if (!inputs.success) return createFailure({ code: 'invalid' });
 
-  if (model.valueSchema) {
-    const value = model.valueSchema.safeParse(saved.results);
-    if (!value.success) return createFailure({ code: 'invalid' });
-    return createSuccess({ inputs: inputs.data, value: value.data });
+  if (model.readValue) {
+    const value = model.readValue(inputs.data, saved.results);
+    if (value === undefined) return createFailure({ code: 'invalid' });
+    return createSuccess({ inputs: inputs.data, value });
   }
   const result = model.calculate(inputs.data);
   if (!result.ok) return createFailure({ code: 'invalid' });

@@ -1,22 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useAccount } from '@/features/session/use-account';
-import {
-  optimizeCutList,
-  type CutListInput,
-  type CutListValue,
-  type SearchProgress,
-} from '@/lib/calculators/cut-list';
+import { checkInput, type CutListValue, type SearchProgress } from '@/lib/calculators/cut-list';
 
 import type { CutListPartProps } from '../cut-list-part-props';
-import { readLayout, writeLayout } from './layout-storage';
+import { findLayouts } from './find-layouts';
+import { getProblemKey, readLayout, writeLayout } from './layout-storage';
 
 const FIRST_SEARCH_BUDGET_MS = 1_000;
 const LONGER_SEARCH_BUDGET_MS = 10_000;
 
-interface LongerSearch {
-  inputs: CutListInput;
-  initialLayout: CutListValue;
+interface KeyedLayout {
+  problemKey: string;
+  layout: CutListValue;
+}
+
+/** Continues from `layout`. */
+interface LongerSearch extends KeyedLayout {
   seed: number;
 }
 
@@ -26,52 +26,62 @@ interface LayoutSearch {
   searchLonger: () => void;
 }
 
-/** Improves on first-fit after each edit, and abandons a search whose inputs have changed. */
-export function useLayoutSearch({
-  inputs,
-  value,
-  replaceSolution,
-  isReadOnly,
-}: CutListPartProps): LayoutSearch {
+/**
+ * Improves on first-fit after each edit, and abandons a search whose problem has changed. Renaming a
+ * part changes no problem, so it keeps the layout and the search.
+ */
+export function useLayoutSearch(props: CutListPartProps): LayoutSearch {
+  const { inputs, value, replaceSolution, isReadOnly } = props;
   const userId = useAccount().user.id;
   const [progress, setProgress] = useState<SearchProgress>();
+  const [found, setFound] = useState<KeyedLayout>();
   const [lastRequest, setLastRequest] = useState<LongerSearch>();
-  const request = lastRequest?.inputs === inputs ? lastRequest : undefined;
-  const isEnabled = value !== undefined && !isReadOnly;
+  const problemKey = useMemo(
+    () => (isReadOnly || checkInput(inputs) ? undefined : getProblemKey(inputs)),
+    [inputs, isReadOnly],
+  );
+  if (lastRequest && lastRequest.problemKey !== problemKey) setLastRequest(undefined);
 
-  useEffect(() => {
-    if (!isEnabled) return;
-    const controller = new AbortController();
-    const { signal } = controller;
+  // A layout effect, so that first-fit is never painted over a better layout of the same problem.
+  useLayoutEffect(() => {
+    if (found && found.problemKey === problemKey) replaceSolution({ inputs, value: found.layout });
+  }, [found, problemKey, inputs, replaceSolution]);
 
-    async function search(): Promise<void> {
+  const search = useEffectEvent(
+    async (key: string, request: LongerSearch | undefined, signal: AbortSignal) => {
+      const onLayout = (layout: CutListValue): void => setFound({ problemKey: key, layout });
       // The stored layout only saves a search, so a storage failure is a miss.
       const storedLayout = request ? undefined : await readLayout(userId, inputs).catch(() => undefined);
       if (signal.aborted) return;
-      if (storedLayout) return replaceSolution({ inputs, value: storedLayout });
-      const result = await optimizeCutList(inputs, {
+      if (storedLayout) return onLayout(storedLayout);
+      const layout = await findLayouts(inputs, {
         timeBudgetMs: request ? LONGER_SEARCH_BUDGET_MS : FIRST_SEARCH_BUDGET_MS,
         seed: request?.seed,
-        initialLayout: request?.initialLayout,
+        initialLayout: request?.layout,
         signal,
-        onProgress: (update) => !signal.aborted && setProgress(update),
+        onProgress: setProgress,
+        onLayout,
       });
-      if (signal.aborted || !result.ok) return;
+      if (layout === undefined) return;
       setProgress(undefined);
-      replaceSolution({ inputs, value: result.value });
-      await writeLayout(userId, inputs, result.value).catch(() => undefined);
-    }
+      await writeLayout(userId, inputs, layout).catch(() => undefined);
+    },
+  );
 
-    void search();
+  useEffect(() => {
+    if (problemKey === undefined) return;
+    const controller = new AbortController();
+    void search(problemKey, lastRequest, controller.signal);
     return () => {
       controller.abort();
       setProgress(undefined);
     };
-  }, [isEnabled, inputs, request, replaceSolution, userId]);
+  }, [problemKey, lastRequest]);
 
-  return {
-    progress,
-    searchLonger: () =>
-      value && setLastRequest({ inputs, initialLayout: value, seed: (request?.seed ?? 1) + 1 }),
-  };
+  function searchLonger(): void {
+    if (!value || problemKey === undefined) return;
+    setLastRequest({ problemKey, layout: value, seed: (lastRequest?.seed ?? 1) + 1 });
+  }
+
+  return { progress, searchLonger };
 }

@@ -9,7 +9,7 @@ import {
   checkLengthOrZero,
   type OutOfRangeError,
 } from '../validation';
-import { toUnits } from './problem';
+import { convertToGridUnits } from './problem';
 import type {
   CutListError,
   CutListInput,
@@ -70,10 +70,10 @@ function checkPartFits(
 }
 
 function fitsSheet(part: Size, canRotate: boolean, sheet: Size, trimMm: number): boolean {
-  const maxWidth = toUnits(sheet.widthMm) - 2 * toUnits(trimMm);
-  const maxHeight = toUnits(sheet.heightMm) - 2 * toUnits(trimMm);
-  const width = toUnits(part.widthMm);
-  const height = toUnits(part.heightMm);
+  const maxWidth = convertToGridUnits(sheet.widthMm) - 2 * convertToGridUnits(trimMm);
+  const maxHeight = convertToGridUnits(sheet.heightMm) - 2 * convertToGridUnits(trimMm);
+  const width = convertToGridUnits(part.widthMm);
+  const height = convertToGridUnits(part.heightMm);
   return (
     (width <= maxWidth && height <= maxHeight) || (canRotate && height <= maxWidth && width <= maxHeight)
   );

@@ -1,6 +1,6 @@
 import type { CutNode } from './cut-tree';
 import type { PackedSheet } from './packed-sheet';
-import { toMillimetres, toUnits } from './problem';
+import { convertToMillimetres, convertToGridUnits } from './problem';
 import type { Task } from './task';
 import type { CutListInput, CutListValue, Placement, SheetLayout } from './types';
 
@@ -17,8 +17,8 @@ export function* createValue(
       const isRotated = node.width !== node.piece.width;
       output.push({
         partIndex,
-        xMm: toMillimetres(x),
-        yMm: toMillimetres(y),
+        xMm: convertToMillimetres(x),
+        yMm: convertToMillimetres(y),
         widthMm: isRotated ? heightMm : widthMm,
         heightMm: isRotated ? widthMm : heightMm,
       });
@@ -37,7 +37,7 @@ export function* createValue(
     yield;
     if (root === null) continue;
     const placements: Placement[] = [];
-    collectPlacements(root, toUnits(trimMm), toUnits(trimMm), placements);
+    collectPlacements(root, convertToGridUnits(trimMm), convertToGridUnits(trimMm), placements);
     sheets.push({ placements });
   }
   const partAreaMm2 = parts.reduce((sum, part) => sum + part.widthMm * part.heightMm * part.quantity, 0);

@@ -1,5 +1,6 @@
-export { countPieces } from './check-input';
+export { checkInput, countPieces } from './check-input';
 export {
+  createFirstFitTask,
   isFewestPossible,
   optimizeCutList,
   type OptimizeOptions,

@@ -5,6 +5,7 @@ import { formatCount, formatPercent } from '@/lib/units/format-number';
 
 import type { CalculatorModel } from '../calculator-model';
 import { countPieces } from './check-input';
+import { isLayoutOf } from './check-layout';
 import { packFirstFitDecreasing } from './optimize';
 import type { CutListError, CutListInput, CutListValue } from './types';
 
@@ -20,11 +21,17 @@ const placementSchema = sizeSchema.extend({
   yMm: z.number(),
 });
 
-export const cutListValueSchema = z.object({
+const valueSchema = z.object({
   sheets: z.array(z.object({ placements: z.array(placementSchema).max(MAX_ITEM_COUNT) })).max(MAX_ITEM_COUNT),
-  wastePercent: z.number(),
+  wastePercent: z.number().min(0).max(100),
   sheetCountLowerBound: z.int().positive(),
 });
+
+/** Validates a stored layout. Undefined unless it can be sawn to give exactly the parts of `inputs`. */
+export function readLayoutValue(inputs: CutListInput, stored: unknown): CutListValue | undefined {
+  const { data: value } = valueSchema.safeParse(stored);
+  return value && isLayoutOf(inputs, value) ? value : undefined;
+}
 
 export const cutListModel: CalculatorModel<CutListInput, CutListValue, CutListError> = {
   kind: 'cutlist',
@@ -36,7 +43,7 @@ export const cutListModel: CalculatorModel<CutListInput, CutListValue, CutListEr
     parts: z.array(partSchema).max(MAX_ITEM_COUNT),
   }),
   calculate: packFirstFitDecreasing,
-  valueSchema: cutListValueSchema,
+  readValue: readLayoutValue,
   formatSummary: ({ parts }, { sheets, wastePercent }) =>
     `${formatCount(countPieces(parts), 'part')} on ${formatCount(sheets.length, 'sheet')}, ${formatPercent(wastePercent)} waste`,
   listMaterials: ({ sheet }, { sheets }) => [

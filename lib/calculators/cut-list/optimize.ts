@@ -44,14 +44,18 @@ const STAGE_PHASE_END = 0.96;
 const FIRST_FIT_BOUND_OPERATION_COUNT = 2_000;
 const SEARCH_BOUND_OPERATION_COUNT = 100_000;
 
+/** First-fit as a task that can run in slices. `input` must have passed `checkInput`. */
+export function* createFirstFitTask(input: CutListInput): Task<CutListValue> {
+  const problem = createProblem(input);
+  const sheets = yield* packFirstFit(problem);
+  const lowerBound = yield* findLowerBound(problem, sheets.length, FIRST_FIT_BOUND_OPERATION_COUNT);
+  return yield* createValue(input, sheets, lowerBound);
+}
+
 /** The instant layout: guillotine first-fit decreasing by area. */
 export function packFirstFitDecreasing(input: CutListInput): Result<CutListValue, CutListError> {
   const error = checkInput(input);
-  if (error) return createFailure(error);
-  const problem = createProblem(input);
-  const sheets = runToCompletion(packFirstFit(problem));
-  const lowerBound = runToCompletion(findLowerBound(problem, sheets.length, FIRST_FIT_BOUND_OPERATION_COUNT));
-  return createSuccess(runToCompletion(createValue(input, sheets, lowerBound)));
+  return error ? createFailure(error) : createSuccess(runToCompletion(createFirstFitTask(input)));
 }
 
 /**

@@ -28,24 +28,24 @@ export interface Problem {
   minPieceArea: number;
 }
 
-export function toUnits(lengthMm: number): number {
+export function convertToGridUnits(lengthMm: number): number {
   return Math.round(lengthMm * UNITS_PER_MM);
 }
 
-export function toMillimetres(length: number): number {
+export function convertToMillimetres(length: number): number {
   return length / UNITS_PER_MM;
 }
 
 export function createProblem({ sheet, kerfMm, trimMm = 0, parts }: CutListInput): Problem {
-  const kerf = toUnits(kerfMm);
-  const sheetWidth = toUnits(sheet.widthMm) - 2 * toUnits(trimMm) + kerf;
-  const sheetHeight = toUnits(sheet.heightMm) - 2 * toUnits(trimMm) + kerf;
+  const kerf = convertToGridUnits(kerfMm);
+  const sheetWidth = convertToGridUnits(sheet.widthMm) - 2 * convertToGridUnits(trimMm) + kerf;
+  const sheetHeight = convertToGridUnits(sheet.heightMm) - 2 * convertToGridUnits(trimMm) + kerf;
   const pieces: Piece[] = [];
   let minPieceSide = Infinity;
   let minPieceArea = Infinity;
   parts.forEach((part, partIndex) => {
-    const width = toUnits(part.widthMm) + kerf;
-    const height = toUnits(part.heightMm) + kerf;
+    const width = convertToGridUnits(part.widthMm) + kerf;
+    const height = convertToGridUnits(part.heightMm) + kerf;
     const area = width * height;
     const canRotate = part.canRotate && width !== height;
     minPieceSide = Math.min(minPieceSide, width, height);

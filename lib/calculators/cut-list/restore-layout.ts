@@ -1,3 +1,4 @@
+import { hasExactParts, isUpright } from './check-layout';
 import { type Axis, createLeaf, type CutNode, getCrossAxis, joinNodes } from './cut-tree';
 import { createPackedSheet, type PackedSheet } from './packed-sheet';
 import type { Piece, Problem } from './problem';
@@ -11,21 +12,16 @@ export function* restoreLayout(
   problem: Problem,
   layouts: readonly SheetLayout[],
 ): Task<PackedSheet[] | undefined> {
+  if (!hasExactParts(layouts, input.parts)) return undefined;
   const unusedPieces = input.parts.map((): Piece[] => []);
   for (const piece of problem.pieces) unusedPieces[piece.partIndex]!.push(piece);
 
   const leaves = new Map<Placement, CutNode>();
   for (const placement of layouts.flatMap((layout) => layout.placements)) {
     yield;
-    const part = input.parts[placement.partIndex];
-    const piece = unusedPieces[placement.partIndex]?.pop();
-    if (part === undefined || piece === undefined) return undefined;
-    const isUpright = placement.widthMm === part.widthMm && placement.heightMm === part.heightMm;
-    const isRotated = placement.widthMm === part.heightMm && placement.heightMm === part.widthMm;
-    if (!isUpright && !(isRotated && part.canRotate)) return undefined;
-    leaves.set(placement, createLeaf(piece, !isUpright));
+    const piece = unusedPieces[placement.partIndex]!.pop()!;
+    leaves.set(placement, createLeaf(piece, !isUpright(placement, input.parts[placement.partIndex]!)));
   }
-  if (leaves.size !== problem.pieces.length) return undefined;
 
   function* buildTree(placements: Placement[], axis: Axis): Task<CutNode | undefined> {
     if (placements.length === 1) return leaves.get(placements[0]!);

@@ -11,7 +11,7 @@ export function runToCompletion<Value>(task: Task<Value>): Value {
 }
 
 /** Runs `task` in slices, and returns to the event loop before each one. */
-export async function runInSlices<Value>(task: Task<Value>, onSliceEnd: () => void): Promise<Value> {
+export async function runInSlices<Value>(task: Task<Value>, onSliceEnd?: () => void): Promise<Value> {
   for (;;) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     const sliceEndTime = performance.now() + SLICE_DURATION_MS;
@@ -19,6 +19,22 @@ export async function runInSlices<Value>(task: Task<Value>, onSliceEnd: () => vo
       const step = task.next();
       if (step.done) return step.value;
     } while (performance.now() < sliceEndTime);
-    onSliceEnd();
+    onSliceEnd?.();
   }
+}
+
+/** As `runInSlices`, but abandons `task` and resolves with undefined once `signal` is aborted. */
+export function runInSlicesUntilAborted<Value>(
+  task: Task<Value>,
+  signal: AbortSignal,
+): Promise<Value | undefined> {
+  function* runSteps(): Task<Value | undefined> {
+    while (!signal.aborted) {
+      const step = task.next();
+      if (step.done) return step.value;
+      yield;
+    }
+    return undefined;
+  }
+  return runInSlices(runSteps());
 }
