@@ -63,6 +63,7 @@ export function useEditor<Draft, Values, Errors, Saved>(
     isSaving,
     submit,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
-    close: () => setExit({ navigate: navigateBack }),
+    // A second call must not go back a second screen.
+    close: () => setExit((current) => current ?? { navigate: navigateBack }),
   };
 }

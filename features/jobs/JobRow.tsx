@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { JobListItem } from '@/lib/jobs/job-queries';
-import { formatDuration } from '@/lib/time/duration';
+import { formatTotalDuration } from '@/lib/time/duration';
 
 import { openJob } from './job-routes';
 import { STATUS_BADGES } from './job-status';
@@ -42,7 +42,7 @@ export function JobRow({ job, isTimerRunning = false, showsClient = true }: Prop
             </View>
           )}
           <Text variant="heading" tone={job.minutes > 0 ? 'default' : 'muted'}>
-            {job.minutes > 0 ? formatDuration(job.minutes) : '0 h'}
+            {formatTotalDuration(job.minutes)}
           </Text>
         </View>
         <Badge {...STATUS_BADGES[job.status]} />

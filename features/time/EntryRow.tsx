@@ -26,7 +26,7 @@ export function EntryRow({ entry, jobName, showsDate = true }: Props): ReactElem
   // Of these, the first that exists is the title and the others join the details.
   const [title, ...context] = [entry.task, jobName, showsDate && date].filter(Boolean);
   const details = [...context, ...formatter.describeTimes(entry)].join(' · ');
-  const isOverlong = needsEndTime(entry);
+  const isUncounted = needsEndTime(entry);
   return (
     <Touchable onPress={() => openTimeEntry(entry.id)} style={styles.row}>
       <View style={styles.text}>
@@ -38,10 +38,10 @@ export function EntryRow({ entry, jobName, showsDate = true }: Props): ReactElem
             {details}
           </Text>
         )}
-        {isOverlong && <Badge label="Needs an end time" icon="warning" tone="warning" />}
+        {isUncounted && <Badge label="Needs an end time" icon="warning" tone="warning" />}
       </View>
       {entry.running && <Badge label="Running" icon="play" tone="success" />}
-      {!entry.running && !isOverlong && <Text variant="heading">{formatDuration(entry.minutes)}</Text>}
+      {!entry.running && !isUncounted && <Text variant="heading">{formatDuration(entry.minutes)}</Text>}
     </Touchable>
   );
 }

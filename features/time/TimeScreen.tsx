@@ -20,8 +20,6 @@ import { summarizeWeek } from '@/lib/time/week-summary';
 
 import { JobPickerSheet } from './JobPickerSheet';
 import { TimerBanner } from './TimerBanner';
-import { StartTimerButton } from './TimerButtons';
-import { TimerCard } from './TimerCard';
 import { useDefaultJob } from './use-default-job';
 import { useNow } from './use-now';
 import { useTimeFormatter } from './use-time-formatter';
@@ -48,7 +46,7 @@ export function TimeScreen(): ReactElement {
     query: (database) =>
       database.read(async (queries) => ({
         week: summarizeWeek(weekStart, await listWeekEntries(queries, weekStart)),
-        overlongEntries: await listEntriesNeedingEndTime(queries),
+        uncountedEntries: await listEntriesNeedingEndTime(queries),
         hasEntries: await hasAnyEntry(queries),
       })),
   });
@@ -67,7 +65,7 @@ export function TimeScreen(): ReactElement {
 
   function renderBody(): ReactElement {
     if (!query.data || defaultJob === undefined) return <QueryFallback query={query} subject="your hours" />;
-    const { week, overlongEntries, hasEntries } = query.data;
+    const { week, uncountedEntries, hasEntries } = query.data;
     if (!defaultJob && !hasEntries) {
       return (
         <ScreenScrollView>
@@ -82,22 +80,11 @@ export function TimeScreen(): ReactElement {
     }
     const header = (
       <View style={styles.header}>
-        <TimerBanner />
-        {timer === null && defaultJob && (
-          <TimerCard
-            label="Timer for"
-            isCompact
-            icon="chevron-down"
-            button={<StartTimerButton jobId={defaultJob.id} />}
-            onPress={() => setIsChoosingJob(true)}
-          >
-            {defaultJob.name}
-          </TimerCard>
-        )}
+        <TimerBanner suggestedJob={defaultJob} onChooseJob={() => setIsChoosingJob(true)} />
         <WeekCard week={week} today={today} weekOffset={weekOffset} onChangeWeekOffset={setWeekOffset} />
       </View>
     );
-    return <SectionedList header={header} sections={createWeekSections(week, overlongEntries, formatter)} />;
+    return <SectionedList header={header} sections={createWeekSections(week, uncountedEntries, formatter)} />;
   }
 
   return (

@@ -1,23 +1,42 @@
 import type { ReactElement } from 'react';
 
 import { openJob } from '@/features/jobs/job-routes';
+import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { Stopwatch } from './Stopwatch';
-import { StopTimerButton } from './TimerButtons';
+import { TimerButton } from './TimerButton';
 import { TimerCard } from './TimerCard';
 import { useRunningTimer } from './use-timer';
 
-/** Renders nothing when no timer runs. */
-export function TimerBanner(): ReactElement | null {
+interface Props {
+  /** The job to offer while no timer runs. Without it, the banner then renders nothing. */
+  suggestedJob?: JobReference | null;
+  onChooseJob?: () => void;
+}
+
+export function TimerBanner({ suggestedJob, onChooseJob }: Props): ReactElement | null {
   const timer = useRunningTimer();
-  if (!timer) return null;
+  if (timer) {
+    return (
+      <TimerCard
+        label={['On the clock', timer.jobName].filter(Boolean).join(' · ')}
+        button={<TimerButton jobId={timer.jobId} isRunning />}
+        onPress={() => openJob(timer.jobId)}
+      >
+        <Stopwatch startAt={timer.startAt} />
+      </TimerCard>
+    );
+  }
+  if (timer === undefined || !suggestedJob) return null;
   return (
     <TimerCard
-      label={['On the clock', timer.jobName].filter(Boolean).join(' · ')}
-      button={<StopTimerButton />}
-      onPress={() => openJob(timer.jobId)}
+      label="Timer for"
+      isCompact
+      icon="chevron-down"
+      button={<TimerButton jobId={suggestedJob.id} isRunning={false} />}
+      onPress={onChooseJob}
     >
-      <Stopwatch startAt={timer.startAt} />
+      {suggestedJob.name}
     </TimerCard>
   );
 }

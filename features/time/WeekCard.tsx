@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
 import { applyOpacity, createStylesHook } from '@/components/theme';
 import { RADII, SPACING } from '@/constants/theme';
-import { formatCompactDuration, formatDuration } from '@/lib/time/duration';
+import { formatCompactDuration, formatDuration, formatTotalDuration } from '@/lib/time/duration';
 import type { DaySummary, WeekSummary } from '@/lib/time/week-summary';
 
 import { useTimeFormatter } from './use-time-formatter';
@@ -42,7 +42,7 @@ export function WeekCard({ week, today, weekOffset, onChangeWeekOffset }: Props)
             {formatter.formatWeek(week.weekStart)}
           </Text>
           <Text variant="display" align="center">
-            {week.minutes > 0 ? formatDuration(week.minutes) : '0 h'}
+            {formatTotalDuration(week.minutes)}
           </Text>
         </View>
         <IconButton

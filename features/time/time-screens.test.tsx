@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { timeEntries } from '@/lib/database/schema';
 import { addCalendarDays, getCalendarDate } from '@/lib/time/calendar-date';
 import { SAMPLE_JOB, SAMPLE_TIME_ENTRY } from '@/test/database/sample-values';
 import { renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 /** Stores a job with 7 h 30 m a week ago, and a second job without hours. */
 function seed(database) {
@@ -23,7 +24,6 @@ function seed(database) {
 
 const renderTime = (options = {}) => renderApp({ seed, url: '/time', ...options });
 const readEntries = (app) => app.database.read((queries) => queries.select().from(timeEntries));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 
 async function pickTime(label, clockTime) {
@@ -63,6 +63,41 @@ describe('the Time tab', () => {
     expect(app.getPathname()).toBe('/paywall');
     expect(await readEntries(app)).toHaveLength(1);
   });
+});
+
+describe.each([
+  ['the Time tab', '/time'],
+  ['a job', ({ job }) => `/jobs/${job.id}`],
+])('the timer button on %s', (_name, url) => {
+  async function doubleTap(firstName, secondName) {
+    await pressButton(firstName);
+    await pressButton(secondName);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+
+  test('keeps the timer running after a double tap on Start', async () => {
+    const app = await renderTime({ url });
+    await doubleTap('Start timer', 'Stop timer');
+    expect((await readEntries(app)).slice(1)).toMatchObject([{ running: true }]);
+  });
+
+  test('keeps the timer stopped after a double tap on Stop', async () => {
+    const app = await renderTime({ url });
+    await pressButton('Start timer');
+    await screen.findByRole('button', { name: 'Stop timer' });
+    jest.setSystemTime(Date.now() + 45 * 60_000);
+    await doubleTap('Stop timer', 'Start timer');
+    expect((await readEntries(app)).slice(1)).toMatchObject([{ running: false, minutes: 45 }]);
+  });
+});
+
+test('stopping a timer after the clock was set back asks for its end', async () => {
+  await renderTime();
+  await pressButton('Start timer');
+  await screen.findByRole('button', { name: 'Stop timer' });
+  jest.setSystemTime(Date.now() - 45 * 60_000);
+  await pressButton('Stop timer');
+  expect(await screen.findByText(/^The clock went back while this timer ran/)).toBeVisible();
 });
 
 describe('the time entry editor', () => {

@@ -47,7 +47,7 @@ export function useStopTimer(): () => Promise<void> {
 
 function showStoppedEntry(timerName: string, entry: TimeEntry): void {
   const onPress = (): void => openTimeEntry(entry.id);
-  if (needsEndTime(entry)) showSuccess(`${timerName} ran for over 24 hours.`, { label: 'Set end', onPress });
+  if (needsEndTime(entry)) showSuccess(`${timerName} needs an end time.`, { label: 'Set end', onPress });
   else
     showSuccess(`${timerName} stopped. ${formatDuration(entry.minutes)} saved.`, { label: 'Edit', onPress });
 }

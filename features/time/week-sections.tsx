@@ -23,7 +23,7 @@ function createEntryRows(entries: EntryWithJob[], showsDate: boolean): ListSecti
 /** The Time tab's list: timers of any week that need an end, the totals by job, then each day, newest first. */
 export function createWeekSections(
   week: WeekSummary,
-  overlongEntries: EntryWithJob[],
+  uncountedEntries: EntryWithJob[],
   formatter: TimeFormatter,
 ): ListSection[] {
   const daySections = week.days.map((day) => ({
@@ -47,7 +47,7 @@ export function createWeekSections(
     />
   );
   const sections: ListSection[] = [
-    { key: 'overlong', title: 'Not counted yet', rows: createEntryRows(overlongEntries, true) },
+    { key: 'uncounted', title: 'Not counted yet', rows: createEntryRows(uncountedEntries, true) },
     { key: 'jobs', title: 'By job', rows: jobRows.length > 0 ? jobRows : [emptyRow] },
     ...daySections.reverse(),
   ];

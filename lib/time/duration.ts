@@ -38,6 +38,11 @@ export function formatDuration(minutes: number): string {
   return `${Math.floor(minutes / 60)} h ${padTwoDigits(minutes % 60)} m`;
 }
 
+/** `formatDuration` for a sum of entries, which shows zero as `0 h`. */
+export function formatTotalDuration(minutes: number): string {
+  return minutes > 0 ? formatDuration(minutes) : '0 h';
+}
+
 /** `7:30`. */
 export function formatCompactDuration(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`;

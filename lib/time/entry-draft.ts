@@ -33,7 +33,7 @@ export function createEmptyEntryDraft(jobId: string | null, date: string): Entry
   };
 }
 
-/** A timer that ran for more than 24 hours opens with its end cleared, for the user to set. */
+/** An entry that needs an end time opens with its end cleared, for the user to set. */
 export function createEntryDraft(entry: TimeEntry): EntryDraft {
   const start = entry.startAt === null ? null : new Date(entry.startAt);
   const end = entry.endAt === null || needsEndTime(entry) ? null : new Date(entry.endAt);

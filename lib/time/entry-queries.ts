@@ -7,6 +7,7 @@ import { jobs, timeEntries } from '@/lib/database/schema';
 
 import { getWeekEnd } from './calendar-date';
 import { IS_RUNNING } from './timer';
+import { needsEndTime } from './worked-time';
 
 export interface EntryWithJob extends TimeEntry {
   /** Null while the job's row has not been pulled yet. */
@@ -52,11 +53,11 @@ export function listWeekEntries(queries: Queries, weekStart: string): Promise<En
   return listEntriesWithJobs(queries, and(IS_LIVE, isInWeek), NEWEST_FIRST);
 }
 
-/** Timers of any week that were stopped after more than 24 hours. */
-export function listEntriesNeedingEndTime(queries: Queries): Promise<EntryWithJob[]> {
-  const isOverlong = sql`${timeEntries.minutes} = 0
-    and unixepoch(${timeEntries.endAt}, 'subsec') - unixepoch(${timeEntries.startAt}, 'subsec') > 86400`;
-  return listEntriesWithJobs(queries, and(IS_LIVE, isOverlong), NEWEST_FIRST);
+/** Covers every week. */
+export async function listEntriesNeedingEndTime(queries: Queries): Promise<EntryWithJob[]> {
+  // The literal lets SQLite use the partial index `time_entries_without_minutes`.
+  const hasNoMinutes = sql`${timeEntries.minutes} = 0`;
+  return (await listEntriesWithJobs(queries, and(IS_LIVE, hasNoMinutes), NEWEST_FIRST)).filter(needsEndTime);
 }
 
 /** One page, newest first. */

@@ -84,12 +84,31 @@ test('a timer from 03:05 summer time to 06:00 winter time is 235 minutes', async
   expect((await writeAt('2022-10-30T06:00+02:00', stopTimer)).minutes).toBe(235);
 });
 
-test('a timer stopped after the clock was set back does not end before its start', async () => {
-  const timer = await startTimerAt('2026-03-02T07:00+02:00');
-  expect(await writeAt('2026-03-02T06:00+02:00', stopTimer)).toMatchObject({
-    endAt: timer.startAt,
-    minutes: 0,
+describe('a timer stopped after the clock was set back past its start', () => {
+  let entry;
+
+  beforeEach(async () => {
+    await startTimerAt('2026-03-02T07:00+02:00');
+    entry = await writeAt('2026-03-02T06:00+02:00', stopTimer);
   });
+
+  test('does not end before its start', () => {
+    expect(entry).toMatchObject({ endAt: entry.startAt, minutes: 0 });
+  });
+
+  test('is listed as needing an end time', async () => {
+    expect(await database.read(listEntriesNeedingEndTime)).toMatchObject([{ id: entry.id }]);
+  });
+
+  test('opens in the editor without an end', () => {
+    expect(createEntryDraft(entry)).toMatchObject({ startTime: '07:00', endTime: null });
+  });
+});
+
+test('a timer stopped within seconds does not need an end time', async () => {
+  await startTimerAt('2026-03-02T07:00:00+02:00');
+  await writeAt('2026-03-02T07:00:05+02:00', stopTimer);
+  expect(await database.read(listEntriesNeedingEndTime)).toEqual([]);
 });
 
 describe('a timer left running for 30 hours', () => {

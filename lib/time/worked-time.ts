@@ -16,9 +16,18 @@ export function getElapsedMinutes(start: Date | string, end: Date | string): num
   return differenceInMinutes(end, start, { roundingMethod: 'round' });
 }
 
-/** True for a timer that was stopped after more than 24 hours, and so carries `minutes` 0. */
-export function needsEndTime({ startAt, endAt }: Pick<EntryTimes, 'startAt' | 'endAt'>): boolean {
-  return startAt !== null && endAt !== null && Date.parse(endAt) - Date.parse(startAt) > millisecondsInDay;
+type EntryRange = Pick<EntryTimes, 'startAt' | 'endAt'>;
+
+/** Why the end of a stopped timer cannot be trusted. Such an entry carries `minutes` 0. */
+export function findEndTimeFault({ startAt, endAt }: EntryRange): 'overlong' | 'clock_set_back' | null {
+  if (startAt === null || endAt === null) return null;
+  const elapsedMs = Date.parse(endAt) - Date.parse(startAt);
+  if (elapsedMs <= 0) return 'clock_set_back';
+  return elapsedMs > millisecondsInDay ? 'overlong' : null;
+}
+
+export function needsEndTime(entry: EntryRange): boolean {
+  return findEndTimeFault(entry) !== null;
 }
 
 /** The times of `timer` once it is stopped at `stopTime`, or at its start if the clock was set back. */

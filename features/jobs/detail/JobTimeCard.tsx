@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Stopwatch } from '@/features/time/Stopwatch';
-import { StartTimerButton, StopTimerButton } from '@/features/time/TimerButtons';
+import { TimerButton } from '@/features/time/TimerButton';
 import { TimerCard } from '@/features/time/TimerCard';
 import { useRunningTimer } from '@/features/time/use-timer';
-import { formatDuration } from '@/lib/time/duration';
+import { formatTotalDuration } from '@/lib/time/duration';
 
 export function JobTimeCard({ jobId, minutes }: { jobId: string; minutes: number }): ReactElement {
   const timer = useRunningTimer();
@@ -19,9 +19,9 @@ export function JobTimeCard({ jobId, minutes }: { jobId: string; minutes: number
           </>
         )
       }
-      button={isRunning ? <StopTimerButton /> : <StartTimerButton jobId={jobId} />}
+      button={<TimerButton jobId={jobId} isRunning={isRunning} />}
     >
-      {minutes > 0 ? formatDuration(minutes) : '0 h'}
+      {formatTotalDuration(minutes)}
     </TimerCard>
   );
 }

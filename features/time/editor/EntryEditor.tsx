@@ -4,33 +4,25 @@ import { EditorScreen } from '@/components/editor/EditorScreen';
 import { useEditor } from '@/components/editor/use-editor';
 import { showSuccess, showUndo } from '@/components/flash';
 import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 import { useTransaction } from '@/features/session/use-transaction';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
 import type { TimeEntry } from '@/lib/database/rows';
-import { getCalendarDate } from '@/lib/time/calendar-date';
 import { formatDuration } from '@/lib/time/duration';
 import type { EntryDraft } from '@/lib/time/entry-draft';
 import { restoreTimeEntry, updateTimeEntry } from '@/lib/time/entry-mutations';
-import type { TimeFormatter } from '@/lib/time/time-formatter';
 import { validateEntryDraft } from '@/lib/time/validate-entry';
-import { needsEndTime } from '@/lib/time/worked-time';
 
 import { JobAndDateFields } from './JobAndDateFields';
 import { TaskField } from './TaskField';
 import { TimeFields } from './TimeFields';
+import { TimerNotice } from './TimerNotice';
 
 interface Props {
   /** The row as it was loaded, or null for a new entry. */
   baseEntry: TimeEntry | null;
   initialDraft: EntryDraft;
-}
-
-function describeOverlongTimer(endAt: string, formatter: TimeFormatter): string {
-  const end = `${formatter.formatClock(endAt)} on ${formatter.formatDate(getCalendarDate(new Date(endAt)))}`;
-  return `This timer ran for over 24 hours, until ${end}. Set the time you finished and the hours will count.`;
 }
 
 export function EntryEditor({ baseEntry, initialDraft }: Props): ReactElement {
@@ -74,12 +66,7 @@ export function EntryEditor({ baseEntry, initialDraft }: Props): ReactElement {
         )
       }
     >
-      {baseEntry?.running && (
-        <Notice tone="muted" message="The timer is running, and keeps running when you save." />
-      )}
-      {baseEntry?.endAt && needsEndTime(baseEntry) && (
-        <Notice tone="warning" message={describeOverlongTimer(baseEntry.endAt, formatter)} />
-      )}
+      {baseEntry && <TimerNotice entry={baseEntry} />}
       <JobAndDateFields {...fieldProps} />
       <TimeFields {...fieldProps} />
       <TaskField {...fieldProps} />
