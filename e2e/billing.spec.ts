@@ -68,13 +68,15 @@ test.describe('from a locked tool on Home', () => {
     expect(await getServerTier(account)).toBe('free');
   });
 
-  test('a purchase made while the server is unreachable is confirmed on reconnection', async ({
+  test('a purchase during which the signal is lost is confirmed on reconnection', async ({
     page,
     context,
   }) => {
-    await context.setOffline(true);
+    await page.route('**/billing/purchases', (route) => route.abort());
     await getButton(page, SUBSCRIBE_YEARLY).click();
     await expect(page.getByRole('alert')).toContainText('No need to buy again');
+    await context.setOffline(true);
+    await page.unroute('**/billing/purchases');
     await context.setOffline(false);
     await expect(page.getByRole('heading', { name: 'You have Pro' })).toBeVisible();
   });

@@ -46,7 +46,7 @@ export function SubscriptionCard(): ReactElement {
       />
       {entitlement && hasSubscription(entitlement) ? (
         <Button
-          label={hasPaymentProblem ? 'Update payment method' : 'Manage subscription'}
+          label={hasPaymentProblem ? 'Update payment' : 'Manage subscription'}
           variant={hasPaymentProblem ? 'primary' : 'secondary'}
           icon="open-outline"
           onPress={manageSubscription}

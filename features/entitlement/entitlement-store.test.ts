@@ -17,7 +17,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 const CACHE_KEY = `account:${USER_ID}:entitlement`;
 const { getState } = useEntitlementStore;
 
-function createBilling(getEntitlement, retryUnconfirmedPurchases = async () => undefined) {
+function createBilling(
+  getEntitlement,
+  retryUnconfirmedPurchases = async () => ({ hasUnconfirmedPurchase: false }),
+) {
   return { getEntitlement, retryUnconfirmedPurchases };
 }
 
@@ -107,7 +110,7 @@ test('a refresh applies a purchase that the server had not confirmed', async () 
   await refreshEntitlement(
     createBilling(
       async () => ENTITLEMENTS.free,
-      async () => ENTITLEMENTS.pro,
+      async () => ({ entitlement: ENTITLEMENTS.pro, hasUnconfirmedPurchase: false }),
     ),
   );
   expect(getState().entitlement).toEqual(ENTITLEMENTS.pro);

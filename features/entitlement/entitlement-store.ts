@@ -13,10 +13,17 @@ export interface EntitlementState {
   entitlement: Entitlement | undefined;
   /** True until the cache gives an entitlement or, without a cache, the first request settles. */
   isLoading: boolean;
+  /** True while the store holds a payment on which the server has given no verdict. */
+  hasUnconfirmedPurchase: boolean;
 }
 
 const CACHE_NAME = 'entitlement';
-const INITIAL_STATE: EntitlementState = { userId: undefined, entitlement: undefined, isLoading: true };
+const INITIAL_STATE: EntitlementState = {
+  userId: undefined,
+  entitlement: undefined,
+  isLoading: true,
+  hasUnconfirmedPurchase: false,
+};
 
 export const useEntitlementStore = create<EntitlementState>(() => INITIAL_STATE);
 
@@ -62,8 +69,11 @@ async function fetchEntitlement(billing: BillingService): Promise<void> {
 }
 
 async function confirmPurchases(billing: BillingService): Promise<void> {
-  const entitlement = await billing.retryUnconfirmedPurchases().catch(() => undefined);
-  if (entitlement) saveEntitlement(entitlement);
+  const { userId } = useEntitlementStore.getState();
+  const result = await billing.retryUnconfirmedPurchases().catch(() => undefined);
+  if (!result || userId !== useEntitlementStore.getState().userId) return;
+  if (result.entitlement) saveEntitlement(result.entitlement);
+  useEntitlementStore.setState({ hasUnconfirmedPurchase: result.hasUnconfirmedPurchase });
 }
 
 /** Reads the server's entitlement and retries unconfirmed purchases. A failure keeps the last known tier. */

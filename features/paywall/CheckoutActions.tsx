@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function CheckoutActions({ checkout, plan, prices, isTrialAvailable }: Props): ReactElement {
-  const { waitingMessage, notice, submitRequest, cancelRequest } = checkout;
+  const { waitingMessage, notice, hasUnconfirmedPurchase, submitRequest, cancelRequest } = checkout;
   if (waitingMessage !== undefined) {
     return (
       <View style={styles.actions}>
@@ -48,7 +48,7 @@ export function CheckoutActions({ checkout, plan, prices, isTrialAvailable }: Pr
           prices ? `Subscribe for ${prices[plan].displayPrice} a ${PLAN_TEXT[plan].period}` : 'Subscribe'
         }
         variant={isTrialAvailable ? 'secondary' : 'primary'}
-        isDisabled={!prices}
+        isDisabled={!prices || hasUnconfirmedPurchase}
         onPress={() => submitRequest({ type: 'purchase', plan })}
       />
     </View>

@@ -3,13 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeStore } from '@/dev/fakeBilling';
 import { openPaywall } from '@/features/entitlement/open-paywall';
 import { launchApp, renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for $39.99 a year';
 const START_TRIAL = 'Start 14-day free trial';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens the Paywall over Settings, whose card shows the plan after it closes. */
 async function renderPaywall({ storeMode = 'success', action, ...options } = {}) {
@@ -67,7 +64,7 @@ describe('the offer', () => {
 
   test('is replaced by the payment problem of an overdue subscription', async () => {
     await renderPaywall({ entitlement: { plan: 'monthly', status: 'past_due' } });
-    expect(screen.getByRole('button', { name: 'Update payment method' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Update payment' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
   });
 });
@@ -146,7 +143,7 @@ describe('a purchase', () => {
 
   test('that completes after the Paywall closed does not navigate', async () => {
     const app = await renderPaywall();
-    app.server.setSwitches({ delayMs: 3_000 });
+    app.server.setSwitches({ delayMs: 1_500 });
     await pressButton(SUBSCRIBE_YEARLY);
     await pressButton('Close');
     await screen.findByText('Pro, yearly');
@@ -162,16 +159,41 @@ describe('a purchase', () => {
     expect(app.getPathname()).toBe('/sign-in');
     expect(purchasePlan).not.toHaveBeenCalled();
   });
+});
 
-  test('that the server missed is confirmed at the next launch', async () => {
-    const app = await renderPaywall();
-    app.server.setSwitches({ isOffline: true });
+describe('a purchase that the server missed', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderPaywall();
+    const { purchasePlan } = app.store;
+    jest.spyOn(app.store, 'purchasePlan').mockImplementation((...parameters) => {
+      app.server.setSwitches({ isOffline: true });
+      return purchasePlan(...parameters);
+    });
     await pressButton(SUBSCRIBE_YEARLY);
     await screen.findByText(/No need to buy again/);
+  });
+
+  test('is confirmed at the next launch', async () => {
     await screen.unmount();
     app.server.setSwitches({ isOffline: false });
     await launchApp(app, '/settings');
     expect(await screen.findByText('Pro, yearly')).toBeOnTheScreen();
+  });
+
+  test('is confirmed while the app stays open', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    app.server.setSwitches({ isOffline: false });
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    expect(await screen.findByRole('heading', { name: 'You have Pro' })).toBeOnTheScreen();
+  });
+
+  test('is not offered again when the Paywall reopens', async () => {
+    await pressButton('Close');
+    await pressButton('Try Pro free');
+    expect(await screen.findByRole('button', { name: SUBSCRIBE_YEARLY })).toBeDisabled();
+    expect(screen.getByText(/No need to buy again/)).toBeOnTheScreen();
   });
 });
 

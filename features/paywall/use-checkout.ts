@@ -6,7 +6,11 @@ import { AccessibilityInfo } from 'react-native';
 import { showSuccess } from '@/components/flash';
 import { playSuccessHaptic } from '@/components/haptics';
 import { navigateBack } from '@/components/navigate-back';
-import { refreshEntitlement, saveEntitlement } from '@/features/entitlement/entitlement-store';
+import {
+  refreshEntitlement,
+  saveEntitlement,
+  useEntitlementStore,
+} from '@/features/entitlement/entitlement-store';
 import { useBilling } from '@/features/entitlement/use-billing';
 import { useAccount } from '@/features/session/use-account';
 import type { Entitlement } from '@/lib/api/api-types';
@@ -24,6 +28,8 @@ export interface Checkout {
   waitingMessage: string | undefined;
   /** Explains why the last request did not unlock Pro. */
   notice: PaywallNotice | undefined;
+  /** True while an earlier payment awaits the server, when a second purchase is not offered. */
+  hasUnconfirmedPurchase: boolean;
   submitRequest: (request: CheckoutRequest) => void;
   /** Stops waiting. A request that completes later still updates the entitlement. */
   cancelRequest: () => void;
@@ -50,6 +56,7 @@ function sendRequest(billing: BillingService, request: CheckoutRequest): Promise
 export function useCheckout(): Checkout {
   const { token } = useAccount();
   const billing = useBilling();
+  const hasUnconfirmedPurchase = useEntitlementStore((state) => state.hasUnconfirmedPurchase);
   const [notice, setNotice] = useState<PaywallNotice>();
   const mutation = useMutation({
     mutationFn: (request: CheckoutRequest) => sendRequest(billing, request),
@@ -74,7 +81,8 @@ export function useCheckout(): Checkout {
 
   return {
     waitingMessage: mutation.isPending ? MESSAGES[mutation.variables.type].waiting : undefined,
-    notice,
+    notice: notice ?? (hasUnconfirmedPurchase ? ERROR_NOTICES.purchase_unconfirmed : undefined),
+    hasUnconfirmedPurchase,
     submitRequest(request) {
       // Without a session, the store would take a payment that the server cannot confirm.
       if (token === null) return router.push('/sign-in');

@@ -14,6 +14,7 @@ function createRefusal(code) {
 
 function createService(store = createFakeStore()) {
   const api = {
+    getEntitlement: jest.fn(async () => createSuccess(ENTITLEMENTS.free)),
     startTrial: jest.fn(async () => createSuccess(ENTITLEMENTS.trial)),
     submitPurchase: jest.fn(async () => createSuccess(ENTITLEMENTS.pro)),
   };
@@ -28,6 +29,20 @@ describe('startPurchase', () => {
       store: 'app_store',
       token: expect.stringMatching(/^fake:yearly:/),
     });
+  });
+
+  test('takes no payment while the server is unreachable', async () => {
+    const { billing, store, api } = createService();
+    api.getEntitlement.mockResolvedValue(UNREACHABLE);
+    await expect(billing.startPurchase('yearly')).rejects.toMatchObject({ code: 'server_unreachable' });
+    expect(await store.restorePurchases()).toEqual([]);
+  });
+
+  test('takes no payment from an account that subscribed on another device', async () => {
+    const { billing, store, api } = createService();
+    api.getEntitlement.mockResolvedValue(createSuccess(ENTITLEMENTS.pro));
+    expect(await billing.startPurchase('yearly')).toEqual(ENTITLEMENTS.pro);
+    expect(await store.restorePurchases()).toEqual([]);
   });
 
   test('finishes a confirmed purchase', async () => {
@@ -83,13 +98,26 @@ describe('retryUnconfirmedPurchases', () => {
     const { billing, store, api } = createService();
     api.submitPurchase.mockResolvedValue(UNREACHABLE);
     await expect(billing.startPurchase('yearly')).rejects.toThrow();
-    expect(await createService(store).billing.retryUnconfirmedPurchases()).toEqual(ENTITLEMENTS.pro);
+    expect(await createService(store).billing.retryUnconfirmedPurchases()).toEqual({
+      entitlement: ENTITLEMENTS.pro,
+      hasUnconfirmedPurchase: false,
+    });
+  });
+
+  test.each([
+    [true, UNREACHABLE],
+    [false, createRefusal('purchase_owned_by_another_account')],
+  ])('reports hasUnconfirmedPurchase %s after %j', async (hasUnconfirmedPurchase, response) => {
+    const { billing, store, api } = createService();
+    await store.purchasePlan('yearly', USER_ID);
+    api.submitPurchase.mockResolvedValue(response);
+    expect(await billing.retryUnconfirmedPurchases()).toEqual({ hasUnconfirmedPurchase });
   });
 
   test('does not submit a confirmed purchase again', async () => {
     const { billing, api } = createService();
     await billing.startPurchase('yearly');
-    expect(await billing.retryUnconfirmedPurchases()).toBeUndefined();
+    await billing.retryUnconfirmedPurchases();
     expect(api.submitPurchase).toHaveBeenCalledTimes(1);
   });
 });

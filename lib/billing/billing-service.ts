@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import { hasErrorCode, type ApiFailure } from '@/lib/api/api-failure';
 import type { Entitlement, ErrorCode } from '@/lib/api/api-types';
+import { hasSubscription } from '@/lib/entitlement/entitlement';
 import { createFailure, createSuccess, type Result } from '@/lib/result';
 
 import { BillingError, getBillingErrorCode, type BillingErrorCode } from './billing-error';
@@ -13,12 +14,20 @@ import type { PaidPlan, PlanPrices } from './plans';
  */
 export interface BillingService {
   getPlans(): Promise<PlanPrices>;
+  /** Opens the store's sheet only after the server has reported that no store bills the account. */
   startPurchase(plan: PaidPlan): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
   startTrial(): Promise<Entitlement>;
-  /** Submits the purchases that the server has not confirmed. Resolves to undefined if none succeeds. */
-  retryUnconfirmedPurchases(): Promise<Entitlement | undefined>;
+  /** Submits the purchases that the server has not confirmed. */
+  retryUnconfirmedPurchases(): Promise<PurchaseRetryResult>;
+}
+
+export interface PurchaseRetryResult {
+  /** Undefined if no purchase was confirmed. */
+  entitlement: Entitlement | undefined;
+  /** True if the server gave no verdict on a purchase. */
+  hasUnconfirmedPurchase: boolean;
 }
 
 export interface BillingServiceOptions {
@@ -80,7 +89,17 @@ export function createBillingService({ store, api, userId }: BillingServiceOptio
     throw new BillingError(errorCode ?? 'nothing_to_restore');
   }
 
+  async function getEntitlement(): Promise<Entitlement> {
+    const response = await api.getEntitlement();
+    if (!response.ok) throw new BillingError('server_unreachable', { cause: response.error });
+    return response.value;
+  }
+
   async function startPurchase(plan: PaidPlan): Promise<Entitlement> {
+    // The cached entitlement can miss a subscription in the other store, which this store cannot see.
+    const entitlement = await getEntitlement();
+    if (hasSubscription(entitlement)) return entitlement;
+
     let purchase: StorePurchase;
     try {
       purchase = await store.purchasePlan(plan, userId);
@@ -97,12 +116,7 @@ export function createBillingService({ store, api, userId }: BillingServiceOptio
     getPlans: () => store.getPrices(),
     startPurchase,
     restore,
-
-    async getEntitlement() {
-      const response = await api.getEntitlement();
-      if (!response.ok) throw new BillingError('server_unreachable', { cause: response.error });
-      return response.value;
-    },
+    getEntitlement,
 
     async startTrial() {
       const response = await api.startTrial();
@@ -114,7 +128,13 @@ export function createBillingService({ store, api, userId }: BillingServiceOptio
     },
 
     async retryUnconfirmedPurchases() {
-      return findLastEntitlement(await confirmPurchases(await store.listUnfinishedPurchases()));
+      const confirmations = await confirmPurchases(await store.listUnfinishedPurchases());
+      return {
+        entitlement: findLastEntitlement(confirmations),
+        hasUnconfirmedPurchase: confirmations.some(
+          (confirmation) => !confirmation.ok && confirmation.error === 'purchase_unconfirmed',
+        ),
+      };
     },
   };
 }
