@@ -20,7 +20,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .trim()
     .superRefine((text, context) => {
       const message = getLengthError(text, maxLength);
-      if (message) context.addIssue({ code: 'custom', message });
+      // Later checks do not run on text of unbounded length.
+      if (message) context.addIssue({ code: 'custom', message, continue: false });
     });
 }
 

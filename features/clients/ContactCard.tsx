@@ -77,9 +77,9 @@ export function ContactCard({ title, details, client, address, badge, onPress }:
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the buttons wrap below the name.
+  // The buttons wrap below a name that does not fit beside them.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
-  summary: { flexGrow: 1, flexBasis: 140, justifyContent: 'center' },
+  summary: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   badge: { alignItems: 'flex-start', paddingTop: SPACING.sm },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

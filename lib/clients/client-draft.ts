@@ -5,7 +5,7 @@ import type { Client, RowValues } from '@/lib/database/rows';
 import type { Result } from '@/lib/result';
 import { convertEmptyToNull, createTextSchema, parseDraft, type FieldErrors } from '@/lib/text-fields';
 
-import { createPhoneUrl } from './contact-links';
+import { createPhoneUrl, extractEmailAddress } from './contact-links';
 
 const MAX_PHONE_LENGTH = 100;
 const MAX_EMAIL_LENGTH = 254;
@@ -17,7 +17,8 @@ export interface ClientDraft {
   email: string;
 }
 
-const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
+/** Accepts any script, and requires a domain with a dot. */
+const EMAIL_PATTERN = /^[^\s@"<>,;:]+@(?:[^\s@"<>,;:.]+\.)+[^\s@"<>,;:.]+$/;
 
 const clientSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Type the client’s name.'),
@@ -25,7 +26,8 @@ const clientSchema = z.object({
     .refine((phone) => phone === '' || createPhoneUrl(phone) !== null, 'Type the number in digits.')
     .transform(convertEmptyToNull),
   email: createTextSchema(MAX_EMAIL_LENGTH)
-    .refine((email) => email === '' || emailSchema.safeParse(email).success, 'Type it like name@example.com.')
+    .overwrite(extractEmailAddress)
+    .refine((email) => email === '' || EMAIL_PATTERN.test(email), 'Type it like name@example.com.')
     .transform(convertEmptyToNull),
 });
 
