@@ -33,6 +33,15 @@ it('keeps a recording that a call interrupted', async () => {
   expect(outcome).toEqual({ end: 'interrupted', clipIds: ['clip'] });
 });
 
+it('keeps a recording during which the clock was set back', async () => {
+  const outcome = await recordFor(2_000, ({ controller }) => {
+    jest.setSystemTime(Date.now() - 60_000);
+    controller.abort();
+  });
+
+  expect(outcome).toEqual({ end: 'stopped', clipIds: ['clip'] });
+});
+
 it('stops and keeps a recording at the limit', async () => {
   expect(await recordFor(MAX_RECORDING_MS)).toEqual({ end: 'limit_reached', clipIds: ['clip'] });
 });

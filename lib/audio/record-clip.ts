@@ -35,7 +35,8 @@ export async function recordClip({
   onProgress,
 }: RecordClipOptions): Promise<RecordingEnd> {
   const recording = await recorder.startRecording();
-  const startTimeMs = Date.now();
+  // Monotonic, so that a clock correction cannot make a recording too short to keep.
+  const startTimeMs = performance.now();
   let timer: ReturnType<typeof setInterval> | undefined;
   const end = await new Promise<RecordingEnd>((resolve) => {
     // Not polled: Android suspends timers in the background, where the file must still be finalized.
@@ -43,7 +44,7 @@ export async function recordClip({
     if (signal.aborted) resolve('stopped');
     timer = setInterval(() => {
       const { isRecording, level } = recording.getStatus();
-      const durationMs = Date.now() - startTimeMs;
+      const durationMs = performance.now() - startTimeMs;
       onProgress({ durationMs, level });
       if (!isRecording) resolve('interrupted');
       else if (durationMs >= MAX_RECORDING_MS) resolve('limit_reached');
@@ -51,7 +52,7 @@ export async function recordClip({
   });
   clearInterval(timer);
 
-  if (Date.now() - startTimeMs < MIN_RECORDING_MS) {
+  if (performance.now() - startTimeMs < MIN_RECORDING_MS) {
     await recording.stop().catch(() => undefined);
     return 'too_short';
   }
