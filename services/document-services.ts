@@ -77,5 +77,6 @@ const pickTextFile: DocumentService['pickTextFile'] = async ({ maxByteCount }) =
 };
 
 export function createDocumentServices(): DocumentServices {
-  return { documents: { shareFile, shareText, readFontBase64, pickTextFile } };
+  const deleteSharedFile = async (): Promise<void> => void resetShareDirectory();
+  return { documents: { shareFile, shareText, deleteSharedFile, readFontBase64, pickTextFile } };
 }

@@ -1,7 +1,8 @@
-import { createFailure, createSuccess } from '@/lib/result';
-import { MIME_TYPES, type DocumentService, type DocumentServices } from '@/lib/services/document-services';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import { createFailure, createSuccess } from '@/lib/result';
+import { MIME_TYPES, type DocumentService, type DocumentServices } from '@/lib/services/document-services';
 
 function downloadText(fileName: string, mimeType: string, text: string): void {
   const link = document.createElement('a');
@@ -20,6 +21,8 @@ const documents: DocumentService = {
   async shareText({ subject, text }) {
     downloadText(`${subject}.txt`, MIME_TYPES.txt, text);
   },
+  // A download belongs to the browser.
+  async deleteSharedFile() {},
   async readFontBase64(assetId) {
     const response = await fetch(Asset.fromModule(assetId).uri);
     const bytes = new Uint8Array(await response.arrayBuffer());

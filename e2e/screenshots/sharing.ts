@@ -18,7 +18,7 @@ defineScreenshots('sharing', {
   async 'full job'({ page, openApp, capture }) {
     await openApp({ seed: insertFullJob, url: (job) => `/jobs/${job.id}` });
     await chooseJobOption(page, 'Materials');
-    await expect(page.getByText('From 6 calculations')).toBeVisible();
+    await expect(page.getByText('47.73 m of timber')).toBeVisible();
     await capture('materials');
     await chooseOption(page, 'Calculations');
     await page.getByRole('switch', { name: 'Main deck' }).click();

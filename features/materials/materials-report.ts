@@ -42,9 +42,9 @@ export function buildMaterialsReport({ sources }: JobMaterials, units: UnitPrefe
   const { totals, groups } = buildOrderList(sources, units);
   const includedCount = sources.filter(({ isIncluded }) => isIncluded).length;
   return {
-    caption: 'Order list',
-    headline: includedCount === 0 ? 'Nothing to order' : `From ${formatCount(includedCount, 'calculation')}`,
-    stats: totals,
+    caption: `Order list from ${formatCount(includedCount, 'calculation')}`,
+    headline: totals[0]?.phrase ?? 'Nothing to order',
+    stats: totals.slice(1),
     notices: listNotices(sources),
     groups,
   };

@@ -6,7 +6,7 @@ import type { MaterialSource } from '@/lib/materials/material-source';
 import type { SavedRow } from '@/lib/materials/saved-row';
 import type { LabelledValue } from '@/lib/reports/report';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
-import { formatVolume } from '@/lib/units/format-number';
+import { formatCount, formatVolume } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { formatTimberSize } from './timber-size';
@@ -24,9 +24,14 @@ export interface OrderGroup {
   lines: OrderLine[];
 }
 
+interface OrderTotal extends LabelledValue {
+  /** Such as "3 sheets". */
+  phrase: string;
+}
+
 export interface OrderList {
   /** One for each type of material on the list. */
-  totals: LabelledValue[];
+  totals: OrderTotal[];
   groups: OrderGroup[];
 }
 
@@ -122,6 +127,18 @@ function createConcreteGroup(
   };
 }
 
+function createBulkTotal(name: string, amount: string): OrderTotal {
+  return { label: name, value: amount, phrase: `${amount} of ${name.toLowerCase()}` };
+}
+
+function createCountTotal(name: string, count: number): OrderTotal {
+  return {
+    label: count === 1 ? name : `${name}s`,
+    value: `${count}`,
+    phrase: formatCount(count, name.toLowerCase()),
+  };
+}
+
 /** Sums the included sources. Sizes that display the same in `units` share a line. */
 export function buildOrderList(sources: readonly MaterialSource[], units: UnitPreferences): OrderList {
   const items = sources
@@ -132,10 +149,10 @@ export function buildOrderList(sources: readonly MaterialSource[], units: UnitPr
   const boards = items.filter((item) => item.type === 'board');
   const concrete = items.filter((item) => item.type === 'concrete');
   const totals = [
-    timber.length > 0 && { label: 'Timber', value: formatTotalLength(sumLengths(timber), units) },
-    sheets.length > 0 && { label: 'Sheets', value: `${sumQuantities(sheets)}` },
-    boards.length > 0 && { label: 'Boards', value: `${sumQuantities(boards)}` },
-    concrete.length > 0 && { label: 'Concrete', value: formatVolume(sumVolumes(concrete), units.unitSystem) },
+    timber.length > 0 && createBulkTotal('Timber', formatTotalLength(sumLengths(timber), units)),
+    sheets.length > 0 && createCountTotal('Sheet', sumQuantities(sheets)),
+    boards.length > 0 && createCountTotal('Board', sumQuantities(boards)),
+    concrete.length > 0 && createBulkTotal('Concrete', formatVolume(sumVolumes(concrete), units.unitSystem)),
   ];
   const groups = [
     ...listTimberGroups(timber, units),

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
-import { QueryFallback } from '@/features/jobs/shared/QueryFallback';
-import { SectionedList, type ListSection } from '@/features/jobs/shared/SectionedList';
+import { SectionedList, type ListSection } from '@/components/SectionedList';
 import { useJobMaterials } from '@/features/materials/use-job-materials';
 import { useUnits } from '@/features/preferences/use-units';
 import { summarizeCalculation } from '@/lib/calculators/registry';
@@ -91,7 +92,6 @@ function JobPartPicker({ contents }: { contents: JobContents }): ReactElement {
     createSection('Cut sheets', calculationParts),
   ];
   const warnings = contents.materials.unreadableRows.map(describeUnreadableRow);
-  const hint = 'Save a calculation to this job to send its drawings and cuts too.';
   return (
     <Screen
       title={TITLE}
@@ -109,11 +109,14 @@ function JobPartPicker({ contents }: { contents: JobContents }): ReactElement {
             caption="Job sheet"
             headline={contents.job.name}
             stats={[]}
-            notices={
-              contents.rows.length === 0
-                ? [{ tone: 'muted', message: hint }]
-                : warnings.map((message) => ({ tone: 'warning', message }))
-            }
+            notices={warnings.map((message) => ({ tone: 'warning', message }))}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon="document-text-outline"
+            title="Only the job’s details so far"
+            hint="Add a client or notes, or save a calculation to this job, and they go on the sheet too."
           />
         }
         sections={sections.filter(({ rows }) => rows.length > 0)}

@@ -76,6 +76,14 @@ describe('materials', () => {
     expect(await screen.findByText('Nothing to order yet')).toBeOnTheScreen();
   });
 
+  test('lead from their empty state to the calculators', async () => {
+    const app = await renderJob(getMaterialsUrl);
+
+    await pressButton('Open a calculator');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
   test('keep a calculation left out after a restart', async () => {
     const app = await renderJob(getMaterialsUrl, [DECK, SLAB]);
     await press('radio', 'Calculations');

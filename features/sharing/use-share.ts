@@ -23,17 +23,18 @@ export function useShare(): Sharing {
   const [pendingFormat, setPendingFormat] = useState<ShareFormat>();
   const isPending = useRef(false);
 
-  const runShare: Sharing['runShare'] = async (format, operation) => {
+  const runShare: Sharing['runShare'] = (format, operation) => {
     if (isPending.current) return;
     isPending.current = true;
     setPendingFormat(format);
-    try {
-      await operation();
-    } catch {
-      showError('That couldn’t be shared. Check that the phone has free space, then try again.');
-    }
-    isPending.current = false;
-    setPendingFormat(undefined);
+    // `then` turns an exception from building the document into a rejection.
+    Promise.resolve()
+      .then(operation)
+      .catch(() => showError('That couldn’t be shared. Check that the phone has free space, then try again.'))
+      .finally(() => {
+        isPending.current = false;
+        setPendingFormat(undefined);
+      });
   };
 
   const shareDocument: Sharing['shareDocument'] = (format, createDocument) =>

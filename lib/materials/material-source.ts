@@ -1,9 +1,9 @@
 import type { Material } from '@/lib/calculators/calculator-model';
+import { findModel } from '@/lib/calculators/registry';
 import { readSavedCalculation } from '@/lib/calculators/saved-calculation';
 import { createFailure, createSuccess, type Result } from '@/lib/result';
 
 import { findTimberOrders } from './find-timber-orders';
-import { findModel } from './models-by-kind';
 import type { SavedRow, UnreadableRow } from './saved-row';
 
 /** What one saved calculation contributes to its job's order list. */

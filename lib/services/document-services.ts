@@ -27,6 +27,8 @@ export interface DocumentService {
    */
   shareFile(file: SharedFile): Promise<void>;
   shareText(message: { subject: string; text: string }): Promise<void>;
+  /** The last shared file stays in the cache until this is called or another is shared. */
+  deleteSharedFile(): Promise<void>;
   /** The bytes of a bundled font as base64, for embedding in a PDF. `assetId` is the imported font file. */
   readFontBase64(assetId: number): Promise<string>;
   /** Decodes the file as UTF-8, without its byte order mark. Rejects if the file cannot be read. */

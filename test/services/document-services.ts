@@ -7,6 +7,7 @@ export function createFakeDocumentServices(): DocumentServices {
     documents: {
       shareFile: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      deleteSharedFile: jest.fn(async () => {}),
       readFontBase64: jest.fn(async () => 'Rk9OVA=='),
       pickTextFile: jest.fn(async () => createFailure({ code: 'cancelled' })),
     },
