@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { applyOpacity, useTheme, type Theme } from './theme';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 type Variant = 'primary' | 'secondary' | 'tinted' | 'plain' | 'danger' | 'onGradient';
 
@@ -58,7 +59,9 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { fill, content, border = 'transparent' } = getButtonColors(variant, useTheme());
-  const iconName = isLocked ? 'lock-closed' : icon;
+  // Large text needs the icon's width.
+  const optionalIcon = useIsTextLarge() ? undefined : icon;
+  const iconName = isLocked ? 'lock-closed' : optionalIcon;
   return (
     <Touchable
       aria-label={accessibilityLabel}

@@ -5,6 +5,7 @@ import { FONTS, RADII, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 import { createStylesHook } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   label: string;
@@ -19,6 +20,7 @@ interface Props {
 export function Field({ label, error, hint, children, style }: Props): ReactElement {
   const styles = useFieldStyles();
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" tone="muted">

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 
 import { Button } from './Button';
 import type { FlashContent } from './flash';
+import { useRequestedFlashPosition, type FlashPosition } from './flash-position';
 import { Icon } from './Icon';
 import { NOTICE_ICONS } from './Notice';
-import { Text } from './Text';
+import { CompactText, Text } from './Text';
 import { ColorSchemeContext, createStylesHook, useTheme } from './theme';
-
-/** Clears a footer or the tab bar. */
-const BOTTOM_OFFSET = 84;
 
 function FlashCard({ message: content }: MessageComponentProps): ReactElement {
   const styles = useStyles();
@@ -40,16 +39,27 @@ function FlashCard({ message: content }: MessageComponentProps): ReactElement {
   );
 }
 
+function useFlashPosition(): FlashPosition {
+  const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
+  const position = useRequestedFlashPosition() ?? { edge: 'bottom', offset: insets.bottom };
+  return isKeyboardOpen && position.edge === 'bottom' ? { edge: 'top', offset: insets.top } : position;
+}
+
 /** Shows the messages of `flash.ts`, in the opposite colour scheme so that they stand out. */
 export function FlashHost(): ReactElement {
   const { scheme } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { edge, offset } = useFlashPosition();
   return (
     <ColorSchemeContext value={scheme === 'dark' ? 'light' : 'dark'}>
-      <FlashMessage
-        position={{ bottom: insets.bottom + BOTTOM_OFFSET, left: SPACING.lg, right: SPACING.lg }}
-        MessageComponent={FlashCard}
-      />
+      <CompactText>
+        <FlashMessage
+          position={{ [edge]: offset + SPACING.sm, left: SPACING.lg, right: SPACING.lg }}
+          MessageComponent={FlashCard}
+          // The library discards a message that arrives while the previous one fades out.
+          animated={false}
+        />
+      </CompactText>
     </ColorSchemeContext>
   );
 }

@@ -7,6 +7,8 @@ const CLEARANCE_ABOVE_KEYBOARD = 104;
 
 export interface KeyboardScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
+  /** False leaves the scroll position to the caller. */
+  enabled?: boolean;
 }
 
 /** Keeps the focused input above the system keyboard. A virtualized list takes it as its scroll component. */

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export const NOTICE_ICONS = {
   success: 'checkmark-circle',
@@ -20,6 +21,7 @@ interface Props {
 
 /** One line of status, with an icon so that colour is not the only signal. */
 export function Notice({ tone, message }: Props): ReactElement {
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={styles.notice}>
       <Icon name={NOTICE_ICONS[tone]} size={19} tone={tone} />

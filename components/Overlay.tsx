@@ -35,7 +35,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const entries = Object.entries(useOverlayStore());
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={entries.some(([, entry]) => !entry.isHidden)}>
+      {/* Otherwise `aria-hidden` toggles view flattening, which detaches the native stack for each overlay. */}
+      <View
+        collapsable={false}
+        style={styles.fill}
+        aria-hidden={entries.some(([, entry]) => !entry.isHidden)}
+      >
         {children}
       </View>
       {entries.map(([id, { content, isHidden }]) => (

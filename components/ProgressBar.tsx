@@ -17,6 +17,7 @@ export function ProgressBar({ label, fraction }: Props): ReactElement {
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 
+import { useFlashPositionRequest } from './flash-position';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { CompactText } from './Text';
 import { applyOpacity, createStylesHook } from './theme';
 
 interface Props extends ScreenHeaderProps {
@@ -22,14 +24,30 @@ export function Screen({ children, footer, hasBottomInset = true, ...headerProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = hasBottomInset ? insets.bottom : 0;
+  const windowHeight = useWindowDimensions().height;
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const tabBarHeight = Math.max(0, windowHeight - screenHeight);
+  useFlashPositionRequest('bottom', tabBarHeight + paddingBottom + (footer ? footerHeight : 0));
   return (
-    <View style={styles.screen}>
+    <View
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+    >
       <View style={[styles.circle, { top: insets.top - 80 }]} />
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>{children}</View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: paddingBottom }} style={[styles.footer, { paddingBottom }]}>
-          <View style={styles.footerRow}>{footer}</View>
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight + paddingBottom }}
+          style={[styles.footer, { paddingBottom }]}
+        >
+          <View
+            style={styles.footerRow}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <CompactText>{footer}</CompactText>
+          </View>
         </KeyboardStickyView>
       ) : (
         <View style={{ paddingBottom }} />

@@ -6,12 +6,15 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigate-back';
-import { COMPACT_FONT_SCALE, Text } from './Text';
+import { COMPACT_FONT_SCALE, CompactText, Text } from './Text';
 import { applyOpacity, createStylesHook } from './theme';
 
 /** In a narrower window, a title beside a header action drops its dot and a size, to keep to one line. */
 const MIN_REGULAR_WIDTH = 360;
 const LARGE_TITLE_MAX_LENGTH = 12;
+
+/** Below the status bar, at the default text size. */
+export const HEADER_HEIGHT = 64;
 
 export interface ScreenHeaderProps {
   /** Text gets the accent dot; an element, such as the wordmark, stands alone. */
@@ -49,7 +52,7 @@ export function ScreenHeader({ title, navigation = 'back', headerAction }: Scree
             title
           )}
         </View>
-        {headerAction}
+        <CompactText>{headerAction}</CompactText>
       </View>
     </View>
   );
@@ -60,7 +63,7 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   row: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

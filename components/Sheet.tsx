@@ -1,17 +1,19 @@
 import { useIsFocused } from 'expo-router';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 
+import { useFlashPositionRequest } from './flash-position';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { AccentContext, createStylesHook } from './theme';
 import { useAndroidBack } from './use-android-back';
+import { useAnnouncement } from './use-announcement';
 
 const ENTER_DURATION_MS = 160;
 const ENTER_DISTANCE = 32;
@@ -28,7 +30,11 @@ interface Props {
 export function Sheet(props: Props): ReactElement {
   const accentName = use(AccentContext);
   const isFocused = useIsFocused();
-  useAndroidBack(isFocused, props.onClose);
+  useAndroidBack(true, props.onClose);
+  useFlashPositionRequest('top', useSafeAreaInsets().top);
+  useAnnouncement(props.title);
+  // An input under the sheet would keep the keyboard. This runs before an `autoFocus` inside it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay isHidden={!isFocused}>
       <AccentContext value={accentName}>
@@ -46,7 +52,12 @@ function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
   useEffect(() => offset.set(withTiming(0, { duration: ENTER_DURATION_MS })), [offset]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, for which the panel already has padding.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}
+    >
       <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"

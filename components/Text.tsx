@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
@@ -25,6 +25,13 @@ export const TEXT_STYLES = StyleSheet.create({
 /** Text in a control of fixed size, such as a key or a tab, grows no further than this. */
 export const COMPACT_FONT_SCALE = 1.3;
 
+const MaxFontScaleContext = createContext(2);
+
+/** Limits the text inside to `COMPACT_FONT_SCALE`: for a bar or a table, which cannot reflow. */
+export function CompactText({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
 interface Props extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   tone?: Tone;
@@ -35,7 +42,7 @@ export function Text({ variant = 'body', tone = 'default', align, style, ...prop
   const color = useToneColor(tone);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
       style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
     />

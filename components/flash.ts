@@ -17,7 +17,8 @@ export interface FlashContent {
 
 function showFlash(content: FlashContent, duration: number): void {
   showMessage({ ...content, duration });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  const { message, action } = content;
+  AccessibilityInfo.announceForAccessibility(action ? `${message}. ${action.label} is available.` : message);
 }
 
 export function showSuccess(message: string, action?: FlashAction): void {

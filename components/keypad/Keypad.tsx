@@ -4,17 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 
+import { useFlashPositionRequest } from '../flash-position';
 import { playSelectionHaptic } from '../haptics';
 import { Icon } from '../Icon';
+import { HEADER_HEIGHT } from '../ScreenHeader';
 import { Text } from '../Text';
 import { applyOpacity, createStylesHook } from '../theme';
 import { Touchable } from '../Touchable';
-import { KEYPAD_LAYOUTS, type KeyDefinition } from './keypad-layouts';
+import { KEYPAD_LAYOUTS, type KeyDefinition, type KeypadLayoutName } from './keypad-layouts';
 import { getActiveTarget, useKeypad } from './keypad-store';
+import { useKeyQueue, type KeyAction } from './use-key-queue';
 
 interface KeyProps {
   definition: KeyDefinition;
-  onAction: (action: KeyDefinition['action']) => void;
+  onAction: (action: KeyAction) => void;
 }
 
 function Key({
@@ -48,38 +51,46 @@ function Key({
   );
 }
 
-/** The measurement keypad, shown while a `KeypadInput` is active. */
-export const Keypad = memo(function Keypad(): ReactElement | null {
+interface PanelProps {
+  layoutName: KeypadLayoutName;
+  onAction: (action: KeyAction) => void;
+}
+
+const KeyPanel = memo(function KeyPanel({ layoutName, onAction }: PanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const target = useKeypad(getActiveTarget);
-  const focusNextField = useKeypad((state) => state.focusNextField);
-  const closeKeypad = useKeypad((state) => state.closeKeypad);
-  if (!target) return null;
-
-  function handleAction(action: KeyDefinition['action']): void {
-    playSelectionHaptic();
-    if (action.type === 'next') focusNextField();
-    else if (action.type === 'hide') closeKeypad();
-    else target?.pressKey(action);
-  }
-
+  useFlashPositionRequest('top', insets.top + HEADER_HEIGHT);
   return (
     <View
       role="group"
       aria-label="Keypad"
       style={[styles.panel, { paddingBottom: insets.bottom + SPACING.sm }]}
     >
-      {KEYPAD_LAYOUTS[target.layoutName].map((row, rowIndex) => (
+      {KEYPAD_LAYOUTS[layoutName].map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((definition) => (
-            <Key key={definition.label} definition={definition} onAction={handleAction} />
+            <Key key={definition.label} definition={definition} onAction={onAction} />
           ))}
         </View>
       ))}
     </View>
   );
 });
+
+/** The measurement keypad, shown while a `KeypadInput` is active. Render it after the fields. */
+export function Keypad(): ReactElement | null {
+  const layoutName = useKeypad((state) => getActiveTarget(state)?.layoutName);
+  const pressKey = useKeypad((state) => state.pressKey);
+  const focusNextField = useKeypad((state) => state.focusNextField);
+  const closeKeypad = useKeypad((state) => state.closeKeypad);
+  const queueAction = useKeyQueue((action) => {
+    playSelectionHaptic();
+    if (action.type === 'next') focusNextField();
+    else if (action.type === 'hide') closeKeypad();
+    else pressKey(action);
+  });
+  return layoutName ? <KeyPanel layoutName={layoutName} onAction={queueAction} /> : null;
+}
 
 const KEY_GAP = 6;
 

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import MaskInput, { type MaskArray } from 'react-native-mask-input';
 
 import { FONTS, SPACING } from '@/constants/theme';
@@ -79,7 +80,17 @@ export function KeypadInput(props: Props): ReactElement {
     if (isActive) inputRef.current?.focus();
   }, [isActive, text]);
 
+  function handleFocus(): void {
+    if (isReadOnly) return;
+    focusField(fieldId);
+    // Android leaves the keyboard of the previous input open. iOS replaces it with an empty view.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
+  }
+
+  // The selection shows what the next key edits: the whole text, then its end, as on a calculator.
+  // It is controlled because iOS applies `selectTextOnFocus` to `focus()` but not to a tap.
   const endIndex = createLengthMask(text).length;
+  const selection = { start: editSource === undefined ? 0 : endIndex, end: endIndex };
   return (
     <View
       ref={viewRef}
@@ -95,14 +106,15 @@ export function KeypadInput(props: Props): ReactElement {
           setEditSource('keyboard');
           onChangeText(maskedText);
         }}
-        onFocus={() => !isReadOnly && focusField(fieldId)}
+        onFocus={handleFocus}
         onSubmitEditing={focusNextField}
         submitBehavior="submit"
         readOnly={isReadOnly}
         showSoftInputOnFocus={false}
         selectTextOnFocus={editSource === undefined && !isReadOnly}
-        // The keypad edits the end of the text, as a calculator does.
-        selection={editSource === 'keypad' ? { start: endIndex, end: endIndex } : undefined}
+        selection={isActive && editSource !== 'keyboard' ? selection : undefined}
+        // An iPad's shortcut bar would cover the keypad's bottom row.
+        disableKeyboardShortcuts
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -19,14 +19,17 @@ export interface KeypadState {
   activeFieldId: string | undefined;
   /** The keypad was put away, rather than left for another kind of input. */
   wasClosed: boolean;
+  /** The system-keyboard field that the keypad was left for. */
+  keyboardFieldView: View | undefined;
   targets: ReadonlyMap<string, KeypadTarget>;
   /** Returns the function that unregisters the target. */
   registerTarget: (fieldId: string, target: KeypadTarget) => () => void;
   /** The field may mount later, as one in a row that was just added does. */
   focusField: (fieldId: string) => void;
+  pressKey: (key: EditKey) => void;
   focusNextField: () => void;
-  /** Hides the keypad without touching the focus, which another input has taken. */
-  releaseField: () => void;
+  /** Hides the keypad without touching the focus, which the input in `keyboardFieldView` has taken. */
+  releaseField: (keyboardFieldView: View | undefined) => void;
   closeKeypad: () => void;
 }
 
@@ -45,6 +48,7 @@ export function createKeypadStore(): StoreApi<KeypadState> {
   return createStore<KeypadState>((set, get) => ({
     activeFieldId: undefined,
     wasClosed: false,
+    keyboardFieldView: undefined,
     targets: new Map(),
     registerTarget: (fieldId, target) => {
       set({ targets: new Map(get().targets).set(fieldId, target) });
@@ -54,7 +58,8 @@ export function createKeypadStore(): StoreApi<KeypadState> {
         set({ targets });
       };
     },
-    focusField: (activeFieldId) => set({ activeFieldId, wasClosed: false }),
+    focusField: (activeFieldId) => set({ activeFieldId, wasClosed: false, keyboardFieldView: undefined }),
+    pressKey: (key) => getActiveTarget(get())?.pressKey(key),
     focusNextField: () => {
       const target = getActiveTarget(get());
       if (!target) return;
@@ -63,10 +68,12 @@ export function createKeypadStore(): StoreApi<KeypadState> {
       if (nextFieldId === undefined) get().closeKeypad();
       else get().focusField(nextFieldId);
     },
-    releaseField: () => set({ activeFieldId: undefined }),
+    releaseField: (keyboardFieldView) => {
+      if (getActiveTarget(get())) set({ activeFieldId: undefined, keyboardFieldView });
+    },
     closeKeypad: () => {
       Keyboard.dismiss();
-      set({ activeFieldId: undefined, wasClosed: true });
+      set({ activeFieldId: undefined, wasClosed: true, keyboardFieldView: undefined });
     },
   }));
 }

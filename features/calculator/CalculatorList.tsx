@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
@@ -29,6 +30,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
   const headerRef = useRef<View>(null);
   const activeView = useKeypad((state) => getActiveTarget(state)?.view);
   const wasClosed = useKeypad((state) => state.wasClosed);
+  const keyboardFieldView = useKeypad((state) => state.keyboardFieldView);
   const lastViewRef = useRef<View>(undefined);
 
   function scrollToField(view: View | undefined, topRegionHeight: number): void {
@@ -44,6 +46,17 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
     else if (wasClosed) scrollToField(lastViewRef.current, SHORT_FORM_HEIGHT);
     lastViewRef.current = activeView;
   }, [activeView, wasClosed]);
+
+  // Leaving the keypad returns the drawing to the list, which moves the field after the keyboard measured it.
+  useEffect(() => {
+    if (!keyboardFieldView) return;
+    scrollToField(keyboardFieldView, FIELD_SCROLL_MARGIN);
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      subscription.remove();
+      scrollToField(keyboardFieldView, FIELD_SCROLL_MARGIN);
+    });
+    return () => subscription.remove();
+  }, [keyboardFieldView]);
 
   return (
     <FlatList
@@ -66,7 +79,8 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
         </View>
       }
       onLayout={() => scrollToField(activeView, FIELD_SCROLL_MARGIN)}
-      renderScrollComponent={(scrollProps) => <KeyboardScrollView {...scrollProps} />}
+      // It also scrolls on each caret move, which would undo `scrollToField` while the keypad is open.
+      renderScrollComponent={(scrollProps) => <KeyboardScrollView {...scrollProps} enabled={!activeView} />}
       initialNumToRender={20}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="always"

@@ -4,10 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Diagram } from '@/components/diagram/Diagram';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/features/services/services-context';
 
 import type { DrawingBuilder } from './calculator-definition';
+
+function PageNumber({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <Text variant="heading" align="center" style={styles.pageNumber}>
+      {text}
+    </Text>
+  );
+}
 
 interface Props {
   /** Empty while there is no result. */
@@ -51,7 +61,7 @@ export function DrawingPanel(props: Props): ReactElement {
             isDisabled={index === 0}
             onPress={() => onChangeIndex(index - 1)}
           />
-          <Text variant="heading" aria-live="polite">{`${pageName} ${index + 1} of ${drawings.length}`}</Text>
+          <PageNumber text={`${pageName} ${index + 1} of ${drawings.length}`} />
           <IconButton
             icon="chevron-forward"
             label={`Next ${pageName.toLowerCase()}`}
@@ -65,6 +75,7 @@ export function DrawingPanel(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  pageNumber: { flex: 1 },
   panel: { gap: SPACING.sm },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -38,7 +38,7 @@ export function Bullseye({ size, bubbleOffset, isLevel }: VialProps): ReactEleme
   const scale = size / 200;
   const bubbleSize = 2 * BUBBLE_RADIUS * scale;
   return (
-    <View role="img" aria-label="Bullseye level" style={styles.dial}>
+    <View accessible role="img" aria-label="Bullseye level" style={styles.dial}>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
         <Path d={MINOR_TICKS} stroke={colors.borderStrong} strokeWidth={1} />
         <Path d={MAJOR_TICKS} stroke={isLevel ? accent : colors.textMuted} strokeWidth={1.5} />

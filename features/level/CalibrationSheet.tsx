@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { useServices } from '@/features/services/services-context';
 import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import {
@@ -83,6 +84,7 @@ export function CalibrationSheet({ calibration, onChange, onClose }: Props): Rea
 
   const step = firstUp ? STEPS.second : STEPS.first;
   const canReset = Object.keys(calibration).length > 0 && !firstUp && !isMeasuring;
+  useAnnouncement(step.heading);
   return (
     <Sheet
       title="Calibrate"
@@ -98,9 +100,7 @@ export function CalibrationSheet({ calibration, onChange, onClose }: Props): Rea
         </>
       }
     >
-      <Text variant="heading" aria-live="polite">
-        {step.heading}
-      </Text>
+      <Text variant="heading">{step.heading}</Text>
       <ProgressBar label="Readings taken" fraction={firstUp ? 0.5 : 0} />
       <Text tone="secondary">{step.instruction}</Text>
       {failure ? (

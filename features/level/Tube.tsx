@@ -32,7 +32,7 @@ export function Tube({ size, bubbleOffset, isLevel }: VialProps): ReactElement {
   const scale = size / 200;
   const height = 80 * scale;
   return (
-    <View role="img" aria-label="Tube level" style={styles.tube}>
+    <View accessible role="img" aria-label="Tube level" style={styles.tube}>
       <Svg width={size} height={height} viewBox={VIEW_BOX}>
         <Path d={MINOR_TICKS} stroke={colors.borderStrong} strokeWidth={1} />
         <Path d={MAJOR_TICKS} stroke={isLevel ? accent : colors.textMuted} strokeWidth={1.3} />

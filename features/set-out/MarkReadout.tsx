@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/use-announcement';
 
 import { fitMark, FRACTION_SCALE } from './fit-mark';
 
@@ -17,13 +18,13 @@ interface Props {
 export function MarkReadout({ text, width, maxFontSize }: Props): ReactElement {
   const { wholeText, fractionText, fontSize } = fitMark(text, width, maxFontSize);
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  useAnnouncement(text);
   return (
     <View style={[styles.box, { height: maxFontSize * LINE_HEIGHT_RATIO }]}>
       <Text
         variant="display"
         align="center"
         role="heading"
-        aria-live="polite"
         allowFontScaling={false}
         style={{ fontSize, lineHeight, letterSpacing: fontSize * -0.02 }}
       >

@@ -11,6 +11,8 @@ import { useSessionState } from '@/features/session/use-session';
 import { EarlierDataOffer } from '@/features/sync/EarlierDataOffer';
 import { useSyncTriggers } from '@/features/sync/use-sync-triggers';
 
+import { STACK_OPTIONS } from './stack-options';
+
 /** What runs in the background while an account is open. */
 function AccountTasks(): ReactElement {
   const { token } = useAccount();
@@ -32,7 +34,7 @@ export function AccountLayout(): ReactElement | null {
       <AudioSync />
       <EarlierDataOffer />
       <OverlayHost>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={STACK_OPTIONS} />
       </OverlayHost>
     </AccountProvider>
   );

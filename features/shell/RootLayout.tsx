@@ -9,6 +9,7 @@ import { SessionManager } from '@/features/session/session-manager';
 import { SessionContext, useSessionState } from '@/features/session/use-session';
 
 import { AppTheme } from './AppTheme';
+import { STACK_OPTIONS } from './stack-options';
 import { StorageFailureScreen } from './StorageFailureScreen';
 import { useStartup } from './use-startup';
 
@@ -17,7 +18,7 @@ function RootNavigator(): ReactElement {
   if (openFailure) return <StorageFailureScreen error={openFailure.error} />;
   // An account whose session was refused has both groups: Sign-in opens on top of its screens.
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={account !== null}>
         <Stack.Screen name="(app)" />
       </Stack.Protected>

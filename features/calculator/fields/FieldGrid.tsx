@@ -1,15 +1,12 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
-
-/** Above this text scale, a label needs the card's whole width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 /** Lays fields out two to a line. A field alone on the last line fills it. */
 export function FieldGrid({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  const cellStyle = useIsTextLarge() ? styles.fullCell : styles.halfCell;
   return (
     <View style={styles.grid}>
       {Children.toArray(children)

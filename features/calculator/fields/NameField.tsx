@@ -1,4 +1,5 @@
-import { use, type ComponentProps, type ReactElement } from 'react';
+import { use, useRef, type ComponentProps, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { TextField } from '@/components/TextField';
@@ -7,8 +8,17 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { FormContext } from './form-context';
 
 /** The name of a part or a segment. It takes the system keyboard, so it puts the keypad away. */
-export function NameField(props: ComponentProps<typeof TextField>): ReactElement {
+export function NameField(props: Omit<ComponentProps<typeof TextField>, 'ref'>): ReactElement {
   const { isReadOnly } = use(FormContext);
   const releaseField = useKeypad((state) => state.releaseField);
-  return <TextField maxLength={MAX_NAME_LENGTH} {...props} readOnly={isReadOnly} onFocus={releaseField} />;
+  const inputRef = useRef<TextInput>(null);
+  return (
+    <TextField
+      maxLength={MAX_NAME_LENGTH}
+      {...props}
+      ref={inputRef}
+      readOnly={isReadOnly}
+      onFocus={() => releaseField(inputRef.current ?? undefined)}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GradientCard } from '@/components/GradientCard';
 import { Icon } from '@/components/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { RADII, SPACING } from '@/constants/theme';
 
 import type { Outcome } from '../build-outcome';
@@ -23,16 +24,17 @@ function getHeadline(outcome: Outcome<unknown, unknown>): string {
 export function ResultBar({ outcome }: { outcome: Outcome<unknown, unknown> }): ReactElement {
   const hasWarning =
     outcome.status === 'solved' && outcome.report.notices.some(({ tone }) => tone === 'warning');
+  const headline = getHeadline(outcome);
+  useAnnouncement(headline);
   return (
     <GradientCard style={styles.bar}>
       <Text
         variant="value"
         tone="onGradient"
-        aria-live="polite"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.headline}
       >
-        {getHeadline(outcome)}
+        {headline}
       </Text>
       {hasWarning && <Icon name="warning" size={20} tone="onGradient" />}
     </GradientCard>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Text } from '@/components/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
 import { AccentContext } from '@/components/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import { openSetOut } from '@/features/set-out/set-out-store';
@@ -60,6 +60,7 @@ export function TableHeader({ table, calculationTitle, isLocked }: Props): React
               key={column}
               variant="label"
               tone="muted"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               align={index === 0 ? undefined : 'right'}
               style={index === 0 ? styles.indexCell : styles.valueCell}
             >

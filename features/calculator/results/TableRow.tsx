@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { CompactText, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { ReportRow } from '@/lib/reports/report';
 
@@ -39,26 +39,28 @@ export const TableRow = memo(function TableRow({
         }}
         style={[styles.row, isSelected && styles.selectedRow]}
       >
-        <View style={styles.cells}>
-          <Text
-            variant={columns ? 'control' : 'heading'}
-            tone={columns ? 'muted' : 'default'}
-            style={columns ? styles.indexCell : styles.labelCell}
-          >
-            {name}
-          </Text>
-          {values.map((value, index) => (
+        <CompactText>
+          <View style={styles.cells}>
             <Text
-              key={index}
-              variant={values.length > 1 ? 'heading' : 'value'}
-              tone={isSelected ? 'accent' : 'default'}
-              align="right"
-              style={columns ? styles.valueCell : styles.looseValueCell}
+              variant={columns ? 'control' : 'heading'}
+              tone={columns ? 'muted' : 'default'}
+              style={columns ? styles.indexCell : styles.labelCell}
             >
-              {value}
+              {name}
             </Text>
-          ))}
-        </View>
+            {values.map((value, index) => (
+              <Text
+                key={index}
+                variant={values.length > 1 ? 'heading' : 'value'}
+                tone={isSelected ? 'accent' : 'default'}
+                align="right"
+                style={columns ? styles.valueCell : styles.looseValueCell}
+              >
+                {value}
+              </Text>
+            ))}
+          </View>
+        </CompactText>
         {row.detail ? (
           <Text variant="caption" tone="muted">
             {row.detail}
