@@ -91,3 +91,18 @@ test('orders concrete in quarter yards in imperial', () => {
 
   expect(groups[0]?.lines[0]?.quantity).toBe('1.5 yd³');
 });
+
+test('rounds a stringer’s length up', () => {
+  // The board is 15 × hypot(180, 3504 / 14), or 4624.4 mm.
+  const { groups } = buildList([createCalculation('stairs', 'Steps', { availableRunMm: 3529 })]);
+
+  expect(groups[0]?.lines[0]?.name).toBe('4625 mm');
+});
+
+test('keeps a board’s typed width at a coarse fraction', () => {
+  const deck = createCalculation('deck', 'Deck', { boardWidthMm: 133.35, boardCount: 7 });
+
+  const { groups } = buildList([deck], { units: { ...IMPERIAL, fractionDenominator: 2 } });
+
+  expect(groups[0]?.lines[0]?.name).toBe('Decking rows, 5 1/4″');
+});

@@ -5,7 +5,9 @@ import { groupBy } from '@/lib/group-by';
 import type { MaterialSource } from '@/lib/materials/material-source';
 import type { SavedRow } from '@/lib/materials/saved-row';
 import type { LabelledValue } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatMinimumLength } from '@/lib/units/format-limit';
 import { formatCount, formatVolume } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -69,6 +71,12 @@ function listLines<Counted extends CountedItem>(
   });
 }
 
+/** A wall's lengths read as on its cut list. A stringer's or rafter's is the shortest board that will do. */
+function formatTimberLength(item: Item<'timber'>, units: UnitPreferences): string {
+  if (isStockLength(item)) return formatStockLength(item.lengthMm, units);
+  return (item.row.kind === 'wall' ? formatLength : formatMinimumLength)(item.lengthMm, units);
+}
+
 function listTimberGroups(items: readonly Item<'timber'>[], units: UnitPreferences): OrderGroup[] {
   const getTitle = (item: Item<'timber'>): string =>
     `${formatTimberSize(item, units)} · ${isStockLength(item) ? 'stock lengths' : 'cut lengths'}`;
@@ -85,7 +93,7 @@ function listTimberGroups(items: readonly Item<'timber'>[], units: UnitPreferenc
       note: isStock ? `${total} in all.` : `${total} in all, with nothing added for waste.`,
       lines: listLines(
         longestFirst,
-        ({ lengthMm }) => (isStock ? formatStockLength : formatLength)(lengthMm, units),
+        (item) => formatTimberLength(item, units),
         ({ row, use }) => (isStock ? row.title : `${row.title}: ${use.toLowerCase()}`),
       ),
     };
@@ -103,7 +111,7 @@ function createBoardGroup(items: readonly Item<'board'>[], units: UnitPreference
   return {
     title: 'Boards',
     note: 'Counted by width. Measure their lengths on site.',
-    lines: listLines(items, ({ use, widthMm }) => `${use}, ${formatLength(widthMm, units)}`),
+    lines: listLines(items, ({ use, widthMm }) => `${use}, ${formatEnteredLength(widthMm, units)}`),
   };
 }
 

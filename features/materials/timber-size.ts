@@ -1,6 +1,6 @@
 import { formatSection } from '@/features/timber/timber-names';
 import type { Material } from '@/lib/calculators/calculator-model';
-import { formatLength } from '@/lib/units/format-length';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 /**
@@ -14,6 +14,6 @@ export function formatTimberSize(
   const { thicknessMm, widthMm, use } = timber;
   const section = formatSection(timber, units);
   if (section !== undefined) return `Timber ${section}`;
-  if (thicknessMm !== undefined) return `Timber ${formatLength(thicknessMm, units)} thick`;
-  return widthMm === undefined ? 'Timber' : `${use}, ${formatLength(widthMm, units)} deep`;
+  if (thicknessMm !== undefined) return `Timber ${formatEnteredLength(thicknessMm, units)} thick`;
+  return widthMm === undefined ? 'Timber' : `${use}, ${formatEnteredLength(widthMm, units)} deep`;
 }

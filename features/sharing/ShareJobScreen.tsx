@@ -115,7 +115,7 @@ function JobPartPicker({ contents }: { contents: JobContents }): ReactElement {
         emptyState={
           <EmptyState
             icon="document-text-outline"
-            title="Only the job’s details so far"
+            title="Not much to send yet"
             hint="Add a client or notes, or save a calculation to this job, and they go on the sheet too."
           />
         }
