@@ -11,6 +11,7 @@ import {
 } from '@/test/database/sample-values';
 import { renderApp } from '@/test/render-app';
 import { SAMPLE_DECK_CALCULATION } from '@/test/sample-deck';
+import { pressButton, typeText } from '@/test/user-actions';
 
 function seedJob(changes = {}, calculation = SAMPLE_DECK_CALCULATION) {
   return (database) =>
@@ -26,8 +27,6 @@ function seedJob(changes = {}, calculation = SAMPLE_DECK_CALCULATION) {
 const renderJob = (options = {}) =>
   renderApp({ seed: seedJob(), url: (job) => `/jobs/${job.id}`, ...options });
 const readRows = (app, table) => app.database.read((queries) => queries.select().from(table));
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function chooseJobOption(name) {
   await pressButton('Job options');

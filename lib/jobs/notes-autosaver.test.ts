@@ -62,6 +62,22 @@ test('notes from another device replace neither unsaved text nor its base', asyn
   expect(save).toHaveBeenCalledWith('Old', 'Typed');
 });
 
+test('notes from another device appear once the unsaved text is taken back', async () => {
+  autosaver.setText('Typed');
+  autosaver.receiveStoredText('Remote');
+  autosaver.setText('Old');
+  await autosaver.flush();
+  expect(autosaver.store.getState().text).toBe('Remote');
+});
+
+test('notes from another device do not reappear after a save replaced them', async () => {
+  autosaver.setText('Typed');
+  autosaver.receiveStoredText('Remote');
+  await autosaver.flush();
+  await autosaver.flush();
+  expect(autosaver.store.getState().text).toBe('Typed');
+});
+
 test('text over the limit is kept with an error, and not saved', async () => {
   const text = 'x'.repeat(MAX_NOTES_LENGTH + 3);
   autosaver.setText(text);

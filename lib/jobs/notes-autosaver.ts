@@ -18,7 +18,7 @@ export interface NotesState {
 export interface NotesAutosaver {
   store: StoreApi<NotesState>;
   setText(text: string): void;
-  /** Adopts notes that changed in the database, unless there is unsaved text. */
+  /** Adopts notes that changed in the database, once there is no unsaved text. */
   receiveStoredText(storedText: string): void;
   /** Saves any unsaved text now. */
   flush(): Promise<void>;
@@ -37,11 +37,22 @@ export function createNotesAutosaver(
   let idleTimeout: ReturnType<typeof setTimeout> | undefined;
   let maxTimeout: ReturnType<typeof setTimeout> | undefined;
   let lastSave = Promise.resolve();
+  /** Stored notes that arrived while there was unsaved text. */
+  let deferredText: string | undefined;
+
+  function receiveStoredText(storedText: string): void {
+    const { text, savedText } = store.getState();
+    deferredText = text === savedText ? undefined : storedText;
+    if (text === savedText) store.setState({ text: storedText, savedText: storedText });
+  }
 
   async function saveUnsavedText(): Promise<void> {
     const { text, savedText } = store.getState();
-    if (text === savedText || getLengthError(text, MAX_NOTES_LENGTH)) return;
+    if (text === savedText) return receiveStoredText(deferredText ?? savedText);
+    if (getLengthError(text, MAX_NOTES_LENGTH)) return;
     if (await save(savedText, text)) {
+      // The save moved the notes that it replaced to `conflicts`.
+      deferredText = undefined;
       store.setState((state) => ({ savedText: text, error: getLengthError(state.text, MAX_NOTES_LENGTH) }));
     } else {
       store.setState({ error: 'These notes aren’t saved yet. Keep typing to try again.' });
@@ -60,15 +71,12 @@ export function createNotesAutosaver(
   return {
     store,
     flush,
+    receiveStoredText,
     setText(text) {
       store.setState({ text, error: getLengthError(text, MAX_NOTES_LENGTH) });
       clearTimeout(idleTimeout);
       idleTimeout = setTimeout(flush, IDLE_DELAY_MS);
       maxTimeout ??= setTimeout(flush, MAX_DELAY_MS);
-    },
-    receiveStoredText(storedText) {
-      const { text, savedText } = store.getState();
-      if (text === savedText) store.setState({ text: storedText, savedText: storedText });
     },
   };
 }

@@ -3,7 +3,6 @@ import { TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProBadge } from '@/components/Badge';
-import { LeaveGuard } from '@/components/editor/LeaveGuard';
 import { useFieldStyles } from '@/components/Field';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -87,7 +86,6 @@ export function JobNotes({ autosaver, onFocus }: Props): ReactElement {
         />
       </View>
       {error && <Notice tone="error" message={error} />}
-      <LeaveGuard isEnabled={error !== undefined} />
     </Section>
   );
 }

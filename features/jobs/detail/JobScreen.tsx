@@ -1,13 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 
+import { LeaveGuard } from '@/components/editor/LeaveGuard';
 import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { RowLoader } from '@/components/RowLoader';
 import { Screen } from '@/components/Screen';
 import { useJob } from '@/features/jobs/use-job-queries';
 import type { JobWithClient } from '@/lib/jobs/job-queries';
+import type { NotesAutosaver } from '@/lib/jobs/notes-autosaver';
 
 import { DeletedJob } from './DeletedJob';
 import { DeleteJobSheet } from './DeleteJobSheet';
@@ -20,15 +23,32 @@ export function JobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RowLoader query={useJob(id)} name="Job">
-      {({ job, client }) =>
-        job.deletedAt ? <DeletedJob job={job} /> : <JobDetail key={job.id} job={job} client={client} />
-      }
+      {({ job, client }) => <LoadedJob key={job.id} job={job} client={client} />}
     </RowLoader>
   );
 }
 
-function JobDetail({ job, client }: JobWithClient): ReactElement {
+/** Owns the notes, so that unsaved text outlives a deletion on another device. */
+function LoadedJob({ job, client }: JobWithClient): ReactElement {
   const notesAutosaver = useNotesAutosaver(job);
+  const hasUnsavableNotes = useStore(notesAutosaver.store, ({ error }) => error !== undefined);
+  return (
+    <>
+      {job.deletedAt ? (
+        <DeletedJob job={job} />
+      ) : (
+        <JobDetail job={job} client={client} notesAutosaver={notesAutosaver} />
+      )}
+      <LeaveGuard isEnabled={hasUnsavableNotes} />
+    </>
+  );
+}
+
+interface JobDetailProps extends JobWithClient {
+  notesAutosaver: NotesAutosaver;
+}
+
+function JobDetail({ job, client, notesAutosaver }: JobDetailProps): ReactElement {
   const totals = useJobTotals(job.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
 
