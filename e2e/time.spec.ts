@@ -56,6 +56,16 @@ test('a timer survives a restart and shows on Home', async ({ page, openApp }) =
   await expect(page.getByText('On the clock')).toBeHidden();
 });
 
+test('a double tap on Start leaves the timer running', async ({ page, openApp }) => {
+  const account = await openApp({ seed: insertJob, url: '/time' });
+  await page.clock.setFixedTime(Date.now());
+  await getButton(page, 'Start timer').click();
+  await getButton(page, 'Stop timer').click();
+  await openTab(page, 'Jobs');
+  await expect(page.getByRole('img', { name: 'On the clock' })).toBeVisible();
+  await expect.poll(() => account.listRows('time_entries')).toMatchObject([{ running: true }]);
+});
+
 test.describe('in Helsinki', () => {
   test.use({ timezoneId: 'Europe/Helsinki' });
 

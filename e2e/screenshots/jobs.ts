@@ -43,6 +43,10 @@ defineScreenshots('jobs', {
     await openApp({ tier: 'free', url: '/jobs' });
     await expect(page.getByText('No jobs yet')).toBeVisible();
     await capture('list-empty');
+    await getButton(page, 'Clients').click();
+    await expect(page.getByText('No clients yet')).toBeVisible();
+    await capture('clients-empty');
+    await getButton(page, 'Back').click();
 
     await getButton(page, 'New job').click();
     await capture('editor');
@@ -82,6 +86,15 @@ defineScreenshots('jobs', {
     await capture('detail');
     await chooseJobOption(page, 'Delete job');
     await capture('delete');
+  },
+
+  async 'deleted job'({ page, openApp, capture }) {
+    await openApp({
+      seed: (account) => account.insertRow('jobs', { ...SAMPLE_JOB, deletedAt: new Date().toISOString() }),
+      url: (job) => `/jobs/${job.id}`,
+    });
+    await expect(page.getByText('This job was deleted')).toBeVisible();
+    await capture('detail-deleted');
   },
 
   async clients({ page, openApp, capture }) {

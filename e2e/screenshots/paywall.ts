@@ -34,6 +34,14 @@ defineScreenshots('paywall', {
     await capture('payment-failed');
   },
 
+  async 'unconfirmed purchase'({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/paywall?feature=createJob' });
+    await page.route('**/billing/purchases', (route) => route.abort());
+    await page.getByRole('button', { name: SUBSCRIBE_YEARLY }).click();
+    await expect(page.getByText('No need to buy again')).toBeVisible();
+    await capture('unconfirmed');
+  },
+
   async 'prices and trial'({ page, openApp, capture }) {
     await openApp({ tier: 'free', url: '/settings' });
     const openButton = page.getByRole('button', { name: 'Try Pro free' });

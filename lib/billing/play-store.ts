@@ -76,7 +76,7 @@ function findPrice(offers: PlayOffer[], plan: PaidPlan): PlanPrice {
   return { displayPrice: formattedPrice, amountMicros: priceAmountMicros, currencyCode: priceCurrencyCode };
 }
 
-function toStorePurchase({ purchaseToken }: PlayPurchase): StorePurchase {
+function convertToStorePurchase({ purchaseToken }: PlayPurchase): StorePurchase {
   return { id: purchaseToken, token: purchaseToken };
 }
 
@@ -136,21 +136,21 @@ export function createPlayStore(
       assertResponseOk(responseCode);
       const purchase = purchases.find(({ isPurchased }) => isPurchased);
       if (!purchase) throw new BillingError('pending');
-      return toStorePurchase(purchase);
+      return convertToStorePurchase(purchase);
     },
 
     async restorePurchases() {
       const purchases = await queryPurchases();
       const completedPurchases = purchases.filter(({ isPurchased }) => isPurchased);
       if (purchases.length > 0 && completedPurchases.length === 0) throw new BillingError('pending');
-      return completedPurchases.map(toStorePurchase);
+      return completedPurchases.map(convertToStorePurchase);
     },
 
     async listUnfinishedPurchases() {
       const purchases = await queryPurchases();
       return purchases
         .filter(({ isPurchased, isAcknowledged }) => isPurchased && !isAcknowledged)
-        .map(toStorePurchase);
+        .map(convertToStorePurchase);
     },
 
     // The server acknowledges a Play purchase when it confirms it.
