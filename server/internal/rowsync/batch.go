@@ -48,9 +48,10 @@ func (b *batch) applyMutation(change mutation) {
 		return
 	}
 	result := mergeRow(stored, change)
+	// Conflicts take the lower versions, so that no page replaces a value before delivering its conflict.
+	b.writeConflict(change.table, result.merged, api.ConflictRowReasonOverwritten, result.overwritten)
+	b.writeConflict(change.table, result.merged, api.ConflictRowReasonDeleted, result.unseenByDeleter)
 	b.writeRow(key, result.merged)
-	b.writeConflict(key, api.ConflictRowReasonOverwritten, result.overwritten)
-	b.writeConflict(key, api.ConflictRowReasonDeleted, result.unseenByDeleter)
 }
 
 func (b *batch) writeRow(key rowKey, content row) {
@@ -60,19 +61,19 @@ func (b *batch) writeRow(key rowKey, content row) {
 	b.newVersions[key] = b.headVersion
 }
 
-func (b *batch) writeConflict(key rowKey, reason api.ConflictRowReason, losingValues row) {
+func (b *batch) writeConflict(source *table, merged row, reason api.ConflictRowReason, losingValues row) {
 	if len(losingValues) == 0 {
 		return
 	}
 	var jobID any
-	if key.table.jobField != "" {
-		jobID = b.rows[key][key.table.jobField]
+	if source.jobField != "" {
+		jobID = merged[source.jobField]
 	}
 	id := uuid.NewString()
 	b.writeRow(rowKey{conflictsTable, id}, row{
 		"id":           id,
-		"table":        string(key.table.name),
-		"rowId":        key.id,
+		"table":        string(source.name),
+		"rowId":        merged["id"],
 		"jobId":        jobID,
 		"reason":       string(reason),
 		"losingValues": losingValues,

@@ -67,7 +67,7 @@ func TestLosingMutationStillGivesItsRowANewVersion(t *testing.T) {
 
 	client.Push(job.BuildEdit(1, object{"notes": "loser"}))
 
-	assert.Equal(t, "winner", client.PullPage(cursor).Rows[0].Fields["notes"])
+	assert.Contains(t, client.PullPage(cursor).Rows, job.With(object{"notes": "winner", "updatedAt": testkit.FormatMinute(5)}))
 }
 
 func TestConflictNamesItsRowAndJob(t *testing.T) {

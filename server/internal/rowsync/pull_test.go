@@ -81,3 +81,13 @@ func TestPullRejectsInvalidParameters(t *testing.T) {
 		client.Get("/sync/pull?"+query).RequireError(http.StatusBadRequest, "invalid_request")
 	}
 }
+
+func TestConflictPrecedesTheRowThatReplacesItsValue(t *testing.T) {
+	client, job := testkit.StartServer(t).SignUp(t), testkit.NewJob()
+	cursor := client.Push(job.BuildInsert(), job.BuildEdit(1, object{"notes": "Losing notes"}))
+
+	client.Push(job.BuildEdit(2, object{"notes": "Winning notes"}))
+
+	page := testkit.Decode[testkit.Page](client.Get(fmt.Sprintf("/sync/pull?limit=1&since=%d", cursor)))
+	assert.Equal(t, object{"notes": "Losing notes"}, page.Rows[0].Fields["losingValues"])
+}
