@@ -19,6 +19,8 @@ const (
 	orphanRetention = 30 * 24 * time.Hour
 	// No upload runs this long, so an older upload file was left by a crash.
 	maxUploadAge = 24 * time.Hour
+	// Any depth, as in the app, so that the inputs of a newer schemaVersion keep their clips.
+	clipReferencePath = "strict $.**.audioId"
 )
 
 // Counting from the first sweep that finds no reference can only keep a clip longer.
@@ -70,7 +72,7 @@ func (s *Store) DeleteAbandonedUploads(context.Context) error {
 
 func (s *Store) deleteUserOrphans(tx *gorm.DB, userID string) error {
 	now := s.now()
-	parameters := map[string]any{"user_id": userID, "now": now, "path": "$.segments[*].audioId"}
+	parameters := map[string]any{"user_id": userID, "now": now, "path": clipReferencePath}
 	if err := tx.Exec(markUnreferencedClipsSQL, parameters).Error; err != nil {
 		return fmt.Errorf("mark unreferenced clips: %w", err)
 	}

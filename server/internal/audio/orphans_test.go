@@ -57,6 +57,18 @@ func TestClipsOfRowsDeletedRowsAndConflictsAreKept(t *testing.T) {
 	}
 }
 
+func TestClipReferencedAtAnyDepthIsKept(t *testing.T) {
+	server := testkit.StartServer(t)
+	client := server.SignUp(t)
+	clipID := uploadNewClip(client)
+	newerInputs := testkit.Object{"schemaVersion": 2, "runs": []any{testkit.Object{"note": testkit.Object{"audioId": clipID}}}}
+	client.InsertRows(testkit.NewCalculation().With(testkit.Object{"inputs": newerInputs}))
+
+	sweepOverDays(t, server, 31)
+
+	client.Get("/audio/" + clipID).RequireStatus(http.StatusOK)
+}
+
 func TestLateReferenceSavesAClip(t *testing.T) {
 	server := testkit.StartServer(t)
 	client := server.SignUp(t)
