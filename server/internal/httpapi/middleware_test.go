@@ -75,11 +75,27 @@ func TestPullIsCompressed(t *testing.T) {
 	assert.True(t, response.Uncompressed)
 }
 
+func logTo(logs *bytes.Buffer) testkit.Option {
+	return func(_ *config.Config, dependencies *app.Dependencies) {
+		dependencies.Logger = slog.New(slog.NewJSONHandler(logs, nil))
+	}
+}
+
+func TestLogOfARefusedMailHoldsNoEmail(t *testing.T) {
+	var logs bytes.Buffer
+	server := testkit.StartServer(t, logTo(&logs))
+	response := server.NewClient(t).Post("/auth/magic", testkit.Object{"email": testkit.RejectedEmail})
+	response.RequireError(http.StatusServiceUnavailable, "mail_unavailable")
+
+	server.Stop()
+
+	assert.Contains(t, logs.String(), "unknown user")
+	assert.NotContains(t, logs.String(), testkit.RejectedEmail)
+}
+
 func TestLogsHoldNoTokensOrUserContent(t *testing.T) {
 	var logs bytes.Buffer
-	server := testkit.StartServer(t, func(_ *config.Config, dependencies *app.Dependencies) {
-		dependencies.Logger = slog.New(slog.NewJSONHandler(&logs, nil))
-	})
+	server := testkit.StartServer(t, logTo(&logs))
 	client, job := server.SignUp(t), testkit.NewJob()
 	magicToken := server.RequestMagicToken(t, client.User.Email)
 	client.Get("/auth/magic?token=" + magicToken)

@@ -9,6 +9,7 @@ import (
 	netmail "net/mail"
 	"net/url"
 	"strconv"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -76,7 +77,8 @@ func (s *Sender) Send(ctx context.Context, recipient, subject, body string) erro
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send mail: %w", err)
+		// The error is logged, and both go-mail and the SMTP reply name a refused recipient.
+		return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), recipient, "recipient"))
 	}
 	return nil
 }

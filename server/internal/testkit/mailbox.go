@@ -13,6 +13,9 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+// RejectedEmail is the one recipient that a Mailbox refuses.
+const RejectedEmail = "rejected@storypole.test"
+
 var magicLinkPattern = regexp.MustCompile(`/auth/magic\?token=(\w+)`)
 
 // Mailbox is an SMTP server that keeps the latest message of each recipient.
@@ -76,6 +79,9 @@ func (s *smtpSession) Logout() error                        { return nil }
 func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient == RejectedEmail {
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "<" + recipient + ">: unknown user"}
+	}
 	s.recipient = recipient
 	return nil
 }
