@@ -290,6 +290,7 @@ paths:
            saw (the stored row if that was already deleted, otherwise the payload) go to one
            `deleted` conflict.
         8. The row keeps the later `updatedAt`, and gets a new version even if the mutation lost.
+           That version is higher than those of its conflicts.
 
         After the last mutation, of the live running timers ordered by `startAt` and then `id`, each
         but the last is stopped at the next one's `startAt`, with `updatedAt` unchanged. Its
@@ -360,6 +361,20 @@ paths:
       security: []
       responses:
         '101': { description: Upgraded. }
+        default: { $ref: '#/components/responses/Failure' }
+  /audio:
+    get:
+      operationId: listAudio
+      summary: List the voice clips that the server holds
+      description: >-
+        A device uploads each referenced clip that it has and this list lacks. So a clip that the
+        server lost in a restore returns, whether or not the device got a 409.
+      responses:
+        '200':
+          description: The account's clips that can be downloaded.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AudioList' }
         default: { $ref: '#/components/responses/Failure' }
   /audio/{id}:
     parameters:
@@ -714,8 +729,8 @@ components:
       type: object
       description: >-
         `inputs` and `results` are opaque: at most 1 MiB of JSON each, nested at most 64 deep, with
-        key order not preserved. The server reads only `inputs.segments[].audioId`, the `Uuid` of a
-        voice clip.
+        key order not preserved. The server reads only each `audioId` in `inputs`, at any depth: the
+        `Uuid` of a voice clip.
       required: [id, jobId, kind, title, inputs, results, unitsAtSave, createdAt, updatedAt, deletedAt]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
@@ -889,6 +904,13 @@ components:
       required: [type]
       properties:
         type: { type: string, enum: [pull] }
+    AudioList:
+      type: object
+      required: [ids]
+      properties:
+        ids:
+          type: array
+          items: { $ref: '#/components/schemas/Uuid' }
     Health:
       type: object
       required: [status]

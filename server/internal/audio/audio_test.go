@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"storypole/server/api"
 	"storypole/server/internal/audio"
 	"storypole/server/internal/testkit"
 )
@@ -31,6 +32,24 @@ func TestClipDownloadsIntactOnAnotherDevice(t *testing.T) {
 		assert.Equal(t, contentType, download.Header.Get("Content-Type"))
 		assert.Equal(t, content, download.Body)
 	}
+}
+
+func TestListOfANewAccountIsEmpty(t *testing.T) {
+	client := testkit.StartServer(t).SignUp(t)
+
+	assert.JSONEq(t, `{"ids":[]}`, string(client.Get("/audio").Body))
+}
+
+func TestListOmitsAClipThatLostItsRowOrItsFile(t *testing.T) {
+	server := testkit.StartServer(t)
+	client := server.SignUp(t)
+	intactIDs := []string{uploadNewClip(client), uploadNewClip(client), uploadNewClip(client)}
+	require.NoError(t, server.App.DB.Delete(&audio.Clip{UserID: client.User.ID, ID: uploadNewClip(client)}).Error)
+	require.NoError(t, os.Remove(filepath.Join(server.Settings.AudioDirectory, client.User.ID, uploadNewClip(client))))
+
+	list := testkit.Decode[api.AudioList](client.Get("/audio"))
+
+	assert.ElementsMatch(t, intactIDs, list.Ids)
 }
 
 func TestRefusedUploadKeepsTheStoredClipAndLeavesNoFile(t *testing.T) {

@@ -10,6 +10,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -57,6 +58,26 @@ func NewStore(db *gorm.DB, directory string, now func() time.Time) (*Store, erro
 	return store, nil
 }
 
+// ListClipIDs returns the ids of the user's clips that have both a row and a file. A restore of only
+// the database or only the directory leaves clips that lack one, and devices upload those again.
+func (s *Store) ListClipIDs(ctx context.Context, userID string) ([]string, error) {
+	var rowIDs []string
+	if err := s.db.WithContext(ctx).Model(&Clip{}).Where("user_id = ?", userID).Order("id").Pluck("id", &rowIDs).Error; err != nil {
+		return nil, fmt.Errorf("list clips: %w", err)
+	}
+	files, err := os.ReadDir(s.getUserDirectory(userID))
+	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return nil, fmt.Errorf("list clip files: %w", err)
+	}
+	clipIDs := make([]string, 0, len(files))
+	for _, file := range files {
+		if _, hasRow := slices.BinarySearch(rowIDs, file.Name()); hasRow {
+			clipIDs = append(clipIDs, file.Name())
+		}
+	}
+	return clipIDs, nil
+}
+
 // OpenClip returns a clip of the user and its content, which the caller closes.
 func (s *Store) OpenClip(ctx context.Context, userID, clipID string) (Clip, io.ReadCloser, error) {
 	if err := validateClipID(clipID); err != nil {
@@ -82,14 +103,18 @@ func (s *Store) OpenClip(ctx context.Context, userID, clipID string) (Clip, io.R
 
 // DeleteUserFiles removes every clip file of the user. The caller holds the user's row lock.
 func (s *Store) DeleteUserFiles(userID string) error {
-	if err := os.RemoveAll(filepath.Join(s.directory, userID)); err != nil {
+	if err := os.RemoveAll(s.getUserDirectory(userID)); err != nil {
 		return fmt.Errorf("delete clip files: %w", err)
 	}
 	return nil
 }
 
+func (s *Store) getUserDirectory(userID string) string {
+	return filepath.Join(s.directory, userID)
+}
+
 func (s *Store) getClipPath(clip Clip) string {
-	return filepath.Join(s.directory, clip.UserID, clip.ID)
+	return filepath.Join(s.getUserDirectory(clip.UserID), clip.ID)
 }
 
 // getUploadDirectory is on the clips' file system, so that moving a finished upload is atomic.

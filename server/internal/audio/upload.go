@@ -8,7 +8,6 @@ import (
 	"io"
 	"io/fs"
 	"os"
-	"path/filepath"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -105,12 +104,11 @@ func checkQuota(tx *gorm.DB, clip Clip) error {
 }
 
 func (s *Store) moveUpload(uploadPath string, clip Clip) error {
-	clipPath := s.getClipPath(clip)
-	userDirectory := filepath.Dir(clipPath)
+	userDirectory := s.getUserDirectory(clip.UserID)
 	if err := os.MkdirAll(userDirectory, directoryMode); err != nil {
 		return fmt.Errorf("create clip directory: %w", err)
 	}
-	if err := os.Rename(uploadPath, clipPath); err != nil {
+	if err := os.Rename(uploadPath, s.getClipPath(clip)); err != nil {
 		return fmt.Errorf("move upload file: %w", err)
 	}
 	return errors.Join(syncDirectory(userDirectory), syncDirectory(s.directory))

@@ -9,6 +9,12 @@ import (
 	"storypole/server/internal/audio"
 )
 
+// ListAudio handles GET /audio.
+func (h *Handlers) ListAudio(c context.Context, _ api.ListAudioRequestObject) (api.ListAudioResponseObject, error) {
+	clipIDs, err := h.Audio.ListClipIDs(getRequestContext(c), GetSession(c).UserID)
+	return api.ListAudio200JSONResponse{Ids: clipIDs}, err
+}
+
 // UploadAudio handles PUT /audio/{id}.
 func (h *Handlers) UploadAudio(c context.Context, request api.UploadAudioRequestObject) (api.UploadAudioResponseObject, error) {
 	file, err := findFilePart(request.Body)

@@ -69,6 +69,7 @@ var sendAsAnotherUserByRoute = map[string]func(*testkit.Client, owner) testkit.R
 	"GET /account":        func(c *testkit.Client, o owner) testkit.Response { return c.Get("/account?id=" + o.User.ID) },
 	"GET /entitlement":    func(c *testkit.Client, o owner) testkit.Response { return c.Get("/entitlement?userId=" + o.User.ID) },
 	"GET /sync/pull":      func(c *testkit.Client, o owner) testkit.Response { return c.Get("/sync/pull?userId=" + o.User.ID) },
+	"GET /audio":          func(c *testkit.Client, o owner) testkit.Response { return c.Get("/audio?userId=" + o.User.ID) },
 	"GET /audio/{id}":     func(c *testkit.Client, o owner) testkit.Response { return c.Get("/audio/" + o.clipID) },
 	"PUT /audio/{id}":     func(c *testkit.Client, o owner) testkit.Response { return c.UploadClip(o.clipID, testkit.NewClip(64)) },
 	"POST /billing/trial": func(c *testkit.Client, _ owner) testkit.Response { return c.Post("/billing/trial", nil) },
@@ -102,7 +103,7 @@ func TestRouteNeitherRevealsNorChangesAnotherUsersData(t *testing.T) {
 			response := sendAsAnotherUserByRoute[name](server.SignUp(t), target)
 
 			assert.True(t, response.Status < http.StatusBadRequest || response.Status == http.StatusNotFound, "status %d", response.Status)
-			for _, secret := range []string{target.User.ID, target.User.Email, target.job.GetID(), "ftyp"} {
+			for _, secret := range []string{target.User.ID, target.User.Email, target.job.GetID(), target.clipID, "ftyp"} {
 				assert.NotContains(t, string(response.Body), secret)
 			}
 			assert.Equal(t, stateBefore, target.readState())
