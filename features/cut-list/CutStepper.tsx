@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { SPACING } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
 
@@ -19,6 +20,7 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
   const index = steps.findIndex(({ id }) => id === selectedId);
   const step = steps[index];
   const nextStep = steps[index + 1];
+  useAnnouncement(step && `Cut ${step.number}: ${step.distance}. ${step.instruction}`);
   if (!step) {
     return nextStep ? (
       <Button label="Start cutting" icon="play" variant="tinted" onPress={() => select(nextStep.id)} />
@@ -33,7 +35,7 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
           isDisabled={index === 0}
           onPress={() => select(steps[index - 1]?.id)}
         />
-        <View aria-live="polite" style={SCREEN_STYLES.fill}>
+        <View style={SCREEN_STYLES.fill}>
           <Text variant="label" tone="muted">{`Cut ${step.number}`}</Text>
           <Text variant="title">{step.distance}</Text>
         </View>

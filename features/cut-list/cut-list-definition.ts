@@ -104,7 +104,11 @@ export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue,
   describeError: (error, inputs, units) => {
     if (error.code === 'part_too_large') return describeOversizePart(error, inputs, units);
     if (error.code === 'layout_pending') {
-      return { title: `Laying out ${countPieces(inputs.parts)} parts…`, message: 'You can keep typing.' };
+      return {
+        caption: 'Working',
+        title: `Laying out ${countPieces(inputs.parts)} parts…`,
+        message: 'You can keep typing.',
+      };
     }
     if (error.code === 'no_parts') return { title: 'No parts yet', message: 'Add a part, or import a list.' };
     if (error.code === 'out_of_range' && parsePartId(error.field) === undefined) {

@@ -7,6 +7,7 @@ import { useIsKeypadOpen } from '@/components/keypad/keypad-store';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { useUnits } from '@/features/preferences/use-units';
@@ -22,11 +23,12 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
   const { inputs, setInputs, value, isReadOnly } = props;
   const styles = useStyles();
   const units = useUnits();
+  const isTextLarge = useIsTextLarge();
   // The options come and go with the result, which would move the field being typed in.
   const isKeypadOpen = useIsKeypadOpen();
   if (isReadOnly || isKeypadOpen || !value || value.neighbours.length === 0) return null;
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, !isTextLarge && styles.row]}>
       {value.neighbours.map(({ boardCount, gapMm }) => {
         const isFewer = boardCount < value.boardCount;
         const boards = formatCount(boardCount, 'board');
@@ -39,7 +41,7 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
               playSelectionHaptic();
               setInputs(setBoardCount(inputs, boardCount));
             }}
-            style={styles.option}
+            style={[styles.option, !isTextLarge && styles.rowOption]}
           >
             <Icon name={isFewer ? 'remove-circle-outline' : 'add-circle-outline'} size={24} tone="accent" />
             <View style={styles.text}>
@@ -56,9 +58,10 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  options: { flexDirection: 'row', gap: SPACING.sm },
+  options: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  rowOption: { flex: 1 },
   option: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import {
 } from '@/lib/calculators/flooring';
 import { flooringModel } from '@/lib/calculators/models/flooring';
 import { createMarksTable } from '@/lib/reports/marks-table';
-import type { Report } from '@/lib/reports/report';
+import type { LabelledValue, Report } from '@/lib/reports/report';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -42,10 +42,10 @@ function describeWarning(warning: FlooringWarning, floor: FlooringValue, units: 
 
 export function buildFlooringReport(solution: FlooringSolution, units: UnitPreferences): Report {
   const { inputs, value: floor } = solution;
-  const createRowStat = (position: string, widthMm: number): Report['stats'][number] => ({
-    label: `${position} ${isRowRipped(inputs, widthMm) ? 'rip' : 'row'}`,
-    value: (isRowRipped(inputs, widthMm) ? formatLengthValue : formatLengthInput)(widthMm, units),
-  });
+  const createRowStat = (position: string, widthMm: number): LabelledValue =>
+    isRowRipped(inputs, widthMm)
+      ? { label: `${position} rip`, value: formatLengthValue(widthMm, units) }
+      : { label: `${position} row`, value: formatLengthInput(widthMm, units) };
   return {
     caption: 'Your layout',
     headline: flooringModel.formatSummary(inputs, floor, units),

@@ -16,5 +16,5 @@ test('changing the form of the pitch keeps the rafter', async () => {
 test('warns when the notch passes a third of the rafter', async () => {
   await fireEvent.changeText(await screen.findByLabelText('Seat length'), '140');
 
-  expect(screen.getByText(/70 mm notch is over a third of the depth/)).toBeOnTheScreen();
+  expect(screen.getByText(/70 mm notch is over 63 mm, a third of the depth/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
 import { listLengthRows } from '@/lib/reports/length-rows';
 import type { Report, ReportNotice, ReportRow } from '@/lib/reports/report';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatComparedLengths } from '@/lib/units/format-limit';
 import { formatAngle, formatDecimal } from '@/lib/units/format-number';
@@ -20,8 +21,12 @@ function listCutRows(inputs: RafterInputs, rafter: RafterValue, units: UnitPrefe
       detail: 'Off square: ridge, heel and tail',
     },
     { id: 'seatCut', cells: ['Seat cut', formatAngle(rafter.seatCutDegrees)], detail: 'Off square' },
-    ...listLengthRows({ ...rafter, seatLengthMm: inputs.seatLengthMm }, units, [
-      ['seatLengthMm', 'Seat', 'The level cut that bears on the plate'],
+    {
+      id: 'seatLengthMm',
+      cells: ['Seat', formatEnteredLength(inputs.seatLengthMm, units)],
+      detail: 'The level cut that bears on the plate',
+    },
+    ...listLengthRows(rafter, units, [
       ['heelHeightMm', 'Heel', 'The plumb cut against the plate'],
       ['heightAbovePlateMm', 'Above the plate', 'Plumb, from the seat to the top edge'],
       ['notchDepthMm', 'Notch depth', 'Square to the rafter’s edge'],

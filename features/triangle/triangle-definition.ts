@@ -4,12 +4,13 @@ import type { TriangleError } from '@/lib/calculators/triangle';
 import type { LabelledValue } from '@/lib/reports/report';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength } from '@/lib/units/format-length';
+import { formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { drawSquare } from './draw-square';
 import { drawTriangle } from './draw-triangle';
 import { buildSquareReport } from './square-report';
-import { formatTriangleValue, SQUARE_LABELS, TRIANGLE_LABELS } from './triangle-labels';
+import { SQUARE_LABELS, TRIANGLE_LABELS } from './triangle-labels';
 import { TRIANGLE_PRESETS } from './triangle-presets';
 import { buildTriangleReport } from './triangle-report';
 
@@ -31,7 +32,7 @@ function listTriangleInputs(inputs: TriangleInputs, units: UnitPreferences): Lab
   if (inputs.mode === 'solve') {
     return inputs.given.map(({ name, value }) => ({
       label: TRIANGLE_LABELS[name],
-      value: formatTriangleValue(name, value, units),
+      value: name === 'angleDegrees' ? `${formatDecimal(value, 2)}°` : formatEnteredLength(value, units),
     }));
   }
   return (['sideAMm', 'sideBMm', 'measuredDiagonalMm'] as const).flatMap((key) => {

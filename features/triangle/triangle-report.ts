@@ -1,10 +1,11 @@
 import type { TriangleSolveInputs } from '@/lib/calculators/models/triangle';
 import type { RightTriangle, TriangleField } from '@/lib/calculators/triangle';
 import type { Report } from '@/lib/reports/report';
+import { formatLength } from '@/lib/units/format-length';
 import { formatAngle, formatDecimal, formatPercent } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
-import { formatTriangleValue, TRIANGLE_LABELS } from './triangle-labels';
+import { TRIANGLE_LABELS } from './triangle-labels';
 
 /** The first of these that was not typed is the headline. */
 const FIELDS_BY_PRIORITY: readonly TriangleField[] = ['diagonalMm', 'riseMm', 'runMm', 'angleDegrees'];
@@ -23,7 +24,8 @@ export function buildTriangleReport(
   const [headlineField = 'diagonalMm', statField = 'angleDegrees'] = FIELDS_BY_PRIORITY.filter(
     (field) => !givenNames.includes(field),
   );
-  const formatField = (field: TriangleField): string => formatTriangleValue(field, triangle[field], units);
+  const formatField = (field: TriangleField): string =>
+    field === 'angleDegrees' ? formatAngle(triangle[field]) : formatLength(triangle[field], units);
   return {
     caption: `From ${givenNames.map((name) => TRIANGLE_LABELS[name].toLowerCase()).join(' and ')}`,
     headline: `${TRIANGLE_LABELS[headlineField]} ${formatField(headlineField)}`,

@@ -11,7 +11,7 @@ import {
   type TooManyItemsError,
 } from './validation';
 
-export const MAX_WASTE_PERCENT = 100;
+const MAX_WASTE_PERCENT = 100;
 
 const MM3_PER_M3 = 1e9;
 

@@ -7,16 +7,15 @@ import { ListCard } from '@/components/ListCard';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { createListEditor } from '@/features/calculator/fields/create-list-editor';
 import { FormContext } from '@/features/calculator/fields/form-context';
+import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
 import type { CutListPart } from '@/lib/calculators/cut-list';
 
 import { getPartId, parsePartId } from '../cut-list-ids';
 import { getPartName } from '../cut-list-names';
 import type { CutListPartProps } from '../cut-list-part-props';
-import { ImportSheet } from '../import/ImportSheet';
 import { PartEditor } from './PartEditor';
 import { PartRow } from './PartRow';
-
-const PAGE_SIZE = 40;
+import { ImportSheet } from '../import/ImportSheet';
 
 /** The list of parts. The selected part, and one with an error, open in place for editing. */
 export function PartsForm({
@@ -28,7 +27,7 @@ export function PartsForm({
 }: CutListPartProps): ReactElement {
   const focusField = useKeypad((state) => state.focusField);
   const closeKeypad = useKeypad((state) => state.closeKeypad);
-  const [listedCount, setListedCount] = useState(PAGE_SIZE);
+  const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
   const [isImporting, setIsImporting] = useState(false);
   const invalidIndex = parsePartId(use(FormContext).error?.field);
   const openIndexes = isReadOnly ? [] : [parsePartId(selectedId), invalidIndex];
@@ -84,13 +83,7 @@ export function PartsForm({
   return (
     <>
       {rows.length > 0 && <ListCard>{rows}</ListCard>}
-      {parts.length > listedCount && (
-        <Button
-          label={`Show more (${parts.length - listedCount} left)`}
-          variant="secondary"
-          onPress={() => setListedCount(listedCount + PAGE_SIZE)}
-        />
-      )}
+      <ShowMoreButton itemCount={parts.length} listedCount={listedCount} onChange={setListedCount} />
       <AddItemButton label="Add a part" onPress={() => editPart(parts.length)} />
       {!isReadOnly && (
         <Button

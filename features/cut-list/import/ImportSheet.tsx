@@ -13,8 +13,8 @@ import { MAX_TABLE_BYTE_COUNT, parsePartsTable } from '@/lib/calculators/cut-lis
 import { createFailure, type Result } from '@/lib/result';
 import { formatCount } from '@/lib/units/format-number';
 
-import { PartRow } from '../form/PartRow';
 import { describeImportError } from './describe-import-error';
+import { PartRow } from '../form/PartRow';
 
 const MAX_PREVIEW_ROW_COUNT = 50;
 

@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useAccount } from '@/features/session/use-account';
-import { checkInput, type CutListValue, type SearchProgress } from '@/lib/calculators/cut-list';
+import {
+  checkInput,
+  type CutListInput,
+  type CutListValue,
+  type SearchProgress,
+} from '@/lib/calculators/cut-list';
 
 import type { CutListPartProps } from '../cut-list-part-props';
 import { findLayouts } from './find-layouts';
@@ -35,26 +40,35 @@ export function useLayoutSearch(props: CutListPartProps): LayoutSearch {
   const userId = useAccount().user.id;
   const [progress, setProgress] = useState<SearchProgress>();
   const [found, setFound] = useState<KeyedLayout>();
-  const [lastRequest, setLastRequest] = useState<LongerSearch>();
+  const [request, setRequest] = useState<LongerSearch>();
   const problemKey = useMemo(
     () => (isReadOnly || checkInput(inputs) ? undefined : getProblemKey(inputs)),
     [inputs, isReadOnly],
   );
-  if (lastRequest && lastRequest.problemKey !== problemKey) setLastRequest(undefined);
+  if (request && request.problemKey !== problemKey) setRequest(undefined);
 
   // A layout effect, so that first-fit is never painted over a better layout of the same problem.
   useLayoutEffect(() => {
     if (found && found.problemKey === problemKey) replaceSolution({ inputs, value: found.layout });
   }, [found, problemKey, inputs, replaceSolution]);
 
-  const search = useEffectEvent(
-    async (key: string, request: LongerSearch | undefined, signal: AbortSignal) => {
-      const onLayout = (layout: CutListValue): void => setFound({ problemKey: key, layout });
+  // Any inputs of the current problem will do, so a change of `inputs` alone restarts nothing.
+  const getInputs = useEffectEvent(() => inputs);
+
+  useEffect(() => {
+    if (problemKey === undefined) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onLayout = (layout: CutListValue): void => setFound({ problemKey, layout });
+
+    async function runSearch(searchInputs: CutListInput): Promise<void> {
       // The stored layout only saves a search, so a storage failure is a miss.
-      const storedLayout = request ? undefined : await readLayout(userId, inputs).catch(() => undefined);
+      const storedLayout = request
+        ? undefined
+        : await readLayout(userId, searchInputs).catch(() => undefined);
       if (signal.aborted) return;
       if (storedLayout) return onLayout(storedLayout);
-      const layout = await findLayouts(inputs, {
+      const layout = await findLayouts(searchInputs, {
         timeBudgetMs: request ? LONGER_SEARCH_BUDGET_MS : FIRST_SEARCH_BUDGET_MS,
         seed: request?.seed,
         initialLayout: request?.layout,
@@ -64,23 +78,19 @@ export function useLayoutSearch(props: CutListPartProps): LayoutSearch {
       });
       if (layout === undefined) return;
       setProgress(undefined);
-      await writeLayout(userId, inputs, layout).catch(() => undefined);
-    },
-  );
+      await writeLayout(userId, searchInputs, layout).catch(() => undefined);
+    }
 
-  useEffect(() => {
-    if (problemKey === undefined) return;
-    const controller = new AbortController();
-    void search(problemKey, lastRequest, controller.signal);
+    void runSearch(getInputs());
     return () => {
       controller.abort();
       setProgress(undefined);
     };
-  }, [problemKey, lastRequest]);
+  }, [problemKey, request, userId]);
 
   function searchLonger(): void {
     if (!value || problemKey === undefined) return;
-    setLastRequest({ problemKey, layout: value, seed: (lastRequest?.seed ?? 1) + 1 });
+    setRequest({ problemKey, layout: value, seed: (request?.seed ?? 1) + 1 });
   }
 
   return { progress, searchLonger };

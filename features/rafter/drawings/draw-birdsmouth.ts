@@ -1,7 +1,7 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
 import type { Dimension, Drawing } from '@/lib/diagram/drawing';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { createRafterGeometry, PLATE_CORNER } from './rafter-geometry';
@@ -26,7 +26,7 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
       from: PLATE_CORNER,
       to: seatEnd,
       side: 'below',
-      text: `Seat ${format(seatLengthMm)}`,
+      text: `Seat ${formatLengthInput(seatLengthMm, units)}`,
     },
     {
       id: 'heelHeightMm',
@@ -64,7 +64,11 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
       },
     ],
     callouts: [
-      { id: 'rafterDepthMm', at: getTopPoint(endX / 2), text: `Depth ${format(rafterDepthMm)}` },
+      {
+        id: 'rafterDepthMm',
+        at: getTopPoint(endX / 2),
+        text: `Depth ${formatLengthInput(rafterDepthMm, units)}`,
+      },
       { id: 'notchDepthMm', at: PLATE_CORNER, text: `Notch ${format(rafter.notchDepthMm)} deep` },
     ],
   };

@@ -1,7 +1,7 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
 import type { Drawing, Shape } from '@/lib/diagram/drawing';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 /** More jacks than this would be drawn as a solid block. */
@@ -51,7 +51,7 @@ export function drawHip(inputs: RafterInputs, rafter: RafterValue, units: UnitPr
       {
         id: 'rafterSpacingMm',
         at: { x: firstJackTop.x, y: 0 },
-        text: `${format(inputs.rafterSpacingMm)} centres`,
+        text: `${formatLengthInput(inputs.rafterSpacingMm, { ...units, isInchesOnly: true })} centres`,
       },
     ],
   };

@@ -1,7 +1,7 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
 import type { Drawing, Shape } from '@/lib/diagram/drawing';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -64,7 +64,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
         from: { x: 0, y: -wallHeight },
         to: { x: spanMm, y: -wallHeight },
         side: 'below',
-        text: format(spanMm),
+        text: formatLengthInput(spanMm, units),
       },
       {
         id: 'riseMm',
@@ -84,9 +84,9 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
       },
     ],
     callouts: [
-      { id: 'overhangMm', at: tail, text: `Overhang ${format(overhangMm)}` },
+      { id: 'overhangMm', at: tail, text: `Overhang ${formatLengthInput(overhangMm, units)}` },
       { id: 'tailLengthMm', at: tail, text: `Tail ${format(rafter.tailLengthMm)}` },
-      { id: 'ridgeThicknessMm', at: peak, text: `Ridge ${format(ridgeThicknessMm)}` },
+      { id: 'ridgeThicknessMm', at: peak, text: `Ridge ${formatLengthInput(ridgeThicknessMm, units)}` },
       { id: 'rafterLengthMm', at: heel, text: `${format(rafter.rafterLengthMm)} from the ridge` },
     ],
   };

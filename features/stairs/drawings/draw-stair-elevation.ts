@@ -3,7 +3,7 @@ import type { StairsInputs, StairsValue } from '@/lib/calculators/stairs';
 import type { AngleMark, Callout, Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { addScaled } from '@/lib/diagram/geometry';
 import { getMarkId } from '@/lib/reports/marks-table';
-import { formatLength, formatLengthValue } from '@/lib/units/format-length';
+import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -80,14 +80,14 @@ function listDimensions(inputs: StairsInputs, stairs: StairsValue, units: UnitPr
       from: { x: rightX, y: 0 },
       to: { x: rightX, y: totalRiseMm },
       side: 'right',
-      text: formatLengthValue(totalRiseMm, units),
+      text: formatLengthInput(totalRiseMm, units),
     },
     {
       id: 'availableRunMm',
       from: { x: 0, y: firstTreadY - inputs.treadThicknessMm },
       to: { x: availableRunMm, y: totalRiseMm },
       side: 'below',
-      text: formatLengthValue(availableRunMm, units),
+      text: formatLengthInput(availableRunMm, units),
     },
     {
       id: 'stringerLengthMm',

@@ -1,10 +1,12 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { use, useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { showUndo } from '@/components/flash';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { SwitchRow } from '@/components/SwitchRow';
+import { FormContext } from '@/features/calculator/fields/form-context';
+import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
 import type { TimberPiece } from '@/lib/calculators/timber-order';
 
 import { getPieceName } from '../timber-names';
@@ -14,6 +16,8 @@ import type { TimberPartProps } from './timber-part-props';
 /** The lengths to cut. A blank row always follows the last, so the keypad's Next runs on into it. */
 export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: TimberPartProps): ReactElement {
   const [hasNameFields, setHasNameFields] = useState(false);
+  const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
+  const invalidField = use(FormContext).error?.field;
   const focusField = useKeypad((state) => state.focusField);
 
   // The callbacks are stable, so that a keystroke renders only its own row.
@@ -26,7 +30,11 @@ export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: Timber
     [setInputs],
   );
   const changePiece = useCallback(
-    (index: number, piece: TimberPiece) => splicePieces(index, 1, piece),
+    (index: number, piece: TimberPiece) => {
+      // A new piece, or one that was listed for its error, stays listed.
+      setListedCount((count) => Math.max(count, index + 1));
+      splicePieces(index, 1, piece);
+    },
     [splicePieces],
   );
   const removePiece = useCallback(
@@ -43,20 +51,26 @@ export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: Timber
     focusField('pieces.0.lengthMm');
   }
 
-  const rows = isReadOnly ? pieces : [...pieces, undefined];
+  const rows = isReadOnly || pieces.length > listedCount ? pieces : [...pieces, undefined];
+  const isListed = (index: number): boolean =>
+    index < listedCount || index === pieces.length || Boolean(invalidField?.startsWith(`pieces.${index}.`));
   return (
     <>
       <Card>
-        {rows.map((piece, index) => (
-          <PieceRow
-            key={index}
-            index={index}
-            piece={piece}
-            hasNameField={hasNameFields}
-            onChange={changePiece}
-            onRemove={removePiece}
-          />
-        ))}
+        {rows.map(
+          (piece, index) =>
+            isListed(index) && (
+              <PieceRow
+                key={index}
+                index={index}
+                piece={piece}
+                hasNameField={hasNameFields}
+                onChange={changePiece}
+                onRemove={removePiece}
+              />
+            ),
+        )}
+        <ShowMoreButton itemCount={pieces.length} listedCount={listedCount} onChange={setListedCount} />
         {!isReadOnly && pieces.length > 0 && (
           <SwitchRow label="Name the pieces" isOn={hasNameFields} onChange={setHasNameFields} />
         )}
