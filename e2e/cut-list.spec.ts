@@ -49,3 +49,14 @@ test('a CSV file is previewed, then imported', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: /Étagère.*864 × 300.5/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Parts: 3' })).toBeVisible();
 });
+
+test('a list of 2,000 pieces is laid out again after an edit', async ({ page, openApp }) => {
+  await openApp({ url: CUT_LIST_URL });
+  await page.getByRole('button', { name: /Rail.*860 × 100/ }).click();
+  await fillFields(page, { 'Part D quantity': '1984' });
+  await expect(page.getByRole('button', { name: 'Parts: 2000' })).toBeVisible();
+
+  await fillFields(page, { 'Part D quantity': '1983' });
+
+  await expect(page.getByRole('button', { name: 'Parts: 1999' })).toBeVisible();
+});
