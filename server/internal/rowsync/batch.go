@@ -25,21 +25,21 @@ type batch struct {
 	rows map[rowKey]row
 	// newVersions holds the version of each row to write.
 	newVersions map[rowKey]int64
-	// isUnapplied holds the ids of the mutations that neither an earlier push nor this one has applied.
-	isUnapplied map[string]bool
+	// isApplied holds the ids of the push's mutations that an earlier push or this one has applied.
+	isApplied map[string]bool
 }
 
 func (b *batch) applyMutation(change mutation) {
 	key := rowKey{change.table, change.payload.getText("id")}
 	stored, isStored := b.rows[key]
-	if !b.isUnapplied[change.id] {
+	if b.isApplied[change.id] {
 		// The device never saw the first response. A new version makes it pull the merged row.
 		if isStored {
 			b.writeRow(key, stored)
 		}
 		return
 	}
-	delete(b.isUnapplied, change.id)
+	b.isApplied[change.id] = true
 
 	// A device whose clock runs ahead must not win every later conflict.
 	change.payload["updatedAt"] = min(change.payload.getText("updatedAt"), wire.FormatTimestamp(b.now))

@@ -78,7 +78,7 @@ func parseMutations(encodedMutations []api.Mutation) (valid []mutation, results 
 
 // applyMutations returns the new head version. tx holds the user's row lock.
 func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, mutations []mutation) (int64, error) {
-	isUnapplied, err := logMutations(tx, userID, mutations)
+	isApplied, err := logMutations(tx, userID, mutations)
 	if err != nil {
 		return 0, err
 	}
@@ -88,7 +88,7 @@ func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, 
 	}
 
 	changes := &batch{
-		now: s.Now(), headVersion: headVersion, rows: rows, newVersions: map[rowKey]int64{}, isUnapplied: isUnapplied,
+		now: s.Now(), headVersion: headVersion, rows: rows, newVersions: make(map[rowKey]int64, len(mutations)), isApplied: isApplied,
 	}
 	for _, change := range mutations {
 		changes.applyMutation(change)

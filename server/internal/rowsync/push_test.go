@@ -165,3 +165,16 @@ func TestPushWithAnUnknownHeadVersionAppliesNothing(t *testing.T) {
 	response.RequireError(http.StatusConflict, "unknown_sync_version")
 	assert.Empty(t, client.PullAll())
 }
+
+func TestFirstAndLastDatesOfTheContractRoundTrip(t *testing.T) {
+	client := testkit.StartServer(t).SignUp(t)
+	const first, last = "0001-01-01T00:00:00.000Z", "9999-12-31T23:59:59.999Z"
+	entries := []testkit.Row{
+		testkit.NewTimeEntry().With(object{"date": "0001-01-01", "startAt": first, "endAt": first}),
+		testkit.NewTimeEntry().With(object{"date": "9999-12-31", "startAt": last, "endAt": last}),
+	}
+
+	client.InsertRows(entries...)
+
+	assert.Equal(t, entries, client.PullAll())
+}

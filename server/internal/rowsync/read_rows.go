@@ -3,7 +3,6 @@ package rowsync
 import (
 	"fmt"
 	"strings"
-	"time"
 
 	"gorm.io/gorm"
 )
@@ -63,25 +62,11 @@ func readRows(tx *gorm.DB, userID string, source *table, ids []string) ([]row, e
 		}
 		stored := make(row, len(columns))
 		for index, field := range source.fields {
-			if stored[field.name], err = convertSQLValue(values[index], field.valueType); err != nil {
+			if stored[field.name], err = field.valueType.convertFromSQL(values[index]); err != nil {
 				return nil, err
 			}
 		}
 		rows = append(rows, stored)
 	}
 	return rows, result.Err()
-}
-
-// convertSQLValue returns a column's value as it would be decoded from the wire format.
-func convertSQLValue(value any, columnType valueType) (any, error) {
-	switch value := value.(type) {
-	case time.Time:
-		return value.UTC().Format(columnType.timeLayout), nil
-	case int64:
-		return float64(value), nil
-	case []byte:
-		return decodeObject(value)
-	default:
-		return value, nil
-	}
 }

@@ -3,12 +3,18 @@ package rowsync
 import (
 	"fmt"
 
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
 	"storypole/server/api"
 	"storypole/server/internal/apperror"
 )
+
+const logMutationsSQL = `
+	WITH pushed AS (SELECT unnest(?::text[])::uuid AS mutation_id), inserted AS (
+		INSERT INTO applied_mutations (user_id, mutation_id) SELECT ?, mutation_id FROM pushed
+		ON CONFLICT DO NOTHING RETURNING mutation_id
+	)
+	SELECT mutation_id FROM pushed EXCEPT SELECT mutation_id FROM inserted`
 
 // readHeadVersion returns the user's head version, after checking that lastHeadVersion was once one.
 func readHeadVersion(tx *gorm.DB, userID string, lastHeadVersion int64) (int64, error) {
@@ -35,24 +41,21 @@ func readHeadVersion(tx *gorm.DB, userID string, lastHeadVersion int64) (int64, 
 	}
 }
 
-// logMutations records the mutations as applied, and returns the set of those that were not yet.
+// logMutations records the mutations as applied, and returns the set of those that already were.
 func logMutations(tx *gorm.DB, userID string, mutations []mutation) (map[string]bool, error) {
 	mutationIDs := make([]string, len(mutations))
 	for index, change := range mutations {
 		mutationIDs[index] = change.id
 	}
-	var newIDs []string
-	err := tx.Raw(`
-		INSERT INTO applied_mutations (user_id, mutation_id) SELECT ?, unnest(?::text[])::uuid
-		ON CONFLICT DO NOTHING RETURNING mutation_id`, userID, newSQLArray(mutationIDs)).Find(&newIDs).Error
-	if err != nil {
+	var replayedIDs []string
+	if err := tx.Raw(logMutationsSQL, newSQLArray(mutationIDs), userID).Find(&replayedIDs).Error; err != nil {
 		return nil, fmt.Errorf("log mutations: %w", err)
 	}
-	isUnapplied := make(map[string]bool, len(newIDs))
-	for _, id := range newIDs {
-		isUnapplied[id] = true
+	isApplied := make(map[string]bool, len(mutations))
+	for _, id := range replayedIDs {
+		isApplied[id] = true
 	}
-	return isUnapplied, nil
+	return isApplied, nil
 }
 
 func writeHeadVersion(tx *gorm.DB, userID string, headVersion int64) error {
@@ -63,10 +66,4 @@ func writeHeadVersion(tx *gorm.DB, userID string, headVersion int64) error {
 		return fmt.Errorf("write head version: %w", err)
 	}
 	return nil
-}
-
-// newSQLArray makes one parameter of elements. GORM would expand a slice to one parameter each.
-func newSQLArray[T any](elements []T) pgtype.Array[T] {
-	length := int32(len(elements)) //nolint:gosec // A push has at most 500 mutations.
-	return pgtype.Array[T]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: length, LowerBound: 1}}, Valid: true}
 }
