@@ -12,6 +12,7 @@ export async function removeAccountData(services: Services, userId: string): Pro
   await services.secrets.delete(getTokenKey(userId));
   await deleteLocalDatabase(services.databases, userId);
   await services.openClipStore(userId).deleteAll();
+  await services.documents.deleteSharedFile();
   await AsyncStorage.removeItem(REMOVING_USER_ID_KEY);
 }
 
