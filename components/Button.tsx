@@ -7,7 +7,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { applyOpacity, useTheme, type Theme } from './theme';
 import { Touchable } from './Touchable';
-import { useIsTextLarge } from './use-is-text-large';
 
 type Variant = 'primary' | 'secondary' | 'tinted' | 'plain' | 'danger' | 'onGradient';
 
@@ -59,9 +58,7 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { fill, content, border = 'transparent' } = getButtonColors(variant, useTheme());
-  // Large text needs the icon's width.
-  const optionalIcon = useIsTextLarge() ? undefined : icon;
-  const iconName = isLocked ? 'lock-closed' : optionalIcon;
+  const iconName = isLocked ? 'lock-closed' : icon;
   return (
     <Touchable
       aria-label={accessibilityLabel}

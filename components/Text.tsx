@@ -2,6 +2,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
+import { joinFractions } from '@/lib/units/join-fractions';
 
 import { useToneColor, type Tone } from './tone';
 
@@ -38,14 +39,23 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone = 'default', align, style, ...props }: Props): ReactElement {
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  align,
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
   const color = useToneColor(tone);
   return (
     <NativeText
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
       style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
-    />
+    >
+      {typeof children === 'string' ? joinFractions(children) : children}
+    </NativeText>
   );
 }
 

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Keyboard, type View } from 'react-native';
+import { Keyboard, type HostInstance, type View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { EditKey } from '@/lib/keypad/apply-key';
@@ -20,7 +20,7 @@ export interface KeypadState {
   /** The keypad was put away, rather than left for another kind of input. */
   wasClosed: boolean;
   /** The system-keyboard field that the keypad was left for. */
-  keyboardFieldView: View | undefined;
+  keyboardFieldView: HostInstance | undefined;
   targets: ReadonlyMap<string, KeypadTarget>;
   /** Returns the function that unregisters the target. */
   registerTarget: (fieldId: string, target: KeypadTarget) => () => void;
@@ -29,7 +29,7 @@ export interface KeypadState {
   pressKey: (key: EditKey) => void;
   focusNextField: () => void;
   /** Hides the keypad without touching the focus, which the input in `keyboardFieldView` has taken. */
-  releaseField: (keyboardFieldView: View | undefined) => void;
+  releaseField: (keyboardFieldView: HostInstance | undefined) => void;
   closeKeypad: () => void;
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type HostInstance } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { KeyboardScrollView } from '@/components/KeyboardScrollView';
@@ -33,7 +33,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
   const keyboardFieldView = useKeypad((state) => state.keyboardFieldView);
   const lastViewRef = useRef<View>(undefined);
 
-  function scrollToField(view: View | undefined, topRegionHeight: number): void {
+  function scrollToField(view: HostInstance | undefined, topRegionHeight: number): void {
     if (!headerRef.current) return;
     view?.measureLayout(headerRef.current, (_x, y) => {
       const offset = y < topRegionHeight ? 0 : y - FIELD_SCROLL_MARGIN;

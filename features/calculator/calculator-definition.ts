@@ -11,6 +11,8 @@ export interface Solution<Inputs, Value> {
 }
 
 export interface ErrorText {
+  /** Replaces "No result" above the title. */
+  caption?: string;
   /** Stands in for the headline, such as "Boards don't fit". */
   title: string;
   /** How to fix it. It also appears under the error's field. */

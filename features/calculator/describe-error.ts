@@ -1,7 +1,7 @@
 import { MAX_ITEM_COUNT, MAX_LENGTH_MM } from '@/constants/limits';
 import type { CalculationError } from '@/lib/calculators/calculator-model';
 import type { OutOfRangeError } from '@/lib/calculators/validation';
-import { formatLength } from '@/lib/units/format-length';
+import { formatMaximumLength, formatMinimumLength } from '@/lib/units/format-limit';
 import { formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -13,11 +13,11 @@ function describeRange({ field, minimum, maximum }: OutOfRangeError, units: Unit
   if (!/Mm(\.\d+)?$/.test(field)) {
     return `Use a number between ${formatDecimal(minimum, 1)} and ${formatDecimal(maximum, 1)}.`;
   }
-  const formatBound = (lengthMm: number): string => formatLength(lengthMm, { ...units, precision: 'fine' });
+  const minimumText = formatMinimumLength(minimum, units);
   if (maximum < MAX_LENGTH_MM)
-    return `Use a length between ${formatBound(minimum)} and ${formatBound(maximum)}.`;
+    return `Use a length between ${minimumText} and ${formatMaximumLength(maximum, units)}.`;
   const limit = units.unitSystem === 'metric' ? '100 m' : '328′';
-  return `Use a length over ${minimum === 0 ? '0' : formatBound(minimum)} and under ${limit}.`;
+  return `Use a length over ${minimum === 0 ? '0' : minimumText} and under ${limit}.`;
 }
 
 function isRangeError(error: CalculationError): error is OutOfRangeError {

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { GradientCard } from '@/components/GradientCard';
 import { Notice } from '@/components/Notice';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { applyOpacity } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
@@ -24,27 +24,19 @@ const AVERAGE_CHARACTER_WIDTH_EM = 0.53;
 const HEADLINE_INSET = 4 * SPACING.lg;
 
 /** The largest size at which `headline` keeps to one line. */
-function getHeadlineSize(headline: string, windowWidth: number, fontScale: number): number {
-  const fittedSize =
-    (windowWidth - HEADLINE_INSET) / (headline.length * AVERAGE_CHARACTER_WIDTH_EM * fontScale);
+function getHeadlineSize(headline: string, windowWidth: number): number {
+  const fittedSize = (windowWidth - HEADLINE_INSET) / (headline.length * AVERAGE_CHARACTER_WIDTH_EM);
   return Math.max(MIN_HEADLINE_SIZE, Math.min(MAX_HEADLINE_SIZE, Math.floor(fittedSize)));
 }
 
 function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  // A length that wraps reads as two, so the headline, already large, grows less than other text.
-  const fontSize = getHeadlineSize(headline, width, Math.min(fontScale, COMPACT_FONT_SCALE));
+  const fontSize = getHeadlineSize(headline, useWindowDimensions().width);
   return (
     <>
       <Text variant="label" tone="onGradient">
         {caption}
       </Text>
-      <Text
-        variant="display"
-        tone="onGradient"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={{ fontSize, lineHeight: fontSize + 6 }}
-      >
+      <Text variant="display" tone="onGradient" style={{ fontSize, lineHeight: fontSize + 6 }}>
         {headline}
       </Text>
     </>
@@ -86,10 +78,16 @@ function SolvedCard({ report }: { report: Report }): ReactElement {
   );
 }
 
-function InvalidCard({ title, message, isFieldError, partialHeadline }: InvalidOutcome): ReactElement {
+function InvalidCard({
+  caption = 'No result',
+  title,
+  message,
+  isFieldError,
+  partialHeadline,
+}: InvalidOutcome): ReactElement {
   return (
     <GradientCard>
-      <Heading caption={partialHeadline ? 'So far' : 'No result'} headline={partialHeadline ?? title} />
+      <Heading caption={partialHeadline ? 'So far' : caption} headline={partialHeadline ?? title} />
       <Text tone="onGradient">
         {isFieldError ? 'A measurement below is missing or out of range.' : message}
       </Text>

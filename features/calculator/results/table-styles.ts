@@ -22,7 +22,7 @@ export const useTableStyles = createStylesHook(({ colors, accent }) => ({
   selectedRow: { backgroundColor: applyOpacity(accent, 0.08) },
   cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   /** The first column of a table that numbers its rows. */
-  indexCell: { width: 48 },
+  indexCell: { minWidth: 48 },
   labelCell: { flex: 1.3 },
   valueCell: { flex: 1 },
   /** The value of a label-and-value row takes only the width that it needs. */
