@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { ListToolbar } from '@/components/ListToolbar';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { SectionedList } from '@/components/SectionedList';
 import { useGate } from '@/features/entitlement/use-gate';
@@ -26,15 +27,42 @@ function describeJobs({ jobCount, latestJobNames }: ClientListItem): string {
 export function ClientsScreen(): ReactElement {
   const { isAllowed, requireAccess } = useGate();
   const createClientAction = useCreateClientAction();
-  const hasClients = useClientCount() !== 0;
+  const clientCount = useClientCount();
+  const newClientButton = {
+    label: 'New client',
+    icon: 'add',
+    isLocked: !isAllowed(createClientAction),
+    onPress() {
+      if (requireAccess(createClientAction)) router.navigate('/clients/new');
+    },
+  } as const;
+  return (
+    <Screen
+      title="Clients"
+      footer={clientCount ? <Button {...newClientButton} style={SCREEN_STYLES.fill} /> : null}
+    >
+      {clientCount === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon="people-outline"
+            title="No clients yet"
+            hint="Add a client once, then call or email them from any of their jobs."
+            action={newClientButton}
+          />
+        </ScreenScrollView>
+      ) : (
+        <ClientList />
+      )}
+    </Screen>
+  );
+}
+
+function ClientList(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const clients = useClients(searchText);
+  if (!clients.rows) return <QueryFallback query={clients} subject="your clients" />;
 
-  function openNewClient(): void {
-    if (requireAccess(createClientAction)) router.navigate('/clients/new');
-  }
-
-  const rows = clients.rows?.map((client) => (
+  const rows = clients.rows.map((client) => (
     <ListRow
       key={client.id}
       title={client.name}
@@ -43,47 +71,23 @@ export function ClientsScreen(): ReactElement {
       onPress={() => openClient(client.id)}
     />
   ));
-  const emptyState = hasClients ? (
-    <EmptyState
-      icon="search-outline"
-      title="No matching clients"
-      hint="Check the spelling, or try fewer letters."
-    />
-  ) : (
-    <EmptyState
-      icon="people-outline"
-      title="No clients yet"
-      hint="Add a client once, then call or email them from any of their jobs."
-    />
-  );
   return (
-    <Screen
-      title="Clients"
-      footer={
-        <Button
-          label="New client"
-          icon="add"
-          isLocked={!isAllowed(createClientAction)}
-          onPress={openNewClient}
-          style={SCREEN_STYLES.fill}
-        />
-      }
-    >
-      {hasClients && (
-        <ListToolbar>
-          <SearchField placeholder="Search clients" value={searchText} onChangeText={setSearchText} />
-        </ListToolbar>
-      )}
-      {rows ? (
-        <SectionedList
-          key={searchText}
-          sections={[{ key: 'clients', rows }]}
-          emptyState={emptyState}
-          onEndReached={clients.loadNextPage}
-        />
-      ) : (
-        <QueryFallback query={clients} subject="your clients" />
-      )}
-    </Screen>
+    <>
+      <ListToolbar>
+        <SearchField placeholder="Search clients" value={searchText} onChangeText={setSearchText} />
+      </ListToolbar>
+      <SectionedList
+        key={searchText}
+        sections={[{ key: 'clients', rows }]}
+        emptyState={
+          <EmptyState
+            icon="search-outline"
+            title="No matching clients"
+            hint="Check the spelling, or try fewer letters."
+          />
+        }
+        onEndReached={clients.loadNextPage}
+      />
+    </>
   );
 }

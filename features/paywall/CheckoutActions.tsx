@@ -32,7 +32,7 @@ export function CheckoutActions({ checkout, plan, prices, isTrialAvailable }: Pr
   return (
     <View style={styles.actions}>
       {notice && <Notice {...notice} />}
-      {isTrialAvailable && (
+      {isTrialAvailable && !hasUnconfirmedPurchase && (
         <>
           <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             The trial needs no card and does not renew.

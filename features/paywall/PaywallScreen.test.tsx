@@ -189,6 +189,10 @@ describe('a purchase that the server missed', () => {
     expect(await screen.findByRole('heading', { name: 'You have Pro' })).toBeOnTheScreen();
   });
 
+  test('withdraws the trial, which the purchase would waste', async () => {
+    await waitFor(() => expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull());
+  });
+
   test('is not offered again when the Paywall reopens', async () => {
     await pressButton('Close');
     await pressButton('Try Pro free');
