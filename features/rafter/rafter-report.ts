@@ -52,8 +52,8 @@ export function buildRafterReport(
     headline: `${formatLength(rafter.totalLengthMm, units)} overall`,
     stats: [
       { label: 'To heel', value: formatLengthValue(rafter.rafterLengthMm, units) },
-      { label: 'Plumb cut', value: formatAngle(rafter.plumbCutDegrees) },
-      { label: 'Seat cut', value: formatAngle(rafter.seatCutDegrees) },
+      { label: 'Plumb', value: formatAngle(rafter.plumbCutDegrees) },
+      { label: 'Seat', value: formatAngle(rafter.seatCutDegrees) },
     ],
     notices: listNotices(inputs, rafter, units),
     tables: [
