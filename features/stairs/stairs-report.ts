@@ -68,7 +68,6 @@ export function buildStairsReport(
       {
         id: CUTS_TABLE_ID,
         title: 'Cuts',
-        note: 'Tap a line to copy it and see it on the drawing.',
         listRows: () => listCutRows(inputs, stairs, units),
       },
       createMarksTable({

@@ -33,13 +33,6 @@ function readInches(text: string, index: number): Quantity | undefined {
   return inches?.unit === undefined || inches.unit === '"' ? inches : undefined;
 }
 
-/** No drawing writes `8' - 14"`, so a hyphen before a foot or more of inches is probably a subtraction. */
-function findSubtraction(text: string, feet: Quantity, inches: Quantity): Correction | undefined {
-  const hyphen = /^ ?- ?/.exec(text.slice(feet.endIndex))?.[0];
-  if (hyphen === undefined || inches.amount < INCHES_PER_FOOT) return undefined;
-  return { startIndex: feet.endIndex, endIndex: feet.endIndex + hyphen.length, replacement: ' − ' };
-}
-
 function readFeetAndInches(text: string, feet: Quantity, unitSystem: UnitSystem): Term | undefined {
   const inches = readInches(text, feet.endIndex);
   if (!inches) return undefined;
@@ -49,7 +42,7 @@ function readFeetAndInches(text: string, feet: Quantity, unitSystem: UnitSystem)
   return {
     lengthMm: (feet.amount * INCHES_PER_FOOT + inches.amount) * MM_PER_INCH,
     endIndex: inches.endIndex,
-    correction: feet.correction ?? inches.correction ?? findSubtraction(text, feet, inches),
+    correction: feet.correction ?? inches.correction,
   };
 }
 
