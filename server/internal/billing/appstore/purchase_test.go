@@ -154,6 +154,17 @@ func TestPurchaseIsRetriedWhileTheAPILagsBehindIt(t *testing.T) {
 	mock.submitTransaction(client, transaction).RequireError(http.StatusServiceUnavailable, "store_unavailable")
 }
 
+func TestUpgradeByAnotherAccountIsRetriedWhileTheAPILagsBehindIt(t *testing.T) {
+	mock := startMockAppStore(t)
+	_, transaction := mock.signUpSubscriber()
+	payer := mock.SignUp(t)
+	upgrade := mergeObjects(transaction, object{
+		"productId": "storypole.pro.yearly", "appAccountToken": payer.User.ID, "purchaseDate": time.Now().Add(time.Minute).UnixMilli(),
+	})
+
+	mock.submitTransaction(payer, upgrade).RequireError(http.StatusServiceUnavailable, "store_unavailable")
+}
+
 func TestUnreachableStoreKeepsTheTier(t *testing.T) {
 	mock := startMockAppStore(t)
 	client, transaction := mock.signUpSubscriber()

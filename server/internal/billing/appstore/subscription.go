@@ -53,12 +53,11 @@ func (s *Store) FetchSubscription(ctx context.Context, purchase billing.Purchase
 	if err := s.verifyJWS(last.SignedRenewalInfo, &renewal); err != nil {
 		return billing.Subscription{}, billing.NewUnavailableError(fmt.Errorf("verify signedRenewalInfo: %w", err))
 	}
-	subscription := buildSubscription(last.Status, current, renewal)
-	// If the API lags behind a resubscription, the app must not be told that its payment has expired.
-	if subscription.AccessEndsAt == nil && current.getPurchase().PurchasedAt.Before(purchase.PurchasedAt) {
+	// If the API lags behind a payment, its plan, expiry and account are those of the previous one.
+	if current.getPurchase().PurchasedAt.Before(purchase.PurchasedAt) {
 		return billing.Subscription{}, billing.NewUnavailableError(errors.New("the API does not list the transaction yet"))
 	}
-	return subscription, nil
+	return buildSubscription(last.Status, current, renewal), nil
 }
 
 func (s *Store) fetchLastTransaction(ctx context.Context, purchase billing.Purchase) (lastTransaction, error) {
