@@ -71,7 +71,7 @@ func (a *App) ListSweeps() []sweep.Sweep {
 		{Name: "delete_expired_magic_links", Schedule: "@hourly", Run: a.Handlers.Accounts.DeleteExpiredMagicLinks},
 		{Name: "delete_expired_sessions", Schedule: "@hourly", Run: a.Handlers.Accounts.DeleteExpiredSessions},
 		{Name: "delete_expired_rate_limits", Schedule: "@hourly", Run: a.Handlers.Limiter.DeleteExpiredCounters},
-		{Name: "refresh_lapsed_subscriptions", Schedule: "@hourly", Run: a.Handlers.Billing.RefreshLapsedSubscriptions},
+		{Name: "refresh_stale_subscriptions", Schedule: "@hourly", Run: a.Handlers.Billing.RefreshStaleSubscriptions},
 		{Name: "delete_orphan_clips", Schedule: "@daily", Run: a.Handlers.Audio.DeleteOrphanClips},
 		{Name: "delete_abandoned_uploads", Schedule: "@daily", Run: a.Handlers.Audio.DeleteAbandonedUploads},
 	}

@@ -4,10 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"storypole/server/api"
 	"storypole/server/internal/apperror"
 )
+
+// maxFetchAge bounds the access that a refund keeps if its notification is lost, as in a restore.
+const maxFetchAge = 7 * 24 * time.Hour
 
 var errNoOwner = errors.New("the purchase belongs to no account")
 
@@ -55,21 +59,23 @@ func (s *Service) ReceiveNotification(ctx context.Context, storeName api.Store, 
 	return err
 }
 
-// RefreshLapsedSubscriptions fetches the subscriptions that a lost notification or a failed
+// RefreshStaleSubscriptions fetches the subscriptions that a lost notification or a failed
 // acknowledgement may have left out of date.
-func (s *Service) RefreshLapsedSubscriptions(ctx context.Context) error {
+func (s *Service) RefreshStaleSubscriptions(ctx context.Context) error {
+	now := s.Now()
 	var subscriptions []Subscription
 	err := s.DB.WithContext(ctx).Order("fetched_at").
 		Where("status <> ?", api.EntitlementStatusExpired).
-		Where("needs_acknowledgement OR access_ends_at IS NULL OR access_ends_at <= ?", s.Now()).
+		Where("needs_acknowledgement OR access_ends_at IS NULL OR access_ends_at <= ? OR fetched_at <= ?", now, now.Add(-maxFetchAge)).
 		Find(&subscriptions).Error
 	if err != nil {
-		return fmt.Errorf("list lapsed subscriptions: %w", err)
+		return fmt.Errorf("list stale subscriptions: %w", err)
 	}
 	var failures []error
 	for _, stale := range subscriptions {
 		_, err := s.refreshSubscription(ctx, stale.Store, Purchase{ID: stale.PurchaseID, IsSandbox: stale.IsSandbox}, "")
-		if isPurchaseGone(err) {
+		// A wrong package name also gives this error, and must not end a paid period.
+		if isPurchaseGone(err) && !stale.hasAccess(now) {
 			err = expireSubscription(s.DB.WithContext(ctx), stale.Store, stale.PurchaseID)
 		}
 		failures = append(failures, err)

@@ -120,6 +120,17 @@ func TestSweepFindsARenewalWhoseNotificationWasLost(t *testing.T) {
 	client.RequireEntitlement("pro", "monthly", "active")
 }
 
+func TestSweepFindsARefundWhoseNotificationWasLost(t *testing.T) {
+	mock := startMockAppStore(t)
+	client, transaction := mock.signUpSubscriber()
+	mock.setStatus(5, mergeObjects(transaction, object{"revocationDate": time.Now().UnixMilli()}), nil)
+	mock.Clock.Advance(7 * day)
+
+	mock.RunSweeps(t)
+
+	client.RequireEntitlement("free", "none", "expired")
+}
+
 func TestOlderFetchDoesNotReplaceANewerOne(t *testing.T) {
 	mock := startMockAppStore(t)
 	client, transaction := mock.signUpSubscriber()

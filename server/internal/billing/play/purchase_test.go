@@ -95,6 +95,18 @@ func TestSweepExpiresASubscriptionThatPlayHasForgotten(t *testing.T) {
 	client.RequireEntitlement("free", "none", "expired")
 }
 
+func TestSweepKeepsAPaidPeriodThatPlayDoesNotFind(t *testing.T) {
+	mock := startMockPlay(t)
+	client, token := mock.signUpSubscriber()
+	mock.setResponse(token, http.StatusNotFound)
+	mock.Clock.Advance(7 * day)
+
+	err := mock.App.Handlers.Billing.RefreshStaleSubscriptions(t.Context())
+
+	assert.ErrorContains(t, err, "Play has no purchase")
+	client.RequireEntitlement("pro", "monthly", "active")
+}
+
 func TestPlanChangeRevokesTheReplacedToken(t *testing.T) {
 	mock := startMockPlay(t)
 	client, replacedToken := mock.signUpSubscriber()
