@@ -58,14 +58,14 @@ func Open(ctx context.Context, databaseURL string, logger *slog.Logger) (*gorm.D
 	if err != nil {
 		return nil, nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
 	}
-	if err := migrate(ctx, pool); err != nil {
+	if err := applyMigrations(ctx, pool); err != nil {
 		return nil, nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
 	}
 	return db, pool, nil
 }
 
-// migrate holds an advisory lock, so that instances can start at the same time.
-func migrate(ctx context.Context, pool *sql.DB) error {
+// applyMigrations holds an advisory lock, so that instances can start at the same time.
+func applyMigrations(ctx context.Context, pool *sql.DB) error {
 	const retrySeconds, maxAttempts = 1, 600
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(retrySeconds, maxAttempts))
 	if err != nil {

@@ -46,8 +46,8 @@ func (h *Hub) WaitForSockets() {
 	h.openSockets.Wait()
 }
 
-// subscribe starts with a rowsChanged signal, for the pushes made before the socket opened.
-func (h *Hub) subscribe(userID string) *subscriber {
+// addSubscriber starts with a rowsChanged signal, for the pushes made before the socket opened.
+func (h *Hub) addSubscriber(userID string) *subscriber {
 	added := &subscriber{rowsChanged: make(chan struct{}, 1), sessionsRevoked: make(chan struct{}, 1)}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
@@ -59,7 +59,7 @@ func (h *Hub) subscribe(userID string) *subscriber {
 	return added
 }
 
-func (h *Hub) unsubscribe(userID string, removed *subscriber) {
+func (h *Hub) removeSubscriber(userID string, removed *subscriber) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	delete(h.subscribersByUser[userID], removed)
@@ -80,7 +80,7 @@ func (h *Hub) dispatchNotification(channel, userID string) {
 	}
 }
 
-// signalAllSubscribers sends both signals, in place of any notifications that were missed.
+// signalAllSubscribers sends both signals, to replace any notifications that were missed.
 func (h *Hub) signalAllSubscribers() {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()

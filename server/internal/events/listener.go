@@ -15,7 +15,7 @@ const reconnectDelay = time.Second
 func (h *Hub) Run(ctx context.Context) {
 	defer close(h.stopped)
 	for {
-		err := h.listen(ctx)
+		err := h.receiveNotifications(ctx)
 		if ctx.Err() != nil {
 			return
 		}
@@ -28,7 +28,7 @@ func (h *Hub) Run(ctx context.Context) {
 	}
 }
 
-func (h *Hub) listen(ctx context.Context) error {
+func (h *Hub) receiveNotifications(ctx context.Context) error {
 	connection, err := pgx.Connect(ctx, h.databaseURL)
 	if err != nil {
 		return fmt.Errorf("connect: %w", err)

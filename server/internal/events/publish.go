@@ -16,15 +16,15 @@ const (
 
 // PublishRowsChanged tells the user's sockets to pull once tx commits.
 func PublishRowsChanged(tx *gorm.DB, userID string) error {
-	return publish(tx, rowsChangedChannel, userID)
+	return publishNotification(tx, rowsChangedChannel, userID)
 }
 
 // PublishSessionsRevoked makes the user's sockets check their tokens again once tx commits.
 func PublishSessionsRevoked(tx *gorm.DB, userID string) error {
-	return publish(tx, sessionsRevokedChannel, userID)
+	return publishNotification(tx, sessionsRevokedChannel, userID)
 }
 
-func publish(tx *gorm.DB, channel, userID string) error {
+func publishNotification(tx *gorm.DB, channel, userID string) error {
 	if err := tx.Exec("SELECT pg_notify(?, ?)", channel, userID).Error; err != nil {
 		return fmt.Errorf("notify %s: %w", channel, err)
 	}

@@ -67,8 +67,8 @@ func (h *Hub) serveSocket(connection *websocket.Conn) int {
 	if err != nil {
 		return getCloseCode(err)
 	}
-	signals := h.subscribe(userID)
-	defer h.unsubscribe(userID, signals)
+	signals := h.addSubscriber(userID)
+	defer h.removeSubscriber(userID, signals)
 	// A revocation between the first check and the subscription sent no signal.
 	if _, err := h.checkToken(token); err != nil {
 		return getCloseCode(err)
