@@ -11,6 +11,11 @@ const ACCOUNT_QUOTA_BYTES = 1024 * MEBIBYTE;
 export function createAudioRoutes(server: ServerContext): Hono {
   const routes = new Hono();
 
+  routes.get('/audio', (http) => {
+    const { clips } = authenticateCaller(server, http).account;
+    return http.json({ ids: [...clips.keys()] });
+  });
+
   routes.put('/audio/:id', async (http) => {
     const { clips } = authenticateCaller(server, http).account;
     const id = parseValue(uuidSchema, http.req.param('id'));

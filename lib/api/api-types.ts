@@ -18,6 +18,7 @@ export type PushRequest = Schemas['PushRequest'];
 export type PushResponse = Schemas['PushResponse'];
 export type PulledRow = Schemas['PulledRow'];
 export type PullResponse = Schemas['PullResponse'];
+export type AudioList = Schemas['AudioList'];
 
 export interface PullRequest {
   /** Omitted on a first pull. */

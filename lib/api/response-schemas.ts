@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { FRACTION_DENOMINATORS, UNIT_SYSTEMS } from '@/lib/units/unit-preferences';
 
 import type {
+  AudioList,
   Entitlement,
   ErrorCode,
   PulledRow,
@@ -62,3 +63,5 @@ export const pullResponseSchema: z.ZodType<PullResponse> = z.object({
   hasMore: z.boolean(),
   headVersion: versionSchema,
 });
+
+export const audioListSchema: z.ZodType<AudioList> = z.object({ ids: z.array(z.string()) });

@@ -818,8 +818,9 @@ components:
           nullable: true
           additionalProperties: true
           description: >-
-            Each changed field's value as the editor last loaded or saved it; null for a new row and
-            after `unknown_sync_version`. `id`, `updatedAt` and unknown names are ignored.
+            Each changed field's value in the device's database before the edit; null for a new row
+            and after `unknown_sync_version`. If the editor never saw that value, the device pushes
+            it as a row of `conflicts` itself. `id`, `updatedAt` and unknown names are ignored.
     PushRequest:
       type: object
       required: [lastHeadVersion, mutations]

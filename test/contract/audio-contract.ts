@@ -39,6 +39,13 @@ export function describeAudio(anonymous: ContractClient): void {
     expect(await (await anonymous.signUp()).send(`GET ${path}`)).toEqual(matchError(404, 'not_found'));
   });
 
+  test('the list holds the clips of its account only', async () => {
+    await uploadClip(Buffer.concat([MP4_HEADER, randomBytes(100)]));
+
+    expect((await user.send('GET /audio')).body.ids).toContain(path.split('/').at(-1));
+    expect((await (await anonymous.signUp()).send('GET /audio')).body).toEqual({ ids: [] });
+  });
+
   test('another format is refused', async () => {
     expect(await uploadClip(Buffer.from('<html>not audio</html>'))).toEqual(
       matchError(415, 'audio_type_unsupported'),

@@ -36,6 +36,15 @@ export function describeMerge(anonymous: ContractClient): void {
     expect(await user.pullTable('conflicts')).toEqual([]);
   });
 
+  test('a conflict is pulled before the row that replaces its value', async () => {
+    await user.push(editJob(9, { notes: 'first' }), editJob(10, { notes: 'second' }));
+
+    expect((await user.send('GET /sync/pull')).body.rows).toMatchObject([
+      { table: 'conflicts' },
+      { table: 'jobs' },
+    ]);
+  });
+
   test.each([
     { secondHour: 11, winner: 'second', loser: 'first' },
     { secondHour: 10, winner: 'second', loser: 'first' },
