@@ -1,28 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 
+import { readStoredJson, writeStoredJson } from '@/features/session/stored-json';
 import type { UploadLog } from '@/lib/audio/clip-queue';
 import { getAccountKey } from '@/lib/session/storage-keys';
 
-/** One key per clip, so that a write in flight cannot bring back the ids that `clearUploadLog` removed. */
-function getKeyPrefix(userId: string): string {
-  return getAccountKey(userId, 'uploadedClip:');
-}
-
-async function listKeys(userId: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(getKeyPrefix(userId)));
-}
-
 export function openUploadLog(userId: string): UploadLog {
-  const keyPrefix = getKeyPrefix(userId);
+  const key = getAccountKey(userId, 'uploadedClips');
   return {
-    listIds: async () => (await listKeys(userId)).map((key) => key.slice(keyPrefix.length)),
-    addId: (clipId) => AsyncStorage.setItem(keyPrefix + clipId, 'true'),
+    listIds: async () => (await readStoredJson(key, z.array(z.string()))) ?? [],
+    saveIds: (clipIds) => writeStoredJson(key, clipIds),
   };
-}
-
-/** For a server that was restored from a backup: the queue then uploads every clip again. */
-export async function clearUploadLog(userId: string): Promise<void> {
-  const keys = await listKeys(userId);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

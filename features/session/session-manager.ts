@@ -1,7 +1,6 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { clearUploadLog } from '@/features/audio/upload-log';
 import { createApiClient, type ApiClient } from '@/lib/api/api-client';
 import type { ApiResult } from '@/lib/api/api-failure';
 import type { Session, User } from '@/lib/api/api-types';
@@ -111,7 +110,6 @@ export class SessionManager {
       database,
       api,
       onUnauthorized: () => this.expireToken(token),
-      onServerRestore: () => clearUploadLog(parts.user.id),
     });
     this.store.setState({ account: { ...parts, api, syncEngine } });
     if (token !== null) syncEngine.start();

@@ -4,7 +4,7 @@ import { hasErrorCode, type ApiFailure } from '@/lib/api/api-failure';
 import type { LocalDatabase } from '@/lib/database/local-database';
 import { RetryTimer, SYSTEM_SCHEDULER, type Scheduler } from '@/lib/sync/retry-timer';
 
-import { readClipReferences } from './clip-references';
+import { readClipReferences, type ClipReferences } from './clip-references';
 import type { ClipStore } from './clip-store';
 import type { ClipTransfer } from './clip-transfer';
 
@@ -13,11 +13,14 @@ const MAX_NOT_FOUND_COUNT = 12;
 /** The statuses that a retry of the same bytes would get again. */
 const REJECTION_STATUSES = [400, 413, 415];
 
-/** The persistent set of clips that the server holds. A server restore empties it. */
+/** The clips that the server was last known to hold, for use offline. The queue never reads it. */
 export interface UploadLog {
   listIds(): Promise<string[]>;
-  addId(clipId: string): Promise<void>;
+  saveIds(clipIds: string[]): Promise<void>;
 }
+
+/** Resolves to a failure if it needs a retry. */
+type Transfer = () => Promise<ApiFailure | undefined>;
 
 export interface ClipQueueOptions {
   database: LocalDatabase;
@@ -35,7 +38,8 @@ export interface ClipQueueState {
 
 /**
  * Uploads and downloads the clips of saved calculations, one at a time. The work is derived from the
- * rows, the files and `uploadLog` on each pass, so a crash cannot lose an entry.
+ * rows, the files and the server's list on each pass, so neither a crash nor a server restore can lose
+ * an entry.
  */
 export class ClipQueue {
   readonly store = createStore<ClipQueueState>(() => ({ rejectedIds: [], downloadCount: 0 }));
@@ -43,6 +47,7 @@ export class ClipQueue {
   private readonly retryTimer: RetryTimer;
   private readonly abortController = new AbortController();
   private readonly notFoundCounts = new Map<string, number>();
+  private serverIds = new Set<string>();
   private unsubscribeFromDatabase: (() => void) | undefined;
   private lastPass: Promise<void> = Promise.resolve();
   private isPassQueued = false;
@@ -108,8 +113,14 @@ export class ClipQueue {
 
   /** Returns the failures that need a retry. */
   private async runTransfers(): Promise<ApiFailure[]> {
+    const references = await readClipReferences(this.options.database);
+    if (references.allIds.size === 0) return [];
+    const listing = await this.options.transfer.listClipIds(this.abortController.signal);
+    if (!listing.ok) return [listing.error];
+    await this.saveServerIds(listing.value);
+
     const failures: ApiFailure[] = [];
-    for (const runTransfer of await this.listTransfers()) {
+    for (const runTransfer of await this.listTransfers(references)) {
       if (!this.isActive) break;
       const failure = await runTransfer();
       if (!failure) continue;
@@ -119,12 +130,15 @@ export class ClipQueue {
     return failures;
   }
 
-  private async listTransfers(): Promise<(() => Promise<ApiFailure | undefined>)[]> {
-    const { database, clips, uploadLog } = this.options;
-    const { allIds, liveIds } = await readClipReferences(database);
-    if (allIds.size === 0) return [];
-    const storedIds = new Set(await clips.listIds());
-    const skippedIds = new Set([...(await uploadLog.listIds()), ...this.store.getState().rejectedIds]);
+  private async saveServerIds(clipIds: string[]): Promise<void> {
+    this.serverIds = new Set(clipIds);
+    // After `stop`, the account's data may be gone, and a write would recreate it.
+    if (!this.abortController.signal.aborted) await this.options.uploadLog.saveIds(clipIds);
+  }
+
+  private async listTransfers({ allIds, liveIds }: ClipReferences): Promise<Transfer[]> {
+    const storedIds = new Set(await this.options.clips.listIds());
+    const skippedIds = new Set([...this.serverIds, ...this.store.getState().rejectedIds]);
     const uploadIds = [...allIds].filter((clipId) => storedIds.has(clipId) && !skippedIds.has(clipId));
     const downloadIds = [...liveIds].filter((clipId) => !storedIds.has(clipId));
     return [
@@ -134,13 +148,11 @@ export class ClipQueue {
   }
 
   private async uploadClip(clipId: string): Promise<ApiFailure | undefined> {
-    const { clips, transfer, uploadLog } = this.options;
+    const { clips, transfer } = this.options;
     const { signal } = this.abortController;
     const result = await transfer.uploadClip(clipId, await clips.readClip(clipId), signal);
-    // After `stop`, the account's data may be gone, and a write would recreate it.
-    if (signal.aborted) return;
     if (result.ok) {
-      await uploadLog.addId(clipId);
+      await this.saveServerIds([...this.serverIds, clipId]);
     } else if (result.error.kind === 'server' && REJECTION_STATUSES.includes(result.error.status)) {
       this.store.setState(({ rejectedIds }) => ({ rejectedIds: [...rejectedIds, clipId] }));
     } else {
@@ -149,13 +161,13 @@ export class ClipQueue {
   }
 
   private async downloadClip(clipId: string): Promise<ApiFailure | undefined> {
-    const { clips, transfer, uploadLog } = this.options;
+    const { clips, transfer } = this.options;
     const { signal } = this.abortController;
     const result = await transfer.downloadClip(clipId, signal);
     if (signal.aborted) return;
     if (result.ok) {
       await clips.writeClip(clipId, result.value);
-      await uploadLog.addId(clipId);
+      await this.saveServerIds([...this.serverIds, clipId]);
       this.store.setState(({ downloadCount }) => ({ downloadCount: downloadCount + 1 }));
       return;
     }

@@ -9,15 +9,10 @@ import type { SyncStepContext } from './sync-step';
 export type SyncFailure = ApiFailure | { kind: 'local'; message: string; cause: unknown };
 
 /** Pushes, then pulls. Returns null on success, and never rejects. */
-export async function runSyncCycle(
-  step: SyncStepContext,
-  onServerRestore?: () => void | Promise<void>,
-): Promise<SyncFailure | null> {
+export async function runSyncCycle(step: SyncStepContext): Promise<SyncFailure | null> {
   try {
     const failure = await pushThenPull(step);
     if (!failure || !hasErrorCode(failure, 'unknown_sync_version')) return failure;
-    // First, because a crash before the counters are zeroed repeats the 409 and so this call.
-    await onServerRestore?.();
     await enqueueAllRows(step.database);
     return await pushThenPull(step);
   } catch (cause) {

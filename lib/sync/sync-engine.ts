@@ -19,8 +19,6 @@ export interface SyncEngineOptions {
   api: Pick<ApiClient, 'pushMutations' | 'pullRows' | 'streamSyncEvents'>;
   /** The server refused the token. The engine has stopped, and has erased nothing. */
   onUnauthorized?: () => void;
-  /** The server was restored from a backup. Awaited before rows are uploaded again; may repeat. */
-  onServerRestore?: () => void | Promise<void>;
   scheduler?: Scheduler;
 }
 
@@ -71,7 +69,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   async function runCycle(signal: AbortSignal): Promise<void> {
     isCycleQueued = false;
     status.update({ isSyncing: true });
-    const failure = await runSyncCycle({ database, api, signal, ...sizes }, options.onServerRestore);
+    const failure = await runSyncCycle({ database, api, signal, ...sizes });
     await refreshProgress();
     if (signal.aborted) return;
     status.update({ isSyncing: false, failure });

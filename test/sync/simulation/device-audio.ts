@@ -11,9 +11,6 @@ const IDLE_SCHEDULER = { setTimer: () => () => undefined, getRandom: () => 0 };
 /** One account's clips on one device, moved by the real clip queue. */
 export class DeviceAudio {
   readonly clips = createMemoryClipStore();
-  /** Clips that were uploaded before a restore of which this device got no 409. See docs/sync.md. */
-  readonly unconfirmedIds = new Set<string>();
-  private readonly uploadedIds = new Set<string>();
 
   /** Returns the clip's id, which is also its content. */
   recordClip(world: World): string {
@@ -27,21 +24,9 @@ export class DeviceAudio {
       database,
       clips: this.clips,
       transfer: createClipTransfer(server.fetchClip, server.url, token),
-      uploadLog: {
-        listIds: async () => [...this.uploadedIds],
-        addId: async (clipId) => void this.uploadedIds.add(clipId),
-      },
+      uploadLog: { listIds: async () => [], saveIds: async () => {} },
       scheduler: IDLE_SCHEDULER,
     }).transferClips();
-  }
-
-  markUploadsUnconfirmed(): void {
-    this.uploadedIds.forEach((clipId) => this.unconfirmedIds.add(clipId));
-  }
-
-  clearUploadLog(): void {
-    this.uploadedIds.clear();
-    this.unconfirmedIds.clear();
   }
 }
 

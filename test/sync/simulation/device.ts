@@ -20,7 +20,6 @@ export interface OpenEditor {
 export class Device {
   readonly name: string;
   readonly world: World;
-  readonly audioByAccount = new Map<SimulatedAccount, DeviceAudio>();
   account!: SimulatedAccount;
   audio!: DeviceAudio;
   database!: LocalDatabase;
@@ -31,6 +30,7 @@ export class Device {
   private readonly databaseService = createCrashingDatabaseService();
   private readonly network: FaultyNetwork;
   private readonly api: ApiClient;
+  private readonly audioByAccount = new Map<SimulatedAccount, DeviceAudio>();
   private readonly tokens = new Map<SimulatedAccount, string>();
   private engine: SyncEngine | null = null;
 
@@ -93,15 +93,14 @@ export class Device {
   }
 
   private async createEngine(): Promise<SyncEngine> {
-    const { account, audio, database } = this;
+    const { account, database } = this;
     const token = this.tokens.get(account) ?? (await getValue(this.api.logIn(account.credentials))).token;
     this.tokens.set(account, token);
     const onUnauthorized = (): void => {
       this.tokens.delete(account);
       this.engine = null;
     };
-    const onServerRestore = (): void => audio.clearUploadLog();
-    return createSyncEngine({ database, api: this.api.withToken(token), onUnauthorized, onServerRestore });
+    return createSyncEngine({ database, api: this.api.withToken(token), onUnauthorized });
   }
 }
 

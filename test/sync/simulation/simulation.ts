@@ -116,8 +116,6 @@ class Scenario {
   private async restoreServer(): Promise<void> {
     await this.callDevRoute('/dev/restore');
     this.appliedPushes = [];
-    for (const device of this.devices)
-      device.audioByAccount.forEach((audio) => audio.markUploadsUnconfirmed());
   }
 
   private async callDevRoute(url: string): Promise<void> {
