@@ -8,7 +8,7 @@ import { useAccount } from '@/features/session/use-account';
 import { ClipQueue } from '@/lib/audio/clip-queue';
 import { deleteOrphanClips } from '@/lib/audio/clip-references';
 import { createClipTransfer } from '@/lib/audio/clip-transfer';
-import { getAccountKey } from '@/lib/session/storage-keys';
+import { getDraftKey } from '@/lib/session/storage-keys';
 
 import { useClipQueueStore } from './clip-queue-store';
 import { openUploadLog } from './upload-log';
@@ -20,8 +20,7 @@ export function AudioSync(): null {
   const userId = user.id;
 
   useEffect(() => {
-    const readDraft = (): Promise<unknown> =>
-      readStoredJson(getAccountKey(userId, 'calculator:running'), z.unknown());
+    const readDraft = (): Promise<unknown> => readStoredJson(getDraftKey(userId, 'running'), z.unknown());
     // A failure leaves files in place, and the next start tries again.
     deleteOrphanClips(openClipStore(userId), database, readDraft).catch(() => undefined);
   }, [openClipStore, userId, database]);

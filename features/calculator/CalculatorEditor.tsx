@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { showError } from '@/components/flash';
+import { showError, showUndo } from '@/components/flash';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { TOOLS } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
@@ -34,7 +34,7 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
   const { model } = definition;
   const units = useUnits();
   const { isAllowed, requireAccess } = useGate();
-  const { inputs, setInputs, offerUndo } = useEditedInputs(source);
+  const [inputs, setInputs] = useEditedInputs(source);
   const [replacement, replaceSolution] = useState<Solution<Inputs, Value>>();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -49,8 +49,9 @@ export function CalculatorEditor<Inputs, Value, Failure extends CalculationError
   }, [definition, inputs, result, units, isAllowed]);
 
   function resetInputs(): void {
+    // Shown first, so that the undo of displaced inputs takes precedence.
+    showUndo('Inputs reset', () => setInputs(inputs));
     setInputs(definition.createExample(units.unitSystem, inputs));
-    offerUndo('Inputs reset', inputs);
   }
 
   function openSaveSheet(): void {

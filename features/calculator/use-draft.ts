@@ -5,6 +5,7 @@ import { showError } from '@/components/flash';
 import { useAccount } from '@/features/session/use-account';
 import type { CalculatorModel } from '@/lib/calculators/calculator-model';
 import { decodeDraft, encodeDraft } from '@/lib/calculators/draft-inputs';
+import { getDraftKey } from '@/lib/session/storage-keys';
 
 interface Draft<Inputs> {
   isLoading: boolean;
@@ -14,7 +15,7 @@ interface Draft<Inputs> {
 }
 
 export function useDraft<Inputs, Value>(model: CalculatorModel<Inputs, Value>): Draft<Inputs> {
-  const storageKey = `account:${useAccount().user.id}:calculator:${model.kind}`;
+  const storageKey = getDraftKey(useAccount().user.id, model.kind);
   const [loaded, setLoaded] = useState<{ inputs?: Inputs }>();
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from 'react';
+import { useCallback, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { showUndo } from '@/components/flash';
 
@@ -9,40 +9,33 @@ export interface InputsSource<Inputs> {
   storeInputs: (inputs: Inputs) => void;
 }
 
-interface EditedInputs<Inputs> {
-  inputs: Inputs;
-  setInputs: Dispatch<SetStateAction<Inputs>>;
-  /** Announces a replacement, and offers to bring `previousInputs` back. */
-  offerUndo: (message: string, previousInputs: Inputs) => void;
-}
+/**
+ * Holds a calculator's inputs and stores each edit. The setter stores without waiting for a render,
+ * because an Undo message outlives the screen.
+ */
+export function useEditedInputs<Inputs>({
+  initialInputs,
+  displacedInputs,
+  storeInputs,
+}: InputsSource<Inputs>): [Inputs, Dispatch<SetStateAction<Inputs>>] {
+  const [inputs, setRenderedInputs] = useState(initialInputs);
+  const latestRef = useRef({ inputs, displacedInputs });
 
-/** Holds a calculator's inputs and stores each edit. Nothing is stored until the user changes something. */
-export function useEditedInputs<Inputs>(source: InputsSource<Inputs>): EditedInputs<Inputs> {
-  const { displacedInputs, storeInputs } = source;
-  const [openingInputs] = useState(source.initialInputs);
-  const [inputs, setInputs] = useState(openingInputs);
-  const [hasEdits, setHasEdits] = useState(false);
-  if (!hasEdits && inputs !== openingInputs) setHasEdits(true);
+  const setInputs = useCallback(
+    (update: SetStateAction<Inputs>) => {
+      function applyInputs(newInputs: Inputs): void {
+        latestRef.current = { inputs: newInputs, displacedInputs: undefined };
+        setRenderedInputs(newInputs);
+        storeInputs(newInputs);
+      }
+      const { inputs: currentInputs, displacedInputs: replacedInputs } = latestRef.current;
+      applyInputs(update instanceof Function ? update(currentInputs) : update);
+      if (replacedInputs !== undefined) {
+        showUndo('This replaces the measurements you last had here', () => applyInputs(replacedInputs));
+      }
+    },
+    [storeInputs],
+  );
 
-  function offerUndo(message: string, previousInputs: Inputs): void {
-    showUndo(message, () => {
-      setInputs(previousInputs);
-      // The message outlives the screen, so an undo after leaving must still reach storage.
-      storeInputs(previousInputs);
-    });
-  }
-
-  useEffect(() => {
-    if (hasEdits) storeInputs(inputs);
-  }, [hasEdits, inputs, storeInputs]);
-
-  const announceDisplacement = useEffectEvent(() => {
-    if (displacedInputs !== undefined)
-      offerUndo('This replaces the measurements you last had here', displacedInputs);
-  });
-  useEffect(() => {
-    if (hasEdits) announceDisplacement();
-  }, [hasEdits]);
-
-  return { inputs, setInputs, offerUndo };
+  return [inputs, setInputs];
 }

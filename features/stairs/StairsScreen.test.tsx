@@ -99,6 +99,18 @@ describe('editing', () => {
     expect(getFieldText('Total rise')).toBe('3000');
   });
 
+  test('an Undo after leaving the screen still restores the inputs', async () => {
+    const app = await renderStairs();
+    await enterText('Total rise', '3000');
+    await pressButton('Reset');
+    await pressButton('Back');
+
+    await pressButton('Undo');
+
+    await launchApp(app, URL);
+    expect((await screen.findByLabelText('Total rise')).props.value).toBe('3000');
+  });
+
   test('reopens with unfinished inputs after a restart', async () => {
     const app = await renderStairs();
     await enterText('Total rise', '3000');
