@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import { FieldGrid } from '@/components/FieldGrid';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { NumberField } from '@/features/calculator/fields/NumberField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { NumberField } from '@/features/calculator/fields/NumberField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { PresetChips, type Preset } from '@/features/calculator/fields/PresetChips';
 import type { SpacingInputs, SpacingValue } from '@/lib/calculators/spacing';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import { Notice } from '@/components/Notice';
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { PresetChips, type Preset } from '@/features/calculator/fields/PresetChips';
 import { STAIR_REGION_IDS, STAIR_REGIONS } from '@/lib/calculators/stair-regions';

@@ -5,6 +5,7 @@ import { GradientCard } from '@/components/GradientCard';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
 
 interface Props {
@@ -30,6 +31,7 @@ export function TimerCard({
   button,
   onPress,
 }: Props): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       <Text variant="label" tone="onGradient" numberOfLines={2}>
@@ -54,7 +56,7 @@ export function TimerCard({
     </>
   );
   return (
-    <GradientCard style={styles.card}>
+    <GradientCard style={isTextLarge ? styles.stackedCard : styles.card}>
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.text}>
           {content}
@@ -69,7 +71,8 @@ export function TimerCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  stackedCard: { gap: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
   mainRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   main: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
 import { applyOpacity, createStylesHook } from '@/components/theme';
+import { useAnnouncement } from '@/components/use-announcement';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatCompactDuration, formatDuration, formatTotalDuration } from '@/lib/time/duration';
 import type { DaySummary, WeekSummary } from '@/lib/time/week-summary';
@@ -29,6 +30,12 @@ export function WeekCard({ week, today, weekOffset, onChangeWeekOffset }: Props)
   const styles = useStyles();
   const formatter = useTimeFormatter();
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...week.days.map((day) => day.minutes));
+  // The current week is what the tab opens on, so only a move away from it is announced.
+  useAnnouncement(
+    weekOffset === 0
+      ? undefined
+      : `${formatter.formatWeek(week.weekStart)}: ${formatTotalDuration(week.minutes)}`,
+  );
   return (
     <Card>
       <View style={styles.header}>
@@ -37,7 +44,7 @@ export function WeekCard({ week, today, weekOffset, onChangeWeekOffset }: Props)
           label="Previous week"
           onPress={() => onChangeWeekOffset(weekOffset - 1)}
         />
-        <View style={styles.total} aria-live="polite">
+        <View style={styles.total}>
           <Text variant="label" tone="muted" align="center">
             {formatter.formatWeek(week.weekStart)}
           </Text>

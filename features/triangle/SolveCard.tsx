@@ -1,8 +1,8 @@
 import { use, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import { Text } from '@/components/Text';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import type { MeasurementFieldProps } from '@/features/calculator/fields/MeasurementField';

@@ -2,12 +2,12 @@ import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FieldGrid } from '@/components/FieldGrid';
 import { Notice } from '@/components/Notice';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { NameField } from '@/features/calculator/fields/NameField';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 
 import { StockLengthsCard } from './StockLengthsCard';

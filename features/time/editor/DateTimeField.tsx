@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SelectField } from '@/components/SelectField';
@@ -18,7 +17,6 @@ interface Props {
   defaultValue: string;
   isInvalid?: boolean;
   onChange: (value: string) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A field that opens the phone's own date or time picker. */
@@ -29,7 +27,6 @@ export function DateTimeField({
   defaultValue,
   isInvalid,
   onChange,
-  style,
 }: Props): ReactElement {
   const { dateTimePicker } = useServices();
   const { scheme, accent } = useTheme();
@@ -60,7 +57,6 @@ export function DateTimeField({
         icon={isDate ? 'calendar-outline' : 'time-outline'}
         isInvalid={isInvalid}
         onPress={openPicker}
-        style={style}
       />
       {selection && dateTimePicker.presentation === 'inline' && (
         <Sheet

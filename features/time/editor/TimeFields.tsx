@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip, ChipRow } from '@/components/Chip';
+import { FieldGrid } from '@/components/FieldGrid';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -76,7 +77,7 @@ function RangeFields({ draft, errors, onChange }: EntryFieldProps): ReactElement
   const error = [errors.startTime, errors.endTime].filter(Boolean).join(' ');
   return (
     <>
-      <View style={styles.row}>
+      <FieldGrid>
         <DateTimeField
           mode="time"
           label="Start"
@@ -84,7 +85,6 @@ function RangeFields({ draft, errors, onChange }: EntryFieldProps): ReactElement
           defaultValue={DEFAULT_START_TIME}
           isInvalid={!!errors.startTime}
           onChange={(startTime) => onChange({ startTime })}
-          style={styles.column}
         />
         {hasEnd && (
           <DateTimeField
@@ -94,10 +94,9 @@ function RangeFields({ draft, errors, onChange }: EntryFieldProps): ReactElement
             defaultValue={DEFAULT_END_TIME}
             isInvalid={!!errors.endTime}
             onChange={(endTime) => onChange({ endTime })}
-            style={styles.column}
           />
         )}
-      </View>
+      </FieldGrid>
       {error !== '' && <Notice tone="error" message={error} />}
       {hasEnd && (
         <SwitchRow
@@ -111,7 +110,5 @@ function RangeFields({ draft, errors, onChange }: EntryFieldProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1 },
   breakFields: { gap: SPACING.xs },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { FieldGrid } from '@/components/FieldGrid';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { createListEditor } from '@/features/calculator/fields/create-list-editor';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { ItemCard } from '@/features/calculator/fields/ItemCard';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { useUnits } from '@/features/preferences/use-units';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { FieldGrid } from '@/components/FieldGrid';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { ItemCard } from '@/features/calculator/fields/ItemCard';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import type { OpeningInputs } from '@/lib/calculators/models/wall';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { FieldGrid } from '@/components/FieldGrid';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { Notice } from '@/components/Notice';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { createListEditor } from '@/features/calculator/fields/create-list-editor';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { useUnits } from '@/features/preferences/use-units';
 
 import { getOpeningName } from '../wall-names';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/FieldGrid';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
 import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
-import { FieldGrid } from '@/features/calculator/fields/FieldGrid';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';
 import { useGate } from '@/features/entitlement/use-gate';

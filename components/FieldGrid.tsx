@@ -1,8 +1,9 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
+
+import { useIsTextLarge } from './use-is-text-large';
 
 /** Lays fields out two to a line. A field alone on the last line fills it. */
 export function FieldGrid({ children }: { children: ReactNode }): ReactElement {
