@@ -1,7 +1,8 @@
-import type { Preferences, Session, User } from '@/lib/api/api-types';
-import { FRACTION_DENOMINATORS, UNIT_SYSTEMS } from '@/lib/units/unit-preferences';
 import type { Context } from 'hono';
 import { z } from 'zod';
+
+import type { Preferences, Session, User } from '@/lib/api/api-types';
+import { FRACTION_DENOMINATORS, UNIT_SYSTEMS } from '@/lib/units/unit-preferences';
 
 import { ApiError, parseValue } from './api-error';
 import { FREE_ENTITLEMENT } from './entitlements';

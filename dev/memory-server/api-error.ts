@@ -1,7 +1,8 @@
-import type { ErrorCode } from '@/lib/api/api-types';
 import type { Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { z } from 'zod';
+
+import type { ErrorCode } from '@/lib/api/api-types';
 
 export const MEBIBYTE = 1024 * 1024;
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;

@@ -1,6 +1,7 @@
-import type { Entitlement } from '@/lib/api/api-types';
 import { addHours, addMonths } from 'date-fns';
 import { z } from 'zod';
+
+import type { Entitlement } from '@/lib/api/api-types';
 
 import type { Account } from './server-context';
 

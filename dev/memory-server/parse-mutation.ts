@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { normalizeJson } from '@/lib/database/normalize-json';
 import type { SyncRow, SyncTableName } from '@/lib/database/rows';
 import { SYNC_TABLE_NAMES, type JsonObject } from '@/lib/database/schema';
-import { z } from 'zod';
 
 import { ApiError, MEBIBYTE, parseValue } from './api-error';
 import { jsonObjectSchema, ROW_SCHEMAS, uuidSchema } from './row-schemas';

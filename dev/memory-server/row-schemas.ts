@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import type { SyncRow, SyncTableName } from '@/lib/database/rows';
 import { CONTENT_TABLE_NAMES, JOB_STATUSES } from '@/lib/database/schema';
 import { UNIT_SYSTEMS } from '@/lib/units/unit-preferences';
-import { z } from 'zod';
 
 export const uuidSchema = z.guid().lowercase();
 export const jsonObjectSchema = z.record(z.string(), z.unknown());

@@ -1,4 +1,3 @@
-
 import { chromium } from '@playwright/test';
 
 import { LOGO_PATH } from '@/constants/logo';
