@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { FONTS, SPACING } from '@/constants/theme';
 
@@ -17,24 +17,14 @@ interface Props {
   /** Marks the box when the error is shown elsewhere. */
   isInvalid?: boolean;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A field that opens a picker. */
 export function SelectField(props: Props): ReactElement {
-  const {
-    label,
-    value,
-    placeholder,
-    icon = 'chevron-down',
-    error,
-    isInvalid = !!error,
-    onPress,
-    style,
-  } = props;
+  const { label, value, placeholder, icon = 'chevron-down', error, isInvalid = !!error, onPress } = props;
   const fieldStyles = useFieldStyles();
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={label} error={error}>
       <Touchable
         aria-label={`${label}: ${value ?? placeholder}`}
         onPress={() => {
