@@ -6,7 +6,7 @@ import { joinFractions } from '@/lib/units/join-fractions';
 
 import { useToneColor, type Tone } from './tone';
 
-export const TEXT_STYLES = StyleSheet.create({
+const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   value: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },

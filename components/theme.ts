@@ -17,7 +17,7 @@ export const AccentContext = createContext<AccentName>('brand');
 const themes = new Map<string, Theme>();
 
 /** Returns the same object for the same arguments, so that a theme can key a cache. */
-export function getTheme(scheme: ColorSchemeName, accentName: AccentName): Theme {
+function getTheme(scheme: ColorSchemeName, accentName: AccentName): Theme {
   const key = `${scheme}:${accentName}`;
   const shades = ACCENTS[accentName];
   const theme = themes.get(key) ?? {

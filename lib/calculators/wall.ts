@@ -14,7 +14,6 @@ import {
 import type { WallError, WallFrameInputs, WallValue } from './wall-framing/types';
 import { createWall, type Wall } from './wall-framing/wall-geometry';
 
-export { MAX_NOGGING_ROW_COUNT, MAX_TOP_PLATE_COUNT } from './wall-framing/check-wall';
 export * from './wall-framing/types';
 
 type VerticalFraming = Pick<WallValue, 'studs' | 'marks' | 'members'>;

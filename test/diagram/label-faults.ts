@@ -40,7 +40,7 @@ export function listLabelFaults(scene: Scene) {
 }
 
 /** Describes each dimension that is not optional, and each angle, whose text is missing from `scene`. */
-export function listMissingLabels(drawing: Drawing, scene: Scene) {
+function listMissingLabels(drawing: Drawing, scene: Scene) {
   const texts = new Set<string | undefined>(scene.texts.map(({ text }) => text));
   const dimensions = (drawing.dimensions ?? []).filter(({ isOptional }) => !isOptional);
   const angles = (drawing.angles ?? []).filter(({ text }) => text !== undefined);

@@ -19,7 +19,7 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 import { createCalculationSection, type PrintableDefinition } from './calculation-document';
 
 /** No calculator's screen may import this module, or the imports form a cycle. */
-export const DEFINITIONS: Record<CalculationKind, PrintableDefinition<unknown, unknown>> = {
+const DEFINITIONS: Record<CalculationKind, PrintableDefinition<unknown, unknown>> = {
   stairs: stairsDefinition,
   wall: wallDefinition,
   concrete: concreteDefinition,

@@ -10,7 +10,7 @@ import { calculateRafter, type RafterError, type RafterValue } from '../rafter';
 import { checkExclusiveRange } from '../validation';
 
 /** About 83°. */
-export const MAX_RISE_PER_12 = 100;
+const MAX_RISE_PER_12 = 100;
 
 const roofSchema = z.object({
   spanMm: z.number(),

@@ -13,8 +13,8 @@ import { getNoggingPitchMm } from './noggings';
 import type { WallError, WallIntersection } from './types';
 import { getPlateUndersideMm, type Wall } from './wall-geometry';
 
-export const MAX_TOP_PLATE_COUNT = 2;
-export const MAX_NOGGING_ROW_COUNT = 10;
+const MAX_TOP_PLATE_COUNT = 2;
+const MAX_NOGGING_ROW_COUNT = 10;
 
 function checkRanges(wall: Wall): WallError | undefined {
   return (
