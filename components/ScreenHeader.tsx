@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
@@ -8,9 +8,8 @@ import { IconButton } from './IconButton';
 import { navigateBack } from './navigate-back';
 import { COMPACT_FONT_SCALE, CompactText, Text } from './Text';
 import { applyOpacity, createStylesHook } from './theme';
+import { useIsWindowNarrow } from './use-is-window-narrow';
 
-/** In a narrower window, a title beside a header action drops its dot and a size, to keep to one line. */
-const MIN_REGULAR_WIDTH = 360;
 const LARGE_TITLE_MAX_LENGTH = 12;
 
 /** Below the status bar, at the default text size. */
@@ -27,8 +26,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, navigation = 'back', headerAction }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact =
-    useWindowDimensions().width < MIN_REGULAR_WIDTH && navigation !== 'none' && !!headerAction;
+  const isCompact = useIsWindowNarrow() && navigation !== 'none' && !!headerAction;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.row}>

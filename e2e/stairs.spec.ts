@@ -92,3 +92,28 @@ test('the drawing, the headline and the last field stay in view on a small phone
   await expect(page.getByText('14 risers at 7 1/2″')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('img', { name: /stringer/i })).toBeInViewport({ ratio: 1 });
 });
+
+test('a pinch enlarges the drawing', async ({ page, context, openApp }) => {
+  await openApp({ url: STAIRS_URL });
+  const drawing = page.getByRole('img', { name: /risers/i });
+  const measureWidestPath = () =>
+    drawing.locator('path').evaluateAll((paths) => {
+      const timberPaths = paths.filter((path) => path.getAttribute('fill') === '#F3D9A9');
+      return Math.max(...timberPaths.map((path) => path.getBoundingClientRect().width));
+    });
+  await expect.poll(measureWidestPath).toBeGreaterThan(100);
+  const fittedWidth = await measureWidestPath();
+  const { x, y, width, height } = await drawing.boundingBox();
+  const session = await context.newCDPSession(page);
+  const sendTouches = (type, offsets: number[]) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + width / 2 + offset, y: y + height / 2 })),
+    });
+
+  await sendTouches('touchStart', [-20, 20]);
+  for (let offset = 30; offset <= 120; offset += 10) await sendTouches('touchMove', [-offset, offset]);
+  await sendTouches('touchEnd', []);
+
+  await expect.poll(measureWidestPath).toBeGreaterThan(1.3 * fittedWidth);
+});

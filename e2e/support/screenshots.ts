@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { TOUCH_TARGET } from '@/constants/theme';
+
 import { expect, test, type AppFixtures } from './fixtures';
 
 const VIEWPORTS = [
@@ -16,7 +18,7 @@ const LAYOUT_DELAY_MS = 200;
 
 export interface ScenarioTools extends AppFixtures {
   page: Page;
-  /** Saves the page as it is now to `screenshots/<feature>/<state>-<scheme>-<width>.png`, and runs axe. */
+  /** Saves the page as it is now to `screenshots/<feature>/<state>-<scheme>-<width>.png`, and checks it for access. */
   capture(state: string): Promise<void>;
 }
 
@@ -25,6 +27,27 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+/** The labels of visible controls that are smaller than a glove needs. */
+function findSmallTargets(page: Page): Promise<string[]> {
+  const selector = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab']
+    .map((role) => `[role=${role}]`)
+    .join();
+  return page.locator(selector).evaluateAll(
+    (controls, minSize) =>
+      controls
+        .filter((control) => {
+          const { width, height } = control.getBoundingClientRect();
+          return (
+            width > 0 &&
+            Math.round(Math.min(width, height)) < minSize &&
+            !control.closest('[data-testid="billing-panel"]')
+          );
+        })
+        .map((control) => control.ariaLabel ?? control.textContent),
+    TOUCH_TARGET,
+  );
 }
 
 async function captureState(page: Page, feature: string, state: string): Promise<void> {
@@ -41,6 +64,7 @@ async function captureState(page: Page, feature: string, state: string): Promise
         expect.soft(await findSeriousViolations(page), `axe on ${state}, ${colorScheme}`).toEqual([]);
       }
     }
+    expect.soft(await findSmallTargets(page), `targets on ${state} at ${viewport.width}`).toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { applyOpacity } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
+import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
 import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import type { GatedAction } from '@/lib/entitlement/gates';
@@ -45,7 +46,8 @@ function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): R
 
 function SolvedCard({ report }: { report: Report }): ReactElement {
   const copyResult = useCopyResult();
-  const hasLongStat = report.stats.some(({ value }) => value.length > LARGE_STAT_MAX_LENGTH);
+  const isCompact =
+    useIsWindowNarrow() || report.stats.some(({ value }) => value.length > LARGE_STAT_MAX_LENGTH);
   return (
     <>
       <GradientCard>
@@ -59,12 +61,12 @@ function SolvedCard({ report }: { report: Report }): ReactElement {
               aria-label={`${label}: ${value}`}
               accessibilityHint="Copies the result"
               onPress={() => copyResult(value)}
-              style={[styles.stat, hasLongStat && styles.longStat]}
+              style={[styles.stat, isCompact && styles.compactStat]}
             >
-              <Text variant={hasLongStat ? 'heading' : 'value'} tone="onGradient">
+              <Text variant={isCompact ? 'heading' : 'value'} tone="onGradient">
                 {value}
               </Text>
-              <Text variant="label" tone="onGradient">
+              <Text variant="label" tone="onGradient" style={isCompact && styles.compactLabel}>
                 {label}
               </Text>
             </Touchable>
@@ -139,6 +141,7 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(COLOR_ON_GRADIENT, 0.2),
     backgroundColor: applyOpacity(COLORS.dark.background, 0.22),
   },
-  longStat: { minWidth: TOUCH_TARGET, paddingHorizontal: SPACING.sm },
+  compactStat: { minWidth: TOUCH_TARGET, paddingHorizontal: 7 },
+  compactLabel: { letterSpacing: 0 },
   action: { marginTop: SPACING.sm },
 });
