@@ -36,6 +36,16 @@ async function recordVoiceNote(buttonName) {
 }
 
 describe('segments', () => {
+  it('stays on the form while typing after a Reset from the Marks tab', async () => {
+    await openRun(['1200']);
+    await fireEvent.press(screen.getByRole('radio', { name: 'Marks' }));
+    await pressButton('Reset');
+
+    await fireEvent.changeText(screen.getByLabelText('Segment 1'), '4');
+
+    expect(screen.getByLabelText('Segment 1')).toBeOnTheScreen();
+  });
+
   it('shows the running total on each segment', async () => {
     await openRun(['1200', '450', '45']);
 
