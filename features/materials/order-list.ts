@@ -5,6 +5,7 @@ import { groupBy } from '@/lib/group-by';
 import type { MaterialSource } from '@/lib/materials/material-source';
 import type { SavedRow } from '@/lib/materials/saved-row';
 import type { LabelledValue } from '@/lib/reports/report';
+import { sumBy } from '@/lib/sum-by';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLength, formatLengthValue } from '@/lib/units/format-length';
 import { formatMinimumLength } from '@/lib/units/format-limit';
@@ -39,10 +40,6 @@ export interface OrderList {
 
 type Item<Type extends Material['type']> = Extract<Material, { type: Type }> & { row: SavedRow };
 type CountedItem = Item<'timber' | 'sheet' | 'board'>;
-
-function sumBy<Value>(items: readonly Value[], getAmount: (item: Value) => number): number {
-  return items.reduce((sum, item) => sum + getAmount(item), 0);
-}
 
 const sumQuantities = (items: readonly CountedItem[]): number => sumBy(items, ({ quantity }) => quantity);
 const sumVolumes = (items: readonly Item<'concrete'>[]): number => sumBy(items, ({ volumeM3 }) => volumeM3);

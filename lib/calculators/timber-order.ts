@@ -1,4 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@/lib/result';
+import { sumBy } from '@/lib/sum-by';
 
 import { type PackedBar, packBars } from './timber-packing/pack-bars';
 import {
@@ -63,10 +64,6 @@ export type TimberError =
   | OutOfRangeError
   | TooManyItemsError
   | { code: 'piece_too_long'; field: string; pieceIndex: number; longestStockMm: number };
-
-function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function checkInputs(inputs: TimberInputs): TimberError | undefined {
   const { pieces, stockLengthsMm, thicknessMm, widthMm } = inputs;
