@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-/** A footer, which rides on the keyboard, and a line of error text. */
+/** A footer, which docks above the keyboard, and a line of error text. */
 const CLEARANCE_ABOVE_KEYBOARD = 104;
 
 export interface KeyboardScrollViewProps extends ScrollViewProps {

@@ -19,7 +19,7 @@ interface Props extends ScreenHeaderProps {
   hasBottomInset?: boolean;
 }
 
-/** The frame of every screen: header, accent circle, safe areas, and a footer that rides on the keyboard. */
+/** The frame of every screen: header, accent circle, safe areas, and a footer docked above the keyboard. */
 export function Screen({ children, footer, hasBottomInset = true, ...headerProps }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -17,7 +17,7 @@ export interface KeypadTarget {
 
 export interface KeypadState {
   activeFieldId: string | undefined;
-  /** The keypad was put away, rather than left for another kind of input. */
+  /** The keypad was dismissed, rather than replaced by the system keyboard. */
   wasClosed: boolean;
   /** The system-keyboard field that the keypad was left for. */
   keyboardFieldView: HostInstance | undefined;

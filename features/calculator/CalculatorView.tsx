@@ -77,7 +77,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
     ...forms.map((candidate) => ({ value: candidate.title, label: candidate.title })),
     ...tables.map((item) => ({ value: item.id, label: item.title, isLocked: isTableLocked(item) })),
   ];
-  // A table that has gone must not come back over the form in mid-edit.
+  // Resets a stale `tabId`, so that its table does not replace the form when it reappears in mid-edit.
   if (!table && focus.tabId !== form.title) focus.setTabId(form.title);
   const tableAction = props.tableActions?.find(({ tableId }) => tableId === visibleTable?.id);
 

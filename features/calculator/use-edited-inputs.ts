@@ -4,7 +4,7 @@ import { showUndo } from '@/components/flash';
 
 export interface InputsSource<Inputs> {
   initialInputs: Inputs;
-  /** The last inputs used, when `initialInputs` are a copy that takes their place. */
+  /** The last inputs used, when `initialInputs` are a copy that replaces them. */
   displacedInputs: Inputs | undefined;
   storeInputs: (inputs: Inputs) => void;
 }

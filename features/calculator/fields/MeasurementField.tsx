@@ -47,8 +47,8 @@ export function MeasurementField(props: Props): ReactElement {
   const [edit, setEdit] = useState<Edit>();
   const [settledEdit, setSettledEdit] = useState<Edit>();
 
-  // Typed text gives way to a value set from elsewhere, to a change of units, and, once the field is
-  // left, to its tidy form. Text with an error or a suggestion stays, so that it can be corrected.
+  // Typed text is replaced by `formattedText` when `value` is set externally, when the units change,
+  // and on blur. Text with an error or a suggestion stays, so that it can be corrected.
   const isEditStale =
     edit !== undefined &&
     (!Object.is(edit.reading.value, value) ||

@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 
 import { FormContext } from './form-context';
 
-/** The name of a part or a segment. It takes the system keyboard, so it puts the keypad away. */
+/** The name of a part or a segment. It takes the system keyboard, so it hides the keypad. */
 export function NameField(props: Omit<ComponentProps<typeof TextField>, 'ref'>): ReactElement {
   const { isReadOnly } = use(FormContext);
   const releaseField = useKeypad((state) => state.releaseField);

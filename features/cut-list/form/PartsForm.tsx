@@ -17,7 +17,7 @@ import { PartEditor } from './PartEditor';
 import { PartRow } from './PartRow';
 import { ImportSheet } from '../import/ImportSheet';
 
-/** The list of parts. The selected part, and one with an error, open in place for editing. */
+/** The list of parts. The selected part, and one with an error, open an inline editor. */
 export function PartsForm({
   inputs: { parts },
   setInputs,
@@ -64,7 +64,7 @@ export function PartsForm({
         index={index}
         part={part}
         onChange={(changedPart) => {
-          // A part that opened for its error stays open once the error is mended.
+          // A part that opened for its error stays open once the error is corrected.
           select(getPartId(index));
           if (part) listEditor.replace(index, changedPart);
           else listEditor.append(changedPart);

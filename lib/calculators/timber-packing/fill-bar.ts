@@ -3,7 +3,7 @@ export interface Demand {
   lengthMm: number;
   /** The length and one kerf. A bar's capacity also gains one kerf, since its last piece needs none. */
   sizeMm: number;
-  /** How much the search wants to place one piece; about its size. */
+  /** The search's priority for placing one piece; approximately its size. */
   value: number;
   remainingCount: number;
   /** The input row of each piece. */
