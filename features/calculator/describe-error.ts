@@ -1,16 +1,15 @@
 import { MAX_ITEM_COUNT, MAX_LENGTH_MM } from '@/constants/limits';
 import type { CalculationError } from '@/lib/calculators/calculator-model';
-import type { OutOfRangeError } from '@/lib/calculators/validation';
+import type { OutOfRangeError, ValueRange } from '@/lib/calculators/validation';
 import { formatMaximumLength, formatMinimumLength } from '@/lib/units/format-limit';
 import { formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import type { ErrorText } from './calculator-definition';
 
-/** A field's name ends in its unit, as in `nosingMm` and `angleDegrees`. */
-function describeRange({ field, minimum, maximum }: OutOfRangeError, units: UnitPreferences): string {
-  if (/(count|quantity|rowsPer\w+)$/i.test(field)) return `Use a whole number from ${minimum} to ${maximum}.`;
-  if (!/Mm(\.\d+)?$/.test(field)) {
+function describeRange({ valueType, minimum, maximum }: ValueRange, units: UnitPreferences): string {
+  if (valueType === 'integer') return `Use a whole number from ${minimum} to ${maximum}.`;
+  if (valueType === 'number') {
     return `Use a number between ${formatDecimal(minimum, 1)} and ${formatDecimal(maximum, 1)}.`;
   }
   const minimumText = formatMinimumLength(minimum, units);

@@ -86,7 +86,11 @@ export function calculateConcrete(inputs: ConcreteInputs): Result<ConcreteValue,
   const error =
     checkCount('segments', inputs.segments.length) ??
     checkEach(inputs.segments, checkSegment) ??
-    checkInclusiveRange('wastePercent', inputs.wastePercent, 0, MAX_WASTE_PERCENT);
+    checkInclusiveRange('wastePercent', inputs.wastePercent, {
+      valueType: 'number',
+      minimum: 0,
+      maximum: MAX_WASTE_PERCENT,
+    });
   if (error) return createFailure(error);
 
   const segmentVolumesM3 = inputs.segments.map(calculateSegmentVolume);

@@ -7,7 +7,7 @@ import {
   checkItemLimit,
   checkLength,
   checkLengthOrZero,
-  createRangeError,
+  createLengthRangeError,
   floorWithTolerance,
   LENGTH_TOLERANCE_MM,
   type OutOfRangeError,
@@ -116,7 +116,7 @@ export function calculateFlooring(inputs: FlooringInputs): Result<FlooringValue,
   const rowCount = countRows(inputs);
   const perimeterGapsMm = 2 * inputs.perimeterGapMm;
   if (inputs.areaWidthMm <= perimeterGapsMm || rowCount < 1) {
-    return createFailure(createRangeError('areaWidthMm', perimeterGapsMm));
+    return createFailure(createLengthRangeError('areaWidthMm', perimeterGapsMm));
   }
   const limitError = checkItemLimit(rowCount, 'coverWidthMm');
   return limitError ? createFailure(limitError) : createSuccess(layOutRows(inputs, rowCount));

@@ -5,7 +5,7 @@ import {
   checkExclusiveRange,
   checkLength,
   checkLengthOrZero,
-  createRangeError,
+  createLengthRangeError,
   LENGTH_TOLERANCE_MM,
   type OutOfRangeError,
 } from './validation';
@@ -56,7 +56,7 @@ export function calculateRafter(inputs: RoofInputs): Result<RafterValue, RafterE
   const { spanMm, angleDegrees, ridgeThicknessMm, seatLengthMm, rafterDepthMm } = inputs;
   const rangeError =
     checkLength('spanMm', spanMm) ??
-    checkExclusiveRange('angleDegrees', angleDegrees, 0, 90) ??
+    checkExclusiveRange('angleDegrees', angleDegrees, { valueType: 'number', minimum: 0, maximum: 90 }) ??
     checkLengthOrZero('ridgeThicknessMm', ridgeThicknessMm) ??
     checkLengthOrZero('overhangMm', inputs.overhangMm) ??
     checkLength('rafterSpacingMm', inputs.rafterSpacingMm) ??
@@ -68,11 +68,11 @@ export function calculateRafter(inputs: RoofInputs): Result<RafterValue, RafterE
   const [sine, cosine, tangent] = [Math.sin(angle), Math.cos(angle), Math.tan(angle)];
   const runMm = (spanMm - ridgeThicknessMm) / 2;
   if (runMm <= seatLengthMm) {
-    return createFailure(createRangeError('spanMm', ridgeThicknessMm + 2 * seatLengthMm));
+    return createFailure(createLengthRangeError('spanMm', ridgeThicknessMm + 2 * seatLengthMm));
   }
   const notchDepthMm = seatLengthMm * sine;
   if (notchDepthMm >= rafterDepthMm) {
-    return createFailure(createRangeError('seatLengthMm', 0, rafterDepthMm / sine));
+    return createFailure(createLengthRangeError('seatLengthMm', 0, rafterDepthMm / sine));
   }
 
   const riseMm = runMm * tangent;

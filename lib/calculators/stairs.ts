@@ -7,7 +7,7 @@ import {
   checkItemLimit,
   checkLength,
   checkLengthOrZero,
-  createRangeError,
+  createLengthRangeError,
   LENGTH_TOLERANCE_MM,
   type OutOfRangeError,
   type TooManyItemsError,
@@ -78,7 +78,7 @@ export function calculateRisers(inputs: RisersInputs): Result<Risers, RisersErro
   const finishedRiseMm = totalRiseMm + topFloorThicknessMm - bottomFloorThicknessMm;
   if (finishedRiseMm <= LENGTH_TOLERANCE_MM) {
     const minimumMm = bottomFloorThicknessMm - topFloorThicknessMm;
-    return createFailure(createRangeError('totalRiseMm', minimumMm));
+    return createFailure(createLengthRangeError('totalRiseMm', minimumMm));
   }
   const riserCount = Math.max(1, ceilWithTolerance(finishedRiseMm / maxRiserMm));
   const limitError = checkItemLimit(riserCount, 'maxRiserMm');
@@ -93,17 +93,17 @@ function checkStringerCuts(
 ): OutOfRangeError | undefined {
   if (stairs.topTreadCutMm <= LENGTH_TOLERANCE_MM) {
     const minimumMm = inputs.nosingMm + stairs.treadCount * inputs.riserThicknessMm;
-    return createRangeError('availableRunMm', minimumMm);
+    return createLengthRangeError('availableRunMm', minimumMm);
   }
   if (inputs.treadThicknessMm >= stairs.riserHeightMm) {
-    return createRangeError('treadThicknessMm', 0, stairs.riserHeightMm);
+    return createLengthRangeError('treadThicknessMm', 0, stairs.riserHeightMm);
   }
   if (stairs.topDropMm <= 0) {
     const maximumMm = stairs.riserHeightMm + inputs.treadThicknessMm;
-    return createRangeError('topFloorThicknessMm', 0, maximumMm);
+    return createLengthRangeError('topFloorThicknessMm', 0, maximumMm);
   }
   if (stairs.throatMm <= 0) {
-    return createRangeError('stringerWidthMm', inputs.stringerWidthMm - stairs.throatMm);
+    return createLengthRangeError('stringerWidthMm', inputs.stringerWidthMm - stairs.throatMm);
   }
   return undefined;
 }

@@ -40,7 +40,7 @@ export type TriangleError = OutOfRangeError | { code: 'invalid_triangle'; field?
 
 function checkGivenValue(field: TriangleField, value: number): TriangleError | undefined {
   if (field !== 'angleDegrees') return checkLength(field, value);
-  if (Number.isNaN(value)) return createRangeError(field, 0, 90);
+  if (Number.isNaN(value)) return createRangeError(field, { valueType: 'number', minimum: 0, maximum: 90 });
   return value > 0 && value < 90 ? undefined : { code: 'invalid_triangle', field };
 }
 

@@ -1,12 +1,17 @@
 import { MAX_ITEM_COUNT, MAX_LENGTH_MM } from '@/constants/limits';
 
-export interface OutOfRangeError {
+export interface ValueRange {
+  /** A length is in millimetres. Any other number is in its field's own unit, such as degrees. */
+  valueType: 'length' | 'integer' | 'number';
+  minimum: number;
+  maximum: number;
+}
+
+/** Another input can narrow the range, as a nosing does a run. */
+export interface OutOfRangeError extends ValueRange {
   code: 'out_of_range';
   /** Dotted path of the input, such as `nosingMm` or `segments.2.depthMm`. */
   field: string;
-  /** The bounds, in the field's own unit. Another input can narrow them, as a nosing does a run. */
-  minimum: number;
-  maximum: number;
 }
 
 export interface TooManyItemsError {
@@ -21,8 +26,12 @@ export const LENGTH_TOLERANCE_MM = 1e-6;
 
 const COUNT_TOLERANCE = 1e-9;
 
-export function createRangeError(field: string, minimum = 0, maximum = MAX_LENGTH_MM): OutOfRangeError {
-  return { code: 'out_of_range', field, minimum, maximum };
+export function createRangeError(field: string, range: ValueRange): OutOfRangeError {
+  return { code: 'out_of_range', field, ...range };
+}
+
+export function createLengthRangeError(field: string, minimum = 0, maximum = MAX_LENGTH_MM): OutOfRangeError {
+  return createRangeError(field, { valueType: 'length', minimum, maximum });
 }
 
 // Each check returns an error or undefined, so that checks chain with `??`. NaN fails them all.
@@ -31,25 +40,22 @@ export function createRangeError(field: string, minimum = 0, maximum = MAX_LENGT
 export function checkExclusiveRange(
   field: string,
   value: number,
-  minimum: number,
-  maximum: number,
+  range: ValueRange,
 ): OutOfRangeError | undefined {
-  return value > minimum && value < maximum ? undefined : createRangeError(field, minimum, maximum);
+  return value > range.minimum && value < range.maximum ? undefined : createRangeError(field, range);
 }
 
 /** Requires `minimum <= value <= maximum`. */
 export function checkInclusiveRange(
   field: string,
   value: number,
-  minimum: number,
-  maximum: number,
+  range: ValueRange,
 ): OutOfRangeError | undefined {
-  const isInRange = value >= minimum && value <= maximum;
-  return isInRange ? undefined : createRangeError(field, minimum, maximum);
+  return value >= range.minimum && value <= range.maximum ? undefined : createRangeError(field, range);
 }
 
-export function checkLength(field: string, lengthMm: number): OutOfRangeError | undefined {
-  return checkExclusiveRange(field, lengthMm, 0, MAX_LENGTH_MM);
+export function checkLength(field: string, lengthMm: number, minimum = 0): OutOfRangeError | undefined {
+  return checkExclusiveRange(field, lengthMm, { valueType: 'length', minimum, maximum: MAX_LENGTH_MM });
 }
 
 /** For a length where zero means "none". */
@@ -64,7 +70,8 @@ export function checkInteger(
   minimum: number,
   maximum: number,
 ): OutOfRangeError | undefined {
-  return checkInclusiveRange(field, Number.isInteger(value) ? value : NaN, minimum, maximum);
+  const integer = Number.isInteger(value) ? value : NaN;
+  return checkInclusiveRange(field, integer, { valueType: 'integer', minimum, maximum });
 }
 
 export function checkItemLimit(itemCount: number, field?: string): TooManyItemsError | undefined {

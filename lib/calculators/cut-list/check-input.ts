@@ -1,11 +1,9 @@
-import { MAX_LENGTH_MM } from '@/constants/limits';
-
 import {
   checkCount,
   checkEach,
-  checkExclusiveRange,
   checkInclusiveRange,
   checkItemLimit,
+  checkLength,
   checkLengthOrZero,
   type OutOfRangeError,
 } from '../validation';
@@ -29,7 +27,7 @@ export function checkInput(input: CutListInput): CutListError | undefined {
   return (
     checkSize('sheet', sheet) ??
     checkLengthOrZero('kerfMm', kerfMm) ??
-    checkInclusiveRange('trimMm', trimMm, 0, maxTrimMm) ??
+    checkInclusiveRange('trimMm', trimMm, { valueType: 'length', minimum: 0, maximum: maxTrimMm }) ??
     (parts.length === 0 ? { code: 'no_parts' as const, field: 'parts' as const } : undefined) ??
     checkItemLimit(parts.length, 'parts') ??
     checkEach(
@@ -48,8 +46,8 @@ export function countPieces(parts: readonly CutListPart[]): number {
 
 function checkSize(field: string, { widthMm, heightMm }: Size): OutOfRangeError | undefined {
   return (
-    checkExclusiveRange(`${field}.widthMm`, widthMm, MIN_SIZE_MM, MAX_LENGTH_MM) ??
-    checkExclusiveRange(`${field}.heightMm`, heightMm, MIN_SIZE_MM, MAX_LENGTH_MM)
+    checkLength(`${field}.widthMm`, widthMm, MIN_SIZE_MM) ??
+    checkLength(`${field}.heightMm`, heightMm, MIN_SIZE_MM)
   );
 }
 

@@ -30,7 +30,11 @@ export type RafterInputs = z.infer<typeof inputsSchema>;
 
 function calculateFromForm(inputs: RafterInputs): Result<RafterValue, RafterError> {
   if (inputs.pitchMode === 'degrees') return calculateRafter(inputs);
-  const pitchError = checkExclusiveRange('risePer12', inputs.risePer12, 0, MAX_RISE_PER_12);
+  const pitchError = checkExclusiveRange('risePer12', inputs.risePer12, {
+    valueType: 'number',
+    minimum: 0,
+    maximum: MAX_RISE_PER_12,
+  });
   if (pitchError) return createFailure(pitchError);
   return calculateRafter({ ...inputs, angleDegrees: convertPitchToDegrees(inputs.risePer12) });
 }

@@ -2,7 +2,7 @@ import {
   checkEach,
   checkLength,
   checkLengthOrZero,
-  createRangeError,
+  createLengthRangeError,
   LENGTH_TOLERANCE_MM,
 } from '../validation';
 import type { OpeningError, WallError, WallOpening } from './types';
@@ -46,7 +46,7 @@ function checkPosition(wall: Wall, opening: WallOpening, index: number): Opening
 function checkHeights(wall: Wall, opening: WallOpening, index: number): WallError | undefined {
   const thicknessMm = wall.timberThicknessMm;
   const head = locateField(index, 'headHeightMm');
-  if (opening.headHeightMm <= thicknessMm) return createRangeError(head.field, thicknessMm);
+  if (opening.headHeightMm <= thicknessMm) return createLengthRangeError(head.field, thicknessMm);
 
   const lintel = getOpeningInterval(opening, thicknessMm);
   const lowEndMm = wall.slope > 0 ? lintel.startMm : lintel.endMm;

@@ -5,6 +5,7 @@ import {
   checkItemLimit,
   checkLength,
   checkLengthOrZero,
+  createLengthRangeError,
   createRangeError,
   LENGTH_TOLERANCE_MM,
 } from '../validation';
@@ -31,7 +32,7 @@ function checkRanges(wall: Wall): WallError | undefined {
 function checkFrame(wall: Wall): WallError | undefined {
   const thicknessMm = wall.timberThicknessMm;
   if (wall.lengthMm < 2 * thicknessMm - LENGTH_TOLERANCE_MM) {
-    return createRangeError('lengthMm', 2 * thicknessMm);
+    return createLengthRangeError('lengthMm', 2 * thicknessMm);
   }
   const isEndLower = wall.slope < 0;
   const lowestUndersideMm = getPlateUndersideMm(wall, isEndLower ? wall.lengthMm : 0);
@@ -39,7 +40,8 @@ function checkFrame(wall: Wall): WallError | undefined {
     return { code: 'insufficient_wall_height', field: isEndLower ? 'endHeightMm' : 'startHeightMm' };
   }
   if (getNoggingPitchMm(wall) < thicknessMm && wall.noggingRowCount > 0) {
-    return createRangeError('noggingRowCount', 0, wall.noggingRowCount - 1);
+    const maximum = wall.noggingRowCount - 1;
+    return createRangeError('noggingRowCount', { valueType: 'integer', minimum: 0, maximum });
   }
   const studsPerCentre = wall.doubleStuds === 'all' ? 2 : 1;
   if (wall.studSpacingMm <= studsPerCentre * thicknessMm) {
