@@ -2,7 +2,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
-import { joinFractions } from '@/lib/units/join-fractions';
+import { preventLengthBreaks } from '@/lib/units/prevent-length-breaks';
 
 import { useToneColor, type Tone } from './tone';
 
@@ -54,7 +54,7 @@ export function Text({
       {...props}
       style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
     >
-      {typeof children === 'string' ? joinFractions(children) : children}
+      {typeof children === 'string' ? preventLengthBreaks(children) : children}
     </NativeText>
   );
 }
