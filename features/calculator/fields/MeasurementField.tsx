@@ -23,6 +23,8 @@ export interface MeasurementFieldProps extends FieldBinding<number> {
   isDerived?: boolean;
   /** Replaces the keypad's move to the following field. */
   onNext?: () => void;
+  /** Replaces `onChange` when the text is emptied. */
+  onClear?: () => void;
 }
 
 interface Props extends MeasurementFieldProps {
@@ -65,7 +67,8 @@ export function MeasurementField(props: Props): ReactElement {
   function changeText(text: string): void {
     const reading = props.readText(text);
     setEdit({ text, reading, layoutName });
-    props.onChange(reading.value);
+    if (props.onClear && text.trim() === '') props.onClear();
+    else props.onChange(reading.value);
   }
 
   function getError(): string | undefined {
