@@ -5,6 +5,7 @@ import { EmptyState } from './EmptyState';
 import { navigateBack } from './navigate-back';
 import { QueryFallback } from './QueryFallback';
 import { Screen } from './Screen';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface Props<Row> {
   query: UseQueryResult<Row | null>;
@@ -18,16 +19,18 @@ export function RowLoader<Row>({ query, name, children }: Props<Row>): ReactElem
   if (query.data) return children(query.data);
   return (
     <Screen title={name}>
-      {query.data === null ? (
-        <EmptyState
-          icon="search-outline"
-          title={`${name} not found`}
-          hint="It was deleted, or hasn’t synced to this phone yet."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      ) : (
-        <QueryFallback query={query} subject={`the ${name.toLowerCase()}`} />
-      )}
+      <ScreenScrollView>
+        {query.data === null ? (
+          <EmptyState
+            icon="search-outline"
+            title={`${name} not found`}
+            hint="It was deleted, or hasn’t synced to this phone yet."
+            action={{ label: 'Go back', onPress: navigateBack }}
+          />
+        ) : (
+          <QueryFallback query={query} subject={`the ${name.toLowerCase()}`} />
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TOOLS } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useUnits } from '@/features/preferences/use-units';
@@ -34,12 +35,14 @@ export function EditableCalculator<Inputs, Value, Failure extends CalculationErr
   if (!isAllowed(openAction)) {
     return (
       <Screen title={tool.name}>
-        <EmptyState
-          icon="lock-closed-outline"
-          title={`${tool.name} is a Pro tool`}
-          hint="Calculations that you saved still open from their jobs."
-          action={{ label: 'See Pro', onPress: () => requireAccess(openAction) }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="lock-closed-outline"
+            title={`${tool.name} is a Pro tool`}
+            hint="Calculations that you saved still open from their jobs."
+            action={{ label: 'See Pro', onPress: () => requireAccess(openAction) }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

@@ -6,6 +6,7 @@ import { showSuccess } from '@/components/flash';
 import { LoadingState } from '@/components/LoadingState';
 import { navigateBack } from '@/components/navigate-back';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TOOLS } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useUnits } from '@/features/preferences/use-units';
@@ -75,15 +76,17 @@ export function SavedCalculator<Inputs, Value, Failure extends CalculationError>
   if (!saved.ok) {
     return (
       <Screen title={TOOLS[definition.model.kind].name}>
-        {isPending ? (
-          <LoadingState message="Opening the calculation" />
-        ) : (
-          <EmptyState
-            icon="document-outline"
-            {...FAILURE_TEXTS[saved.error.code]}
-            action={{ label: 'Go back', onPress: navigateBack }}
-          />
-        )}
+        <ScreenScrollView>
+          {isPending ? (
+            <LoadingState message="Opening the calculation" />
+          ) : (
+            <EmptyState
+              icon="document-outline"
+              {...FAILURE_TEXTS[saved.error.code]}
+              action={{ label: 'Go back', onPress: navigateBack }}
+            />
+          )}
+        </ScreenScrollView>
       </Screen>
     );
   }
