@@ -123,3 +123,13 @@ describe('full screen', () => {
     expect(onFullScreenChange).toHaveBeenLastCalledWith(false);
   });
 });
+
+it('draws only the highlighted label in a low card', async () => {
+  await renderDiagram({ height: 110, highlightId: 'lengthMm' });
+  expect(listDrawnTexts()).toEqual(['3645 long']);
+});
+
+it('has no expand button in a low card', async () => {
+  await renderDiagram({ height: 110 });
+  expect(screen.queryByRole('button', { name: 'Expand drawing' })).toBeNull();
+});

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_FONT_SIZE } from '@/lib/diagram/layout-drawing';
+import { simplifyDrawing } from '@/lib/diagram/simplify-drawing';
 
 import { Card } from '../Card';
 import { CornerButton } from './CornerButton';
@@ -14,13 +15,27 @@ interface Props extends DrawingProps {
   onFullScreenChange?: (isFullScreen: boolean) => void;
 }
 
+/** A lower card has no expand button and labels only the highlighted part, to leave space for the shapes. */
+const MIN_DETAILED_HEIGHT = 140;
+
 /** A card with a scale drawing that can be zoomed, tapped and expanded to full screen. */
 export function Diagram({ height, onFullScreenChange, ...drawingProps }: Props): ReactElement {
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const { drawing, highlightId } = drawingProps;
+  const isDetailed = height >= MIN_DETAILED_HEIGHT;
+  const cardDrawing = useMemo(
+    () => (drawing && !isDetailed ? simplifyDrawing(drawing, highlightId) : drawing),
+    [drawing, isDetailed, highlightId],
+  );
   return (
     <Card style={[styles.card, { height }]}>
-      <DrawingViewport {...drawingProps} fontSize={MIN_FONT_SIZE} />
-      {drawingProps.drawing && (
+      <DrawingViewport
+        {...drawingProps}
+        drawing={cardDrawing}
+        fontSize={MIN_FONT_SIZE}
+        hasCornerButton={isDetailed}
+      />
+      {drawing && isDetailed && (
         <CornerButton icon="expand-outline" label="Expand drawing" onPress={() => setIsFullScreen(true)} />
       )}
       {isFullScreen && (

@@ -21,8 +21,8 @@ export function DrawingViewport({
   drawing,
   placeholder,
   fontSize,
-  ...selection
-}: DrawingProps & { fontSize: number }): ReactElement {
+  ...props
+}: DrawingProps & { fontSize: number; hasCornerButton: boolean }): ReactElement {
   const [size, setSize] = useState<Size>();
   const fontScale = clamp(useWindowDimensions().fontScale, 1, COMPACT_FONT_SCALE);
 
@@ -42,12 +42,18 @@ export function DrawingViewport({
           drawing={drawing}
           fontSize={fontSize * fontScale}
           {...size}
-          {...selection}
+          {...props}
         />
       )}
       {!drawing && size && <DotGrid {...size} />}
       {!drawing && (
-        <Text variant="control" tone="muted" align="center" style={styles.placeholder}>
+        <Text
+          variant="control"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.placeholder}
+        >
           {placeholder}
         </Text>
       )}

@@ -42,7 +42,7 @@ export function FullScreenDiagram({ onClose, onFullScreenChange, ...drawingProps
         <SafeAreaProvider>
           <SafeAreaView style={styles.page} onAccessibilityEscape={onClose}>
             <View style={styles.page}>
-              <DrawingViewport {...drawingProps} fontSize={FONT_SIZE} />
+              <DrawingViewport {...drawingProps} fontSize={FONT_SIZE} hasCornerButton />
               <CornerButton icon="close" label="Close full screen" onPress={onClose} />
             </View>
             <Text

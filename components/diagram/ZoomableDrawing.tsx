@@ -24,6 +24,7 @@ export interface SelectionProps {
 interface Props extends Size, SelectionProps {
   drawing: Drawing;
   fontSize: number;
+  hasCornerButton: boolean;
 }
 
 const ANNOTATION_STYLES = new Set<PathStyle>([
@@ -44,6 +45,7 @@ export function ZoomableDrawing({
   width,
   height,
   fontSize,
+  hasCornerButton,
   highlightId,
   onSelect,
 }: Props): ReactElement {
@@ -52,16 +54,14 @@ export function ZoomableDrawing({
   const isZoomed = settledView.zoom > 1;
   const liveStyle = useAnimatedStyle(() => getTransformStyle(liveView.get()));
 
-  const fittedScene = useMemo(
-    () => layoutDrawing(drawing, { width, height, fontSize, highlightId }),
-    [drawing, width, height, fontSize, highlightId],
+  const options = useMemo(
+    () => ({ width, height, fontSize, hasCornerButton, highlightId }),
+    [width, height, fontSize, hasCornerButton, highlightId],
   );
+  const fittedScene = useMemo(() => layoutDrawing(drawing, options), [drawing, options]);
   const scene = useMemo(
-    () =>
-      isZoomed
-        ? layoutDrawing(drawing, { width, height, fontSize, highlightId, view: settledView })
-        : fittedScene,
-    [drawing, width, height, fontSize, highlightId, isZoomed, settledView, fittedScene],
+    () => (isZoomed ? layoutDrawing(drawing, { ...options, view: settledView }) : fittedScene),
+    [drawing, options, isZoomed, settledView, fittedScene],
   );
   const backdropPaths = useMemo(
     () => fittedScene.paths.filter(({ style }) => !ANNOTATION_STYLES.has(style)),

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 
 import { useFlashPositionRequest } from '../flash-position';
 import { playSelectionHaptic } from '../haptics';
@@ -92,7 +92,7 @@ export function Keypad(): ReactElement | null {
   return layoutName ? <KeyPanel layoutName={layoutName} onAction={queueAction} /> : null;
 }
 
-const KEY_GAP = 6;
+const KEY_GAP = 5;
 
 const useStyles = createStylesHook(({ colors, accent }) => ({
   panel: {
@@ -105,7 +105,7 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   row: { width: '100%', maxWidth: 560, alignSelf: 'center', flexDirection: 'row', gap: KEY_GAP },
   key: {
     flex: 1,
-    height: 50,
+    height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.md,

@@ -5,6 +5,7 @@ import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
 import { SCREEN_STYLES } from '@/components/Screen';
+import { useIsWindowShort } from '@/components/use-is-window-short';
 import { SPACING } from '@/constants/theme';
 import type { ReportRow } from '@/lib/reports/report';
 
@@ -26,6 +27,7 @@ interface Props {
 
 /** The scrolling body of a calculator. It virtualizes the open table and follows the active field. */
 export function CalculatorList({ children, rows, columns, selectedId, onSelect }: Props): ReactElement {
+  const isShort = useIsWindowShort();
   const listRef = useRef<FlatList<ReportRow>>(null);
   const headerRef = useRef<View>(null);
   const activeView = useKeypad((state) => getActiveTarget(state)?.view);
@@ -74,7 +76,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
         />
       )}
       ListHeaderComponent={
-        <View ref={headerRef} collapsable={false} style={styles.header}>
+        <View ref={headerRef} collapsable={false} style={isShort ? styles.tightHeader : styles.header}>
           {children}
         </View>
       }
@@ -84,9 +86,13 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
       initialNumToRender={20}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={SCREEN_STYLES.content}
+      contentContainerStyle={[SCREEN_STYLES.content, isShort && styles.tightContent]}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  tightHeader: { gap: SPACING.sm },
+  tightContent: { paddingTop: SPACING.sm },
+});

@@ -18,17 +18,12 @@ import type { CalculatorPartProps, CalculatorProps } from './calculator-props';
 import { CalculatorList } from './CalculatorList';
 import { DrawingPanel } from './DrawingPanel';
 import { FormContext } from './fields/form-context';
+import { getDrawingHeight, getPinnedDrawingHeight } from './get-drawing-height';
 import { ResultBar } from './results/ResultBar';
 import { ResultCard } from './results/ResultCard';
 import { TableHeader } from './results/TableHeader';
 import { UnitSwitch } from './UnitSwitch';
 import { useCalculatorFocus } from './use-calculator-focus';
-
-const DRAWING_SHARE_OF_WINDOW = 0.26;
-const MIN_DRAWING_HEIGHT = 160;
-const MIN_PINNED_DRAWING_HEIGHT = 96;
-/** The result bar and one field with its message. */
-const HEIGHT_BELOW_PINNED_DRAWING = 208;
 
 interface Props<Inputs, Value, Failure extends CalculationError> extends CalculatorProps<
   Inputs,
@@ -102,13 +97,13 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
     selectedId: focus.selectedId,
     select: focus.setSelectedId,
   };
-  const drawingHeight = Math.max(MIN_DRAWING_HEIGHT, Math.round(windowHeight * DRAWING_SHARE_OF_WINDOW));
-  const pinnedHeight = Math.max(MIN_PINNED_DRAWING_HEIGHT, bodyHeight - HEIGHT_BELOW_PINNED_DRAWING);
   const drawingPanel = (
     <DrawingPanel
       drawings={solved?.drawings ?? []}
       index={focus.drawingIndex}
-      height={focus.isKeypadOpen ? Math.min(drawingHeight, pinnedHeight) : drawingHeight}
+      height={
+        focus.isKeypadOpen ? getPinnedDrawingHeight(windowHeight, bodyHeight) : getDrawingHeight(windowHeight)
+      }
       highlightId={focus.highlightId}
       pageName={focus.isKeypadOpen ? undefined : definition.drawingPageName}
       onChangeIndex={focus.setDrawingIndex}

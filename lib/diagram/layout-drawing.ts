@@ -30,7 +30,7 @@ export interface LayoutOptions {
   highlightId?: string;
   view?: ViewTransform;
   fontSize?: number;
-  /** Keeps the top-left corner clear for the expand button. True by default; false for print. */
+  /** Keeps the top-left corner clear for the expand button. True by default. */
   hasCornerButton?: boolean;
 }
 

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.md + 2,
     gap: SPACING.sm,
   },

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { applyOpacity } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
+import { useIsWindowShort } from '@/components/use-is-window-short';
 import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import type { GatedAction } from '@/lib/entitlement/gates';
@@ -46,22 +47,23 @@ function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): R
 
 function SolvedCard({ report }: { report: Report }): ReactElement {
   const copyResult = useCopyResult();
+  const isShort = useIsWindowShort();
   const isCompact =
     useIsWindowNarrow() || report.stats.some(({ value }) => value.length > LARGE_STAT_MAX_LENGTH);
   return (
     <>
-      <GradientCard>
+      <GradientCard style={isShort && styles.tightCard}>
         <Touchable accessibilityHint="Copies the result" onPress={() => copyResult(report.headline)}>
           <Heading {...report} />
         </Touchable>
-        <View style={styles.stats}>
+        <View style={[styles.stats, isShort && styles.tightStats]}>
           {report.stats.map(({ label, value }) => (
             <Touchable
               key={label}
               aria-label={`${label}: ${value}`}
               accessibilityHint="Copies the result"
               onPress={() => copyResult(value)}
-              style={[styles.stat, isCompact && styles.compactStat]}
+              style={[styles.stat, isCompact && styles.compactStat, isShort && styles.tightStat]}
             >
               <Text variant={isCompact ? 'heading' : 'value'} tone="onGradient">
                 {value}
@@ -142,6 +144,9 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(COLORS.dark.background, 0.22),
   },
   compactStat: { minWidth: TOUCH_TARGET, paddingHorizontal: 7 },
+  tightCard: { gap: 0, paddingVertical: 10 },
+  tightStats: { marginTop: 2 },
+  tightStat: { gap: 0, justifyContent: 'center', paddingVertical: 3 },
   compactLabel: { letterSpacing: 0 },
   action: { marginTop: SPACING.sm },
 });
