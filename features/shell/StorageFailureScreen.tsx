@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { showError } from '@/components/flash';
+import { OverlayHost } from '@/components/Overlay';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Wordmark } from '@/components/Wordmark';
@@ -39,6 +41,7 @@ const EXPLANATIONS: Partial<Record<DatabaseErrorReason, Explanation>> = {
 export function StorageFailureScreen({ error }: { error: unknown }): ReactElement {
   const manager = useSessionManager();
   const [isRetrying, setIsRetrying] = useState(false);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const explanation = (error instanceof DatabaseError && EXPLANATIONS[error.reason]) || DEFAULT_EXPLANATION;
 
   async function retryOpen(): Promise<void> {
@@ -53,19 +56,31 @@ export function StorageFailureScreen({ error }: { error: unknown }): ReactElemen
   }
 
   return (
-    <Screen
-      title={<Wordmark />}
-      navigation="none"
-      footer={
-        <>
-          <Button label="Sign out" variant="secondary" onPress={signOut} />
-          <Button label="Try again" isLoading={isRetrying} onPress={retryOpen} style={SCREEN_STYLES.fill} />
-        </>
-      }
-    >
-      <ScreenScrollView>
-        <EmptyState icon="file-tray-full-outline" {...explanation} />
-      </ScreenScrollView>
-    </Screen>
+    <OverlayHost>
+      <Screen
+        title={<Wordmark />}
+        navigation="none"
+        footer={
+          <>
+            <Button label="Sign out" variant="secondary" onPress={() => setIsConfirmingSignOut(true)} />
+            <Button label="Try again" isLoading={isRetrying} onPress={retryOpen} style={SCREEN_STYLES.fill} />
+          </>
+        }
+      >
+        <ScreenScrollView>
+          <EmptyState icon="file-tray-full-outline" {...explanation} />
+        </ScreenScrollView>
+      </Screen>
+      {isConfirmingSignOut && (
+        <ConfirmSheet
+          title="Sign out?"
+          message="Your jobs and hours stay on this phone. You need signal to sign in again."
+          confirmLabel="Sign out"
+          cancelLabel="Stay signed in"
+          onConfirm={signOut}
+          onClose={() => setIsConfirmingSignOut(false)}
+        />
+      )}
+    </OverlayHost>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type AccessibilityProps } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/haptics';
 import { Icon, type IconName } from '@/components/Icon';
@@ -23,6 +23,13 @@ const TABS: readonly Tab[] = [
   { routeName: 'settings', label: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
+/** iOS has no trait for the `tab` role, so there a tab is a button whose label gives its position. */
+function getAccessibilityProps(label: string, index: number): AccessibilityProps {
+  return Platform.OS === 'ios'
+    ? { role: 'button', 'aria-label': `${label}, tab, ${index + 1} of ${TABS.length}` }
+    : { role: 'tab', 'aria-label': label };
+}
+
 /** Taller than the stock bar, for gloves, and it grows with the text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -38,14 +45,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.row}>
-        {TABS.map(({ routeName, label, icon, selectedIcon }) => {
+        {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const tone = isSelected ? 'accent' : 'muted';
           return (
             <Touchable
               key={routeName}
-              role="tab"
-              aria-label={label}
+              {...getAccessibilityProps(label, index)}
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}
               style={styles.tab}

@@ -5,7 +5,7 @@ import { getDatabaseFileName } from '@/lib/database/local-database';
 import { SAMPLE_JOB } from '@/test/database/sample-values';
 import { launchApp, renderApp, signInDevice } from '@/test/render-app';
 import { createTestDevice } from '@/test/test-device';
-import { openTab, pressButton, typeText } from '@/test/user-actions';
+import { findTab, openTab, pressButton, typeText } from '@/test/user-actions';
 
 function insertJob(database) {
   return database.write((transaction) => transaction.insert('jobs', SAMPLE_JOB));
@@ -53,7 +53,18 @@ test.each([
   expect(screen.getByText(title)).toBeVisible();
   failingOpen.mockRestore();
   await pressButton('Try again');
-  expect(await screen.findByRole('tab', { name: 'Tools' })).toBeSelected();
+  expect(await findTab('Tools')).toBeSelected();
+});
+
+test('signing out of an account that cannot be opened asks first', async () => {
+  const device = createTestDevice();
+  await signInDevice(device);
+  failScripts(device, 'database or disk is full');
+  await launchApp(device);
+  await pressButton('Sign out');
+  await screen.findByText(/You need signal to sign in again/);
+  await pressButton('Sign out');
+  expect(await screen.findByText('Welcome')).toBeVisible();
 });
 
 test('a save on a full disk says so, and keeps the typed text', async () => {
@@ -87,7 +98,7 @@ test('after a screen crashes, a restart opens Home', async () => {
   await screen.findByText('Something went wrong');
   await act(() => jest.advanceTimersByTimeAsync(1_000));
   await pressButton('Restart Storypole');
-  expect(await screen.findByRole('tab', { name: 'Tools' })).toBeSelected();
+  expect(await findTab('Tools')).toBeSelected();
   logError.mockRestore();
 });
 
