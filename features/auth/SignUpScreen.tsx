@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useServices } from '@/features/services/services-context';
+import { useOpenLegalPage } from '@/features/services/use-open-legal-page';
 import { useSessionManager } from '@/features/session/use-session';
 import { credentialsSchema, validateCredentials } from '@/lib/session/credentials';
 
@@ -12,7 +13,6 @@ import { AuthFrame } from './AuthFrame';
 import { CredentialFields } from './CredentialFields';
 import { getInitialPreferences } from './get-initial-preferences';
 import { useAccountRequest } from './use-account-request';
-import { useOpenLegalPage } from './use-open-legal-page';
 
 export function SignUpScreen(): ReactElement {
   const { locale } = useServices();

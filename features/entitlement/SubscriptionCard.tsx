@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useServices } from '@/features/services/services-context';
+import { useOpenWebPage } from '@/features/services/use-open-web-page';
 import { STORES } from '@/lib/billing/billing-store';
 import { describeEntitlement, type EntitlementDescription } from '@/lib/entitlement/describe-entitlement';
 import { hasSubscription } from '@/lib/entitlement/entitlement';
@@ -12,7 +13,6 @@ import { hasSubscription } from '@/lib/entitlement/entitlement';
 import { refreshEntitlement, useEntitlementStore } from './entitlement-store';
 import { openPaywall } from './open-paywall';
 import { useBilling } from './use-billing';
-import { useOpenWebPage } from './use-open-web-page';
 
 const UNKNOWN_PLAN: EntitlementDescription = {
   title: 'Plan not checked yet',

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useOpenWebPage } from '@/features/entitlement/use-open-web-page';
 import { useServices } from '@/features/services/services-context';
+import { useOpenLegalPage } from '@/features/services/use-open-legal-page';
 import { STORES } from '@/lib/billing/billing-store';
 
 const LINKS = [
-  { label: 'Terms', path: '/terms' },
-  { label: 'Privacy', path: '/privacy' },
-];
+  { label: 'Terms', page: 'terms' },
+  { label: 'Privacy', page: 'privacy' },
+] as const;
 
 export function RenewalTerms(): ReactElement {
-  const { billingStore, config } = useServices();
-  const openWebPage = useOpenWebPage();
+  const { billingStore } = useServices();
+  const openLegalPage = useOpenLegalPage();
   return (
     <View>
       <Text variant="caption" tone="muted" align="center">
@@ -23,13 +23,8 @@ export function RenewalTerms(): ReactElement {
         tracking.
       </Text>
       <View style={styles.links}>
-        {LINKS.map(({ label, path }) => (
-          <Touchable
-            key={path}
-            role="link"
-            onPress={() => openWebPage(config.apiBaseUrl + path)}
-            style={styles.link}
-          >
+        {LINKS.map(({ label, page }) => (
+          <Touchable key={page} role="link" onPress={() => openLegalPage(page)} style={styles.link}>
             <Text variant="caption" tone="muted" style={styles.linkLabel}>
               {label}
             </Text>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { useOpenLegalPage } from '@/features/auth/use-open-legal-page';
 import { useServices } from '@/features/services/services-context';
+import { useOpenLegalPage } from '@/features/services/use-open-legal-page';
 
 export function AboutSection(): ReactElement {
   const { config } = useServices();

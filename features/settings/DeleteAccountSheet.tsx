@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useAccountRequest } from '@/features/auth/use-account-request';
 import { useEntitlementStore } from '@/features/entitlement/entitlement-store';
-import { useOpenWebPage } from '@/features/entitlement/use-open-web-page';
+import { useOpenWebPage } from '@/features/services/use-open-web-page';
 import { useAccount } from '@/features/session/use-account';
 import { useSessionManager } from '@/features/session/use-session';
 import { STORES } from '@/lib/billing/billing-store';

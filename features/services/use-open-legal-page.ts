@@ -1,5 +1,5 @@
-import { useOpenWebPage } from '@/features/entitlement/use-open-web-page';
-import { useServices } from '@/features/services/services-context';
+import { useServices } from './services-context';
+import { useOpenWebPage } from './use-open-web-page';
 
 export function useOpenLegalPage(): (page: 'terms' | 'privacy') => Promise<void> {
   const { config } = useServices();

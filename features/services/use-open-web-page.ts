@@ -1,5 +1,6 @@
 import { showError } from '@/components/flash';
-import { useServices } from '@/features/services/services-context';
+
+import { useServices } from './services-context';
 
 /** Returns a function that opens `url` in the in-app browser, and shows a failure. */
 export function useOpenWebPage(): (url: string) => Promise<void> {
