@@ -12,19 +12,26 @@ const MIN_PLAUSIBLE_LONG_LENGTH_MM = 100;
 interface Props extends MeasurementFieldProps {
   /** The length is usually metres long, so `2.4` gets the offer "2.4 m?". */
   isLong?: boolean;
+  /** Makes the same offer for a bare number under this, in a field that can hold short lengths. */
+  minPlausibleMm?: number;
   /** Shows `96″` rather than `8′ 0″`, whatever the user's setting. */
   isInchesOnly?: boolean;
 }
 
 /** A length in millimetres, typed and shown in the user's units. */
-export function LengthField({ isLong = false, isInchesOnly = false, ...props }: Props): ReactElement {
+export function LengthField({
+  isLong = false,
+  minPlausibleMm = isLong ? MIN_PLAUSIBLE_LONG_LENGTH_MM : 0,
+  isInchesOnly = false,
+  ...props
+}: Props): ReactElement {
   const units = useUnits();
   return (
     <MeasurementField
       {...props}
       layoutName={units.unitSystem}
       formattedText={formatLengthInput(props.value, isInchesOnly ? { ...units, isInchesOnly } : units)}
-      readText={(text) => readLengthText(text, units, isLong ? MIN_PLAUSIBLE_LONG_LENGTH_MM : 0)}
+      readText={(text) => readLengthText(text, units, minPlausibleMm)}
       suffix={units.unitSystem === 'metric' ? 'mm' : 'in'}
     />
   );
