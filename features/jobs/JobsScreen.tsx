@@ -12,7 +12,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { SectionedList } from '@/components/SectionedList';
 import { SPACING } from '@/constants/theme';
-import { useRunningTimer } from '@/features/time/use-timer';
+import { useRunningTimer } from '@/features/time/TimerProvider';
 import type { StatusFilter } from '@/lib/jobs/job-queries';
 
 import { STATUS_OPTIONS } from './job-status';

@@ -1,6 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { TimerProvider } from '@/features/time/TimerProvider';
+
 import type { Account } from './account';
 import { AccountContext } from './use-account';
 import { refreshQueriesOnChange } from './use-local-query';
@@ -23,7 +25,9 @@ export function AccountProvider({
   useEffect(() => refreshQueriesOnChange(queryClient, account.database), [queryClient, account.database]);
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <TimerProvider>{children}</TimerProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 }

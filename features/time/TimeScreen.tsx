@@ -20,10 +20,11 @@ import { summarizeWeek } from '@/lib/time/week-summary';
 
 import { JobPickerSheet } from './JobPickerSheet';
 import { TimerBanner } from './TimerBanner';
+import { useRunningTimer } from './TimerProvider';
 import { useDefaultJob } from './use-default-job';
 import { useNow } from './use-now';
 import { useTimeFormatter } from './use-time-formatter';
-import { useRunningTimer, useStartTimer } from './use-timer';
+import { useStartTimer } from './use-timer-actions';
 import { createWeekSections } from './week-sections';
 import { WeekCard } from './WeekCard';
 

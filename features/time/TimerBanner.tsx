@@ -6,7 +6,7 @@ import type { JobReference } from '@/lib/jobs/job-queries';
 import { Stopwatch } from './Stopwatch';
 import { TimerButton } from './TimerButton';
 import { TimerCard } from './TimerCard';
-import { useRunningTimer } from './use-timer';
+import { useRunningTimer } from './TimerProvider';
 
 interface Props {
   /** The job to offer while no timer runs. Without it, the banner then renders nothing. */
@@ -27,7 +27,7 @@ export function TimerBanner({ suggestedJob, onChooseJob }: Props): ReactElement 
       </TimerCard>
     );
   }
-  if (timer === undefined || !suggestedJob) return null;
+  if (!suggestedJob) return null;
   return (
     <TimerCard
       label="Timer for"

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 
-import { useStartTimer, useStopTimer } from './use-timer';
+import { useStartTimer, useStopTimer } from './use-timer-actions';
 
 const DOUBLE_TAP_INTERVAL_MS = 800;
 

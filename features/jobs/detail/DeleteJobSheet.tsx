@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { showUndo } from '@/components/flash';
 import { navigateBack } from '@/components/navigate-back';
 import { useTransaction } from '@/features/session/use-transaction';
-import { useRunningTimer } from '@/features/time/use-timer';
+import { useRunningTimer } from '@/features/time/TimerProvider';
 import type { Job } from '@/lib/database/rows';
 import { deleteJob, restoreJob } from '@/lib/jobs/job-mutations';
 import { formatDuration } from '@/lib/time/duration';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Stopwatch } from '@/features/time/Stopwatch';
 import { TimerButton } from '@/features/time/TimerButton';
 import { TimerCard } from '@/features/time/TimerCard';
-import { useRunningTimer } from '@/features/time/use-timer';
+import { useRunningTimer } from '@/features/time/TimerProvider';
 import { formatTotalDuration } from '@/lib/time/duration';
 
 export function JobTimeCard({ jobId, minutes }: { jobId: string; minutes: number }): ReactElement {

@@ -3,22 +3,11 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useLogHoursAction } from '@/features/entitlement/use-gated-actions';
 import { openTimeEntry } from '@/features/jobs/job-routes';
-import { useLocalQuery } from '@/features/session/use-local-query';
 import { useTransaction } from '@/features/session/use-transaction';
 import type { TimeEntry } from '@/lib/database/rows';
 import { formatDuration } from '@/lib/time/duration';
-import { getRunningTimer, type EntryWithJob } from '@/lib/time/entry-queries';
 import { startTimer, stopTimer } from '@/lib/time/timer';
 import { needsEndTime } from '@/lib/time/worked-time';
-
-/** Undefined while it loads, and null if no timer runs. */
-export function useRunningTimer(): EntryWithJob | null | undefined {
-  return useLocalQuery({
-    key: ['running-timer'],
-    tables: ['time_entries', 'jobs'],
-    query: (database) => database.read(getRunningTimer),
-  }).data;
-}
 
 /** Returns a function that starts a job's timer, or opens the Paywall. */
 export function useStartTimer(): (jobId: string) => Promise<void> {
