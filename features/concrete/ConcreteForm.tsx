@@ -2,8 +2,8 @@ import { useCallback, type ReactElement } from 'react';
 
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
-import { createListEditor } from '@/features/calculator/fields/create-list-editor';
 import { ItemCard } from '@/features/calculator/fields/ItemCard';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import { useUnits } from '@/features/preferences/use-units';
 import type { ConcreteInputs, ConcreteSegment, ConcreteValue } from '@/lib/calculators/concrete';
 import { formatVolume } from '@/lib/units/format-number';
@@ -18,20 +18,15 @@ export function ConcreteForm(props: CalculatorPartProps<ConcreteInputs, Concrete
   const { inputs, setInputs, value, select } = props;
   const { segments } = inputs;
   const { unitSystem } = useUnits();
-  const editor = createListEditor(segments, (update) =>
-    setInputs((current) => ({ ...current, segments: update(current.segments) })),
-  );
+  const editor = useListEditor(setInputs, 'segments');
 
   // Selecting the segment turns the drawing to it after a change that opens no keypad.
   const changeSegment = useCallback(
     (index: number, segment: ConcreteSegment) => {
-      setInputs((current) => ({
-        ...current,
-        segments: current.segments.map((other, otherIndex) => (otherIndex === index ? segment : other)),
-      }));
+      editor.replace(index, segment);
       select(getSegmentId(index));
     },
-    [setInputs, select],
+    [editor, select],
   );
 
   function addSegment(): void {

@@ -1,21 +1,20 @@
 import { use, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { showUndo } from '@/components/flash';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { ListCard } from '@/components/ListCard';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
-import { createListEditor } from '@/features/calculator/fields/create-list-editor';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import type { CutListPart } from '@/lib/calculators/cut-list';
 
 import { getPartId, parsePartId } from '../cut-list-ids';
 import { getPartName } from '../cut-list-names';
 import type { CutListPartProps } from '../cut-list-part-props';
+import { ImportSheet } from '../import/ImportSheet';
 import { PartEditor } from './PartEditor';
 import { PartRow } from './PartRow';
-import { ImportSheet } from '../import/ImportSheet';
 
 /** The list of parts. The selected part, and one with an error, open an inline editor. */
 export function PartsForm({
@@ -31,17 +30,7 @@ export function PartsForm({
   const [isImporting, setIsImporting] = useState(false);
   const invalidIndex = parsePartId(use(FormContext).error?.field);
   const openIndexes = isReadOnly ? [] : [parsePartId(selectedId), invalidIndex];
-
-  function updateParts(update: (parts: readonly CutListPart[]) => CutListPart[]): void {
-    setInputs((current) => ({ ...current, parts: update(current.parts) }));
-  }
-  const listEditor = createListEditor(parts, updateParts);
-
-  function replaceParts(newParts: CutListPart[], message: string): void {
-    select(undefined);
-    updateParts(() => newParts);
-    showUndo(message, () => updateParts(() => parts));
-  }
+  const listEditor = useListEditor(setInputs, 'parts');
 
   function editPart(index: number): void {
     select(getPartId(index));
@@ -66,8 +55,9 @@ export function PartsForm({
         onChange={(changedPart) => {
           // A part that opened for its error stays open once the error is corrected.
           select(getPartId(index));
-          if (part) listEditor.replace(index, changedPart);
-          else listEditor.append(changedPart);
+          // A part that directly follows the listed ones stays listed.
+          if (index === listedCount) setListedCount(index + 1);
+          listEditor.replace(index, changedPart);
         }}
         onNextPart={() => (part ? editPart(index + 1) : closeEditor())}
         onRemove={() => {
@@ -101,11 +91,18 @@ export function PartsForm({
           label="Clear the list"
           icon="trash-outline"
           variant="secondary"
-          onPress={() => replaceParts([], 'List cleared')}
+          onPress={() => {
+            closeEditor();
+            listEditor.replaceAll([], 'List cleared');
+          }}
         />
       )}
       {isImporting && (
-        <ImportSheet currentParts={parts} onImport={replaceParts} onClose={() => setIsImporting(false)} />
+        <ImportSheet
+          currentParts={parts}
+          onImport={listEditor.replaceAll}
+          onClose={() => setIsImporting(false)}
+        />
       )}
     </>
   );

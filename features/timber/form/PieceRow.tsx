@@ -10,6 +10,7 @@ import { NameField } from '@/features/calculator/fields/NameField';
 import { NumberField } from '@/features/calculator/fields/NumberField';
 import type { TimberPiece } from '@/lib/calculators/timber-order';
 
+import { getPieceName } from '../timber-names';
 import { RemovableRow } from './RemovableRow';
 
 const NEW_PIECE: TimberPiece = { lengthMm: NaN, quantity: 1 };
@@ -20,9 +21,10 @@ interface Props {
   piece: TimberPiece | undefined;
   hasNameField: boolean;
   onChange: (index: number, piece: TimberPiece) => void;
-  onRemove: (index: number, piece: TimberPiece) => void;
+  onRemove: (index: number, pieceName: string) => void;
 }
 
+/** Memoized, so that a keystroke renders only the piece being edited. */
 export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   const { index, piece, hasNameField, onChange, onRemove } = props;
   const closeKeypad = useKeypad((state) => state.closeKeypad);
@@ -31,7 +33,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   return (
     <View style={styles.piece}>
       {!hasNameField && piece?.name ? <Text variant="heading">{piece.name}</Text> : null}
-      <RemovableRow name={title} onRemove={piece && (() => onRemove(index, piece))}>
+      <RemovableRow name={title} onRemove={piece && (() => onRemove(index, getPieceName(piece, index)))}>
         <View style={styles.row}>
           <View style={styles.length}>
             <LengthField

@@ -2,14 +2,13 @@ import { use, useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { showUndo } from '@/components/flash';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { SwitchRow } from '@/components/SwitchRow';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import type { TimberPiece } from '@/lib/calculators/timber-order';
 
-import { getPieceName } from '../timber-names';
 import { PieceRow } from './PieceRow';
 import type { TimberPartProps } from './timber-part-props';
 
@@ -19,35 +18,19 @@ export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: Timber
   const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
   const invalidField = use(FormContext).error?.field;
   const focusField = useKeypad((state) => state.focusField);
+  const editor = useListEditor(setInputs, 'pieces');
 
-  // The callbacks are stable, so that a keystroke renders only its own row.
-  const splicePieces = useCallback(
-    (index: number, deleteCount: number, ...added: TimberPiece[]) =>
-      setInputs((current) => ({
-        ...current,
-        pieces: [...current.pieces.slice(0, index), ...added, ...current.pieces.slice(index + deleteCount)],
-      })),
-    [setInputs],
-  );
   const changePiece = useCallback(
     (index: number, piece: TimberPiece) => {
       // A new piece, or one that was listed for its error, stays listed.
       setListedCount((count) => Math.max(count, index + 1));
-      splicePieces(index, 1, piece);
+      editor.replace(index, piece);
     },
-    [splicePieces],
-  );
-  const removePiece = useCallback(
-    (index: number, piece: TimberPiece) => {
-      splicePieces(index, 1);
-      showUndo(`${getPieceName(piece, index)} removed`, () => splicePieces(index, 0, piece));
-    },
-    [splicePieces],
+    [editor],
   );
 
   function clearPieces(): void {
-    splicePieces(0, pieces.length);
-    showUndo('List cleared', () => splicePieces(0, 0, ...pieces));
+    editor.replaceAll([], 'List cleared');
     focusField('pieces.0.lengthMm');
   }
 
@@ -66,7 +49,7 @@ export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: Timber
                 piece={piece}
                 hasNameField={hasNameFields}
                 onChange={changePiece}
-                onRemove={removePiece}
+                onRemove={editor.remove}
               />
             ),
         )}

@@ -5,8 +5,8 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
-import { createListEditor } from '@/features/calculator/fields/create-list-editor';
 import { LengthField } from '@/features/calculator/fields/LengthField';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import { useUnits } from '@/features/preferences/use-units';
 import { MAX_STOCK_LENGTH_COUNT } from '@/lib/calculators/timber-order';
 import { LENGTH_TOLERANCE_MM } from '@/lib/calculators/validation';
@@ -32,9 +32,7 @@ export function StockLengthsCard({ inputs, setInputs, isReadOnly }: TimberPartPr
   const activeFieldId = useKeypad((state) => state.activeFieldId);
   const focusField = useKeypad((state) => state.focusField);
   const closeKeypad = useKeypad((state) => state.closeKeypad);
-  const editor = createListEditor(stockLengthsMm, (update) =>
-    setInputs((current) => ({ ...current, stockLengthsMm: update(current.stockLengthsMm) })),
-  );
+  const editor = useListEditor(setInputs, 'stockLengthsMm');
 
   // A typed length that matches a chip keeps its field until the user leaves it.
   const typedLengths = stockLengthsMm

@@ -5,8 +5,6 @@ import { formatVolume } from '@/lib/units/format-number';
 import type { CalculatorModel } from '../calculator-model';
 import { calculateConcrete, type ConcreteError, type ConcreteInputs, type ConcreteValue } from '../concrete';
 
-export type { ConcreteInputs };
-
 const segmentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(['slab', 'footing']),

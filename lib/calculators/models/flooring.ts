@@ -6,8 +6,6 @@ import { formatCount } from '@/lib/units/format-number';
 import type { CalculatorModel } from '../calculator-model';
 import { calculateFlooring, type FlooringError, type FlooringInputs, type FlooringValue } from '../flooring';
 
-export type { FlooringInputs };
-
 export const flooringModel: CalculatorModel<FlooringInputs, FlooringValue, FlooringError> = {
   kind: 'flooring',
   schemaVersion: 1,

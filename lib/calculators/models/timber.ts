@@ -5,8 +5,6 @@ import { formatCount } from '@/lib/units/format-number';
 import type { CalculatorModel } from '../calculator-model';
 import { calculateTimberOrder, type TimberError, type TimberInputs, type TimberValue } from '../timber-order';
 
-export type { TimberInputs };
-
 export const timberModel: CalculatorModel<TimberInputs, TimberValue, TimberError> = {
   kind: 'timber',
   schemaVersion: 1,
