@@ -19,7 +19,7 @@ export function openEventStream(
       },
       onClose(isTokenRefused) {
         retryTimer.schedule(connect);
-        // A token that arrives late on a slow link is refused too, so only a 401 ends the session.
+        // The sync gets the 401 that ends the session.
         if (isTokenRefused) requestSync();
       },
     });

@@ -1,4 +1,4 @@
-import { isNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { ApiFailure } from '@/lib/api/api-failure';
 import type { Mutation, MutationResult } from '@/lib/api/api-types';
@@ -7,21 +7,15 @@ import type { OutboxEntry } from '@/lib/database/rows';
 import { outbox } from '@/lib/database/schema';
 import type { TransactionContext } from '@/lib/database/transaction-context';
 
-import { recordRejections } from './rejections';
+import { readNextBatch } from './next-batch';
+import { isAccepted, recordRejections } from './rejections';
 import { readSyncState, saveSyncState } from './sync-state';
 import type { SyncStepContext } from './sync-step';
 
 /** Pushes batches, oldest first, until no entry is pending. Returns the failure that stopped it. */
 export async function pushOutbox(step: SyncStepContext): Promise<ApiFailure | null> {
   for (;;) {
-    const entries = await step.database.read((queries) =>
-      queries
-        .select()
-        .from(outbox)
-        .where(isNull(outbox.failedAt))
-        .orderBy(outbox.id)
-        .limit(step.pushSize.value),
-    );
+    const entries = await step.database.read((queries) => readNextBatch(queries, step.pushSize.value));
     if (entries.length === 0) return null;
     const failure = await pushBatch(step, entries);
     if (failure) return failure;
@@ -52,12 +46,9 @@ function createMutation({ mutationId, table, rowId, op, payload, baseValues }: O
 }
 
 async function applyResults(context: TransactionContext, results: MutationResult[]): Promise<void> {
-  await recordRejections(
-    context,
-    results.filter((result) => result.status !== 200),
-  );
+  await recordRejections(context, results);
   // By mutation id, never by row id: the row may have been edited again during the request.
-  const acceptedIds = results.filter((result) => result.status === 200).map((result) => result.mutationId);
+  const acceptedIds = results.filter(isAccepted).map((result) => result.mutationId);
   await context.drizzle.delete(outbox).where(isInList(outbox.mutationId, acceptedIds));
   context.changedTables.add('outbox');
 }

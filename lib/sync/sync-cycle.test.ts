@@ -1,6 +1,7 @@
 import type { MemoryServer } from '@/dev/memory-server/memory-server';
 import type { ApiClient } from '@/lib/api/api-client';
 import { createFailure, createSuccess } from '@/lib/result';
+import { SAMPLE_CALCULATION } from '@/test/database/sample-values';
 import { createMemoryAccount, createTestDevice, type TestDevice } from '@/test/sync/test-device';
 
 import { importLocalRows } from './reupload';
@@ -51,6 +52,37 @@ describe('push', () => {
 
     expect(await device.engine.syncNow()).toMatchObject({ state: 'failed', failedCount: 1, pendingCount: 0 });
   });
+
+  test('two edits of a row that are each too large become one failed entry', async () => {
+    await device.updateJob(await device.insertJob(), { notes: 'Order screws' });
+    const push = jest.spyOn(device.api, 'pushMutations');
+    // The timeout ends a cycle that would otherwise push the two entries in turn forever.
+    push.mockImplementation(async () => (push.mock.calls.length < 20 ? TOO_LARGE : TIMEOUT));
+
+    await device.engine.syncNow();
+
+    expect(await device.listOutbox()).toMatchObject([
+      { payload: { notes: 'Order screws' }, baseValues: null, failedAt: expect.any(String) },
+    ]);
+  });
+
+  test.each([
+    { textLength: 200_000, expectedCounts: [2, 2] },
+    { textLength: 900_000, expectedCounts: [1, 1, 1, 1] },
+  ])(
+    'four entries of $textLength characters are pushed in batches of $expectedCounts',
+    async ({ textLength, expectedCounts }) => {
+      const values = { ...SAMPLE_CALCULATION, results: { text: 'x'.repeat(textLength) } };
+      for (let index = 0; index < 4; index++) {
+        await device.database.write((transaction) => transaction.insert('calculations', values));
+      }
+      const push = jest.spyOn(device.api, 'pushMutations');
+
+      await device.engine.syncNow();
+
+      expect(push.mock.calls.map(([request]) => request.mutations.length)).toEqual(expectedCounts);
+    },
+  );
 
   test('an edit made during the request is pushed too', async () => {
     const job = await device.insertJob();
