@@ -27,6 +27,11 @@ beforeEach(() => {
 });
 
 describe('recorder', () => {
+  async function stopRecording(recording) {
+    const [uri] = await Promise.all([recording.stop(), jest.runAllTimersAsync()]);
+    return uri;
+  }
+
   it.each([
     [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
     [{ status: 'denied', canAskAgain: true }, 'denied'],
@@ -47,17 +52,44 @@ describe('recorder', () => {
     );
   });
 
-  it('reports an interruption, and still gives the file', async () => {
+  it('reports the input level', async () => {
     const recording = await recorder.startRecording();
+
     expect(recording.getStatus()).toEqual({ isRecording: true, level: 0.5 });
+  });
+
+  it('reports an interruption', async () => {
+    const recording = await recorder.startRecording();
 
     nativeAudio.recorders[0].interrupt();
 
     expect(recording.getStatus().isRecording).toBe(false);
-    expect(await recording.stop()).toBe('file:///cache/recording-0.m4a');
   });
 
-  it('rejects a file that the system did not finalize', async () => {
+  it('gives the file of an interrupted recording', async () => {
+    const recording = await recorder.startRecording();
+
+    nativeAudio.recorders[0].interrupt();
+
+    expect(await stopRecording(recording)).toBe('file:///cache/recording-0.m4a');
+  });
+
+  it('rejects a file whose failure is reported after `stop` resolves', async () => {
+    const recording = await recorder.startRecording();
+    nativeAudio.isStopFailing = true;
+
+    await expect(stopRecording(recording)).rejects.toThrow('stop failed');
+  });
+
+  it('gives the file when no finish event arrives', async () => {
+    const recording = await recorder.startRecording();
+
+    nativeAudio.recorders[0].events.removeAllListeners();
+
+    expect(await stopRecording(recording)).toBe('file:///cache/recording-0.m4a');
+  });
+
+  it('rejects the empty file that a media services reset leaves', async () => {
     const recording = await recorder.startRecording();
 
     nativeAudio.recorders[0].events.emit('recordingStatusUpdate', {
@@ -66,7 +98,7 @@ describe('recorder', () => {
       error: null,
     });
 
-    await expect(recording.stop()).rejects.toThrow('not finalized');
+    await expect(stopRecording(recording)).rejects.toThrow('not finalized');
   });
 
   it('releases the microphone when it fails to start', async () => {

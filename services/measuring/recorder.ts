@@ -15,6 +15,8 @@ import { PLAYBACK_MODE, RECORDING_MODE } from './audio-modes';
 
 /** The input level, in dBFS, that the meter shows as empty. */
 const SILENCE_DECIBELS = -60;
+/** A recording whose finish event does not arrive in this time is assumed to be intact. */
+const FINISH_TIMEOUT_MS = 500;
 
 /**
  * Mono AAC in MP4. `LOW_QUALITY` is not used, because on Android it is AMR, which iOS cannot play.
@@ -43,9 +45,13 @@ async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
 
 function observeRecording(recorder: AudioRecorder): Recording {
   let nativeError: string | undefined;
-  const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished, url, error }) => {
-    // Without a `url`, the file was not finalized. After a media services reset, `uri` names an empty file.
-    if (isFinished && !url) nativeError = error ?? 'The media services were reset';
+  const finishEvent = new Promise<void>((resolve) => {
+    recorder.addListener('recordingStatusUpdate', ({ isFinished, url, error }) => {
+      if (!isFinished) return;
+      // Without a `url`, the file was not finalized. After a media services reset, `uri` names an empty file.
+      if (!url) nativeError = error ?? 'The media services were reset';
+      resolve();
+    });
   });
   return {
     getStatus() {
@@ -57,12 +63,14 @@ function observeRecording(recorder: AudioRecorder): Recording {
     async stop() {
       try {
         await recorder.stop();
+        // `stop` also resolves when it fails, and the event that reports the failure follows it.
+        await Promise.race([finishEvent, new Promise((resolve) => setTimeout(resolve, FINISH_TIMEOUT_MS))]);
         if (nativeError !== undefined || !recorder.uri) {
           throw new Error(`The recording was not finalized: ${nativeError ?? 'uri is empty'}`);
         }
         return recorder.uri;
       } finally {
-        subscription.remove();
+        recorder.removeAllListeners('recordingStatusUpdate');
         await releaseRecorder(recorder);
       }
     },

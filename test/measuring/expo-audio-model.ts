@@ -14,6 +14,8 @@ export const nativeAudio = {
   recorders: [] as NativeRecorder[],
   players: [] as NativePlayer[],
   isMicrophoneBusy: false,
+  /** The file cannot be finalized, as on a full disk. */
+  isStopFailing: false,
 };
 
 export function resetNativeAudio() {
@@ -22,6 +24,7 @@ export function resetNativeAudio() {
     recorders: [],
     players: [],
     isMicrophoneBusy: false,
+    isStopFailing: false,
   });
 }
 
@@ -31,7 +34,10 @@ class SharedObject {
 
   addListener(name: string, listener: (event: unknown) => void) {
     this.events.on(name, listener);
-    return { remove: () => this.events.off(name, listener) };
+  }
+
+  removeAllListeners(name: string) {
+    this.events.removeAllListeners(name);
   }
 
   release() {
@@ -62,7 +68,7 @@ class NativeRecorder extends SharedObject {
     this.isRecording = this.isStarted = this.isPrepared;
   }
 
-  /** A call pauses the recorder. On iOS, `currentState` and so the status may not follow. */
+  /** A call on iOS, or the background, pauses the recorder. On iOS, the status may not follow. */
   interrupt() {
     this.isRecording = false;
   }
@@ -71,14 +77,13 @@ class NativeRecorder extends SharedObject {
     return { isRecording: isIos ? this.isStarted : this.isRecording, metering: -30 };
   }
 
+  /** Resolves even if it fails. Both platforms report the outcome later, from the main thread. */
   async stop() {
     this.isRecording = this.isStarted = false;
-    this.events.emit('recordingStatusUpdate', {
-      isFinished: true,
-      hasError: false,
-      error: null,
-      url: this.uri,
-    });
+    const outcome = nativeAudio.isStopFailing
+      ? { hasError: true, error: 'stop failed', url: null }
+      : { hasError: false, error: null, url: this.uri };
+    setTimeout(() => this.events.emit('recordingStatusUpdate', { isFinished: true, ...outcome }));
   }
 }
 
