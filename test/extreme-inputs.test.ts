@@ -5,6 +5,7 @@ import { cutListDefinition } from '@/features/cut-list/cut-list-definition';
 import { deckDefinition } from '@/features/deck/deck-definition';
 import { flooringDefinition } from '@/features/flooring/flooring-definition';
 import { rafterDefinition } from '@/features/rafter/rafter-definition';
+import { runningDefinition } from '@/features/running/running-definition';
 import { spacingDefinition } from '@/features/spacing/spacing-definition';
 import { stairsDefinition } from '@/features/stairs/stairs-definition';
 import { timberDefinition } from '@/features/timber/timber-definition';
@@ -23,6 +24,7 @@ const DEFINITIONS = [
   deckDefinition,
   flooringDefinition,
   rafterDefinition,
+  runningDefinition,
   spacingDefinition,
   stairsDefinition,
   timberDefinition,

@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 
 import { playSuccessHaptic } from '@/components/haptics';
 import { createEdgeUp, createFlatUp, createTrace } from '@/test/measuring/motion-traces';
-import { advanceTime, pressButton, renderWithHardware } from '@/test/measuring/screen-actions';
+import { advanceTime, renderWithHardware } from '@/test/measuring/screen-actions';
 import { launchApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 import { LevelGauge } from './LevelGauge';
 

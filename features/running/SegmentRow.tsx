@@ -24,6 +24,7 @@ interface Props {
   isBlank: boolean;
   isReadOnly: boolean;
   onChangeLength: (lengthMm: number) => void;
+  onClearLength: () => void;
 }
 
 export function SegmentRow(props: Props): ReactElement {
@@ -50,6 +51,7 @@ export function SegmentRow(props: Props): ReactElement {
           placeholder={isBlank ? 'Add' : undefined}
           value={segment.lengthMm}
           onChange={props.onChangeLength}
+          onClear={props.onClearLength}
         />
       </View>
       {!isBlank && (

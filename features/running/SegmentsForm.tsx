@@ -5,15 +5,20 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { useServices } from '@/features/services/services-context';
+import type { RunningSegment } from '@/lib/calculators/running';
 import { formatCount } from '@/lib/units/format-number';
 
 import type { RunningPartProps } from './running-context';
-import { upsertSegment } from './segment-edits';
+import { removeSegment, upsertSegment } from './segment-edits';
 import { getSegmentFieldId } from './segment-text';
 import { SegmentRow } from './SegmentRow';
 
 /** Every mounted field renders on each keystroke, so a long list shows only its end at first. */
 const PAGE_SIZE = 20;
+
+function hasDetails({ label, audioId, quantity = 1 }: RunningSegment): boolean {
+  return label !== undefined || audioId !== undefined || quantity > 1;
+}
 
 /** The segments, then a blank row. Typing in that row adds a segment, so Next always has a row to go to. */
 export function SegmentsForm({
@@ -34,26 +39,32 @@ export function SegmentsForm({
     setVisibleCount(segments.length - errorIndex);
   const hiddenCount = Math.max(0, segments.length - visibleCount);
 
+  /** An erased last segment becomes the blank row again, so that it does not block the total. */
+  function clearLength(segment: RunningSegment): void {
+    if (segment === segments.at(-1) && !hasDetails(segment)) {
+      setInputs(removeSegment(segment.id));
+      setBlankId(segment.id);
+    } else if (segment.id !== blankId) {
+      setInputs(upsertSegment(segment.id, { lengthMm: NaN }));
+    }
+  }
+
+  const rowSegments: RunningSegment[] = isReadOnly ? segments : [...segments, { id: blankId, lengthMm: NaN }];
   const rows: ReactElement[] = [];
   let markCount = 0;
-  for (const [index, segment] of (isReadOnly
-    ? segments
-    : [...segments, { id: blankId, lengthMm: NaN }]
-  ).entries()) {
+  for (const [index, segment] of rowSegments.entries()) {
     markCount += segment.quantity ?? 1;
     if (index < hiddenCount) continue;
-    const isBlank = index === segments.length;
     rows.push(
       <SegmentRow
         key={segment.id}
         segment={segment}
         index={index}
         runningTotalMm={value?.marksMm[markCount - 1]}
-        isBlank={isBlank}
+        isBlank={index === segments.length}
         isReadOnly={isReadOnly}
-        onChangeLength={(lengthMm) => {
-          if (!isBlank || !Number.isNaN(lengthMm)) setInputs(upsertSegment(segment.id, { lengthMm }));
-        }}
+        onChangeLength={(lengthMm) => setInputs(upsertSegment(segment.id, { lengthMm }))}
+        onClearLength={() => clearLength(segment)}
       />,
     );
   }

@@ -1,24 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { removeAccountData } from '@/features/session/remove-account-data';
 import { insertRun } from '@/test/measuring/memory-clips';
-import {
-  advanceTime,
-  changeAppState,
-  pressButton,
-  renderWithHardware,
-} from '@/test/measuring/screen-actions';
+import { advanceTime, changeAppState, renderWithHardware } from '@/test/measuring/screen-actions';
 import { launchApp } from '@/test/render-app';
 import { SOUND_DURATION_MS } from '@/test/services/measuring-services';
+import { pressButton, typeText } from '@/test/user-actions';
 
 const URL = '/tools/running';
 
 async function openRun(texts, options = {}, hardware = {}) {
   const app = await renderWithHardware({ url: URL, ...options }, hardware);
   for (const [index, text] of texts.entries()) {
-    await fireEvent.changeText(await screen.findByLabelText(`Segment ${index + 1}`), text);
+    await typeText(`Segment ${index + 1}`, text);
   }
   return { ...app, clips: app.services.openClipStore(app.account.user.id) };
 }
@@ -41,7 +38,7 @@ describe('segments', () => {
     await fireEvent.press(screen.getByRole('radio', { name: 'Marks' }));
     await pressButton('Reset');
 
-    await fireEvent.changeText(screen.getByLabelText('Segment 1'), '4');
+    await typeText('Segment 1', '4');
 
     expect(screen.getByLabelText('Segment 1')).toBeOnTheScreen();
   });
@@ -59,16 +56,49 @@ describe('segments', () => {
   it('gives no total while a length is unreadable', async () => {
     await openRun(['1200', '450']);
 
-    await fireEvent.changeText(screen.getByLabelText('Segment 1'), '2x4');
+    await typeText('Segment 1', '2x4');
 
     expect(screen.queryByText(/^= /)).toBeNull();
+  });
+
+  it('gives no total while the text in the blank row is unreadable', async () => {
+    await openRun(['1200', '2x4']);
+
+    expect(screen.queryByText(/^= /)).toBeNull();
+  });
+
+  it('keeps the total when a length typed by mistake at the end is erased', async () => {
+    await openRun(['1200', '7']);
+
+    await typeText('Segment 2', '');
+
+    expect(screen.getByText('1200 mm')).toBeOnTheScreen();
+  });
+
+  it('keeps the field of an erased last length, so that typing can continue', async () => {
+    await openRun(['1200', '7']);
+    const field = screen.getByLabelText('Segment 2');
+
+    await typeText('Segment 2', '');
+
+    expect(screen.getByLabelText('Segment 2')).toBe(field);
+  });
+
+  it('keeps the voice note of an erased last length', async () => {
+    await openRun(['1200']);
+    await recordVoiceNote();
+    await pressButton('Done');
+
+    await typeText('Segment 1', '');
+
+    expect(screen.getByRole('button', { name: 'Play the voice note on segment 1' })).toBeOnTheScreen();
   });
 
   it('repeats a segment', async () => {
     await openRun(['450']);
     await pressButton('Edit segment 1');
 
-    await fireEvent.changeText(screen.getByLabelText('Repeat'), '4');
+    await typeText('Repeat', '4');
     await pressButton('Done');
 
     expect(screen.getByText('1800 mm')).toBeOnTheScreen();
@@ -78,7 +108,7 @@ describe('segments', () => {
     await openRun(['450']);
     await pressButton('Edit segment 1');
 
-    for (const text of ['500', '5000']) await fireEvent.changeText(screen.getByLabelText('Repeat'), text);
+    for (const text of ['500', '5000']) await typeText('Repeat', text);
     expect(screen.getByText('Use a whole number from 1 to 2000.')).toBeOnTheScreen();
     await pressButton('Close');
 
@@ -125,7 +155,17 @@ describe('read-aloud', () => {
     const { hardware } = await openRun(['1200']);
     await pressButton('Read aloud');
 
-    await fireEvent.changeText(screen.getByLabelText('Segment 1'), '1300');
+    await typeText('Segment 1', '1300');
+    await advanceTime(3 * SOUND_DURATION_MS);
+
+    expect(hardware.spokenTexts).toEqual(['Segment 1. twelve hundred']);
+  });
+
+  it('stops when the units change', async () => {
+    const { hardware } = await openRun(['1200']);
+    await pressButton('Read aloud');
+
+    await fireEvent.press(screen.getByRole('radio', { name: 'ft-in' }));
     await advanceTime(3 * SOUND_DURATION_MS);
 
     expect(hardware.spokenTexts).toEqual(['Segment 1. twelve hundred']);
@@ -204,6 +244,34 @@ describe('voice notes', () => {
     await startRecording();
 
     await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Play the voice note on segment 1' })).toBeOnTheScreen();
+  });
+
+  it('keeps a recording that a call interrupts', async () => {
+    const { hardware } = await openRun(['1200']);
+    await startRecording();
+
+    hardware.isRecording = false;
+
+    expect(await screen.findByText('Ready to play')).toBeOnTheScreen();
+  });
+
+  it('keeps a recording when another screen opens over it', async () => {
+    const { clips } = await openRun(['1200']);
+    await startRecording();
+
+    await act(async () => router.push('/set-out'));
+
+    expect(await clips.listIds()).toHaveLength(1);
+  });
+
+  it('keeps a recording when its screen is closed', async () => {
+    const app = await openRun(['1200']);
+    await startRecording();
+
+    await act(async () => router.replace('/'));
+    await launchApp(app, URL);
 
     expect(await screen.findByRole('button', { name: 'Play the voice note on segment 1' })).toBeOnTheScreen();
   });

@@ -6,9 +6,17 @@ import { useServices } from '@/features/services/services-context';
 import { useIsScreenActive } from '@/features/services/use-is-screen-active';
 import { useKeepAwake } from '@/features/services/use-keep-awake';
 import type { RunningValue } from '@/lib/calculators/running';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import type { RunningPartProps } from './running-context';
 import { getSegmentFieldId, listUtterances } from './segment-text';
+
+/** `texts`, and the result and units that they spell. */
+interface Reading {
+  value: RunningValue;
+  units: UnitPreferences;
+  texts: string[];
+}
 
 interface ReadAloud {
   isReading: boolean;
@@ -16,14 +24,15 @@ interface ReadAloud {
   stopReading(): void;
 }
 
-/** Speaks each segment, lighting it on the drawing, then the total. An edit or `isBlocked` stops it. */
+/** Speaks each segment, lighting it on the drawing, then the total. A change or `isBlocked` stops it. */
 export function useReadAloud({ inputs, value, select }: RunningPartProps, isBlocked: boolean): ReadAloud {
   const { speech } = useServices();
   const units = useUnits();
   const isScreenActive = useIsScreenActive();
-  const [reading, setReading] = useState<{ value: RunningValue; texts: string[] }>();
+  const [reading, setReading] = useState<Reading>();
   const selectSegment = useEffectEvent(select);
-  if (reading && (reading.value !== value || isBlocked || !isScreenActive)) setReading(undefined);
+  const isOutdated = reading?.value !== value || reading?.units !== units;
+  if (reading && (isOutdated || isBlocked || !isScreenActive)) setReading(undefined);
   useKeepAwake(reading !== undefined);
 
   useEffect(() => {
@@ -48,7 +57,7 @@ export function useReadAloud({ inputs, value, select }: RunningPartProps, isBloc
   return {
     isReading: reading !== undefined,
     startReading: () =>
-      setReading(value && { value, texts: listUtterances(inputs.segments, value.totalMm, units) }),
+      setReading(value && { value, units, texts: listUtterances(inputs.segments, value.totalMm, units) }),
     stopReading: () => setReading(undefined),
   };
 }

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  changeAppState,
-  pressButton,
-  renderWithHardware,
-} from '@/test/measuring/screen-actions';
+import { advanceTime, changeAppState, renderWithHardware } from '@/test/measuring/screen-actions';
 import { SOUND_DURATION_MS } from '@/test/services/measuring-services';
+import { pressButton } from '@/test/user-actions';
 
 import { openSetOut, useSetOutStore } from './set-out-store';
 

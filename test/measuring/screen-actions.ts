@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { renderApp, type RenderAppOptions } from '@/test/render-app';
@@ -15,10 +15,6 @@ export async function renderWithHardware<Seeded>(
   const hardware = createFakeHardware(overrides);
   jest.mocked(AppState.addEventListener).mockClear();
   return { hardware, ...(await renderApp({ ...options, services: createFakeMeasuringServices(hardware) })) };
-}
-
-export async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function advanceTime(durationMs: number) {
