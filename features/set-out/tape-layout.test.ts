@@ -26,6 +26,12 @@ it('points at the fraction that the mark is rounded to', () => {
   expect(countTicksAfterLabel(layout, '3′ 4″')).toBe(4);
 });
 
+it('points at the sixteenth that is shown for a mark under the chosen fraction', () => {
+  const { startX } = layoutTape(MM_PER_INCH / 16, { ...IMPERIAL, fractionDenominator: 2 }, WIDTH);
+
+  expect(startX).toBe(layoutTape(MM_PER_INCH / 16, IMPERIAL, WIDTH).startX);
+});
+
 it('begins at the hook when the mark is near the start', () => {
   const { startX, ticks } = layoutTape(0, METRIC, WIDTH);
 

@@ -42,7 +42,9 @@ export interface TapeLayout {
 export function layoutTape(positionMm: number, units: UnitPreferences, width: number): TapeLayout {
   const { tickMm, pointsPerTick, ticksPerLabel, heights } = TAPE_SCALES[units.unitSystem];
   const ticksPerStep = units.unitSystem === 'metric' ? 1 : 16 / units.fractionDenominator;
-  const centerIndex = roundHalfUp(positionMm / tickMm / ticksPerStep) * ticksPerStep;
+  const exactIndex = positionMm / tickMm;
+  // As in `formatLengthValue`, a length that the chosen fraction rounds to zero keeps its sixteenths.
+  const centerIndex = roundHalfUp(exactIndex / ticksPerStep) * ticksPerStep || roundHalfUp(exactIndex);
   const halfCount = Math.floor(width / 2 / pointsPerTick);
   const getX = (index: number): number => width / 2 + (index - centerIndex) * pointsPerTick;
 
