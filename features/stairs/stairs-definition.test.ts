@@ -5,9 +5,9 @@ import { stairsDefinition } from './stairs-definition';
 const INCH = 25.4;
 const HALVES = { ...IMPERIAL, fractionDenominator: 2 };
 
-const getReport = (changes, units) =>
-  getOutcome(stairsDefinition, { ...stairsDefinition.createExample(units.unitSystem), ...changes }, units)
-    .report;
+const getStairsOutcome = (changes, units) =>
+  getOutcome(stairsDefinition, { ...stairsDefinition.createExample(units.unitSystem), ...changes }, units);
+const getReport = (changes, units) => getStairsOutcome(changes, units).report;
 const listMessages = (changes, units) => getReport(changes, units).notices.map(({ message }) => message);
 
 it('never shows a riser above the maximum', () => {
@@ -47,4 +47,15 @@ it('rounds the board to buy up', () => {
 it('says how much board to leave before the first mark', () => {
   // 148 × sin 35.75° is 86.5.
   expect(getReport({}, METRIC).tables[1].note).toContain('at least 87 mm from the end');
+});
+
+it.each([
+  [{ totalRiseMm: 150, topFloorThicknessMm: 19 }, 'A stair needs a rise over 171 mm'],
+  [{ availableRunMm: 200 }, 'This many steps need over 277 mm'],
+  [{ maxRiserMm: 19 }, 'Keep the tread under the riser’s 18 mm, or raise the max riser'],
+  [{ topFloorThicknessMm: 250 }, 'Keep the flooring under 216 mm'],
+  [{ stringerWidthMm: 140 }, 'Use a stringer over 147 mm'],
+  [{ stringerWidthMm: 0 }, 'Use a length over 0'],
+])('says how to fix %j', (changes, expected) => {
+  expect(getStairsOutcome(changes, METRIC).message).toContain(expected);
 });

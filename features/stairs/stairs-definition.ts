@@ -10,6 +10,7 @@ import {
 import { listLengthInputs } from '@/lib/reports/length-rows';
 import { MM_PER_INCH, type UnitSystem } from '@/lib/units/unit-preferences';
 
+import { describeStairsError } from './describe-stairs-error';
 import { drawStairElevation } from './drawings/draw-stair-elevation';
 import { drawStringerCuts } from './drawings/draw-stringer-cuts';
 import { buildStairsReport, STRINGER_FOCUS_IDS } from './stairs-report';
@@ -66,10 +67,7 @@ export const stairsDefinition: CalculatorDefinition<StairsInputs, StairsValue, S
     () => drawStringerCuts(inputs, value, units),
   ],
   findDrawingIndex: (focusId) => (STRINGER_FOCUS_IDS.includes(focusId) ? 1 : 0),
-  describeError: (error) =>
-    error.code === 'single_step'
-      ? { title: 'That is a single step', message: 'A stair needs a rise of more than one riser.' }
-      : undefined,
+  describeError: describeStairsError,
   formatPartialHeadline: (inputs, units) => {
     const risers = calculateRisers(inputs);
     return risers.ok && risers.value.riserCount > 1 ? formatRisers(inputs, risers.value, units) : undefined;

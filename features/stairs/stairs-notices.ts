@@ -21,25 +21,25 @@ function describeRegionWarning(
   region: StairRegion,
   format: LengthFormat,
 ): string | undefined {
-  const describeBreach = (lengthMm: number, limitMm = NaN): string => {
+  const formatLimitAndLength = (lengthMm: number, limitMm = NaN): string => {
     const [length, limit] = formatComparedLengths(lengthMm, [limitMm], format);
     return `${limit}, not ${length}`;
   };
   switch (warning) {
     case 'riser_too_low':
-      return `risers of at least ${describeBreach(stairs.riserHeightMm, region.minRiserMm)}. Raise the max riser.`;
+      return `risers of at least ${formatLimitAndLength(stairs.riserHeightMm, region.minRiserMm)}. Raise the max riser.`;
     case 'riser_too_high':
-      return `risers of at most ${describeBreach(stairs.riserHeightMm, region.maxRiserMm)}. Lower the max riser.`;
+      return `risers of at most ${formatLimitAndLength(stairs.riserHeightMm, region.maxRiserMm)}. Lower the max riser.`;
     case 'going_too_short':
-      return `a going of at least ${describeBreach(stairs.goingMm, region.minGoingMm)}. Allow more run.`;
+      return `a going of at least ${formatLimitAndLength(stairs.goingMm, region.minGoingMm)}. Allow more run.`;
     case 'going_too_long':
-      return `a going of at most ${describeBreach(stairs.goingMm, region.maxGoingMm)}. Shorten the run.`;
+      return `a going of at most ${formatLimitAndLength(stairs.goingMm, region.maxGoingMm)}. Shorten the run.`;
     case 'pitch_too_steep': {
       const pitch = formatDecimal(Math.ceil(stairs.angleDegrees * 100) / 100, 2);
       return `a pitch of at most ${region.maxPitchDegrees}°, not ${pitch}°. Allow more run.`;
     }
     case 'flight_too_high':
-      return `a rise in one flight of at most ${describeBreach(stairs.finishedRiseMm, region.maxFlightRiseMm)}. Add a landing.`;
+      return `a rise in one flight of at most ${formatLimitAndLength(stairs.finishedRiseMm, region.maxFlightRiseMm)}. Add a landing.`;
     case 'too_many_risers':
       return `at most ${region.maxFlightRiserCount} risers in one flight. Add a landing.`;
     default:

@@ -7,7 +7,7 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { FLOOR_LENGTH_MM, getStepCorner, type StringerGeometry } from './stringer-geometry';
 
-/** The inputs that are too small to dimension at this scale, each pointed out while it is edited. */
+/** The inputs that are too small to dimension at this scale, each with a callout while it is edited. */
 export function listInputCallouts(
   inputs: StairsInputs,
   stairs: StairsValue,

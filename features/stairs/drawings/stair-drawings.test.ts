@@ -30,7 +30,7 @@ const INPUTS: StairsInputs = {
   stringerWidthMm: 290,
 };
 
-function calculate(inputs: StairsInputs) {
+function calculateValidStairs(inputs: StairsInputs) {
   const result = calculateStairs(inputs);
   if (!result.ok) throw new Error(`calculateStairs failed with ${result.error.code}`);
   return result.value;
@@ -60,7 +60,7 @@ const inputsArbitrary = fc
   }))
   .filter((inputs) => calculateStairs(inputs).ok);
 
-const stairs = calculate(INPUTS);
+const stairs = calculateValidStairs(INPUTS);
 
 describe('traceStringer', () => {
   const stringer = traceStringer(INPUTS, stairs, stairs.treadCount);
@@ -89,7 +89,7 @@ describe('drawStairElevation', () => {
     }
   });
 
-  it.each([...Object.keys(INPUTS), 'mark-0', 'mark-14'])('lights up a label for %s', (highlightId) => {
+  it.each([...Object.keys(INPUTS), 'mark-0', 'mark-14'])('highlights a label for %s', (highlightId) => {
     const { texts } = layoutDrawing(drawing, { width: 288, height: 190, highlightId });
     expect(texts.filter(({ style }) => style === 'onAccent')).toHaveLength(1);
   });
@@ -112,7 +112,7 @@ describe('drawStringerCuts', () => {
     [14, 2],
   ])('draws a stringer of %i treads in %i pieces', (treadCount, pieceCount) => {
     const inputs = { ...INPUTS, totalRiseMm: (treadCount + 1) * 180, availableRunMm: treadCount * 250 };
-    const { shapes } = drawStringerCuts(inputs, calculate(inputs), METRIC);
+    const { shapes } = drawStringerCuts(inputs, calculateValidStairs(inputs), METRIC);
     expect(shapes.filter(({ style }) => style === 'timber')).toHaveLength(pieceCount);
   });
 });
@@ -123,7 +123,7 @@ describe.each([
 ])('the %s of any stair', (_, draw) => {
   it('spans with each dimension the length that its id names', () => {
     const property = fc.property(inputsArbitrary, (inputs) => {
-      const value = calculate(inputs);
+      const value = calculateValidStairs(inputs);
       const lengths: Record<string, unknown> = { ...inputs, ...value };
       const drawing = draw(inputs, value, METRIC);
       for (const { id } of drawing.dimensions!) {
@@ -140,7 +140,7 @@ describe.each([
       fc.constantFrom(METRIC, IMPERIAL),
       highlightId,
       (inputs, units, id) => {
-        const drawing = draw(inputs, calculate(inputs), units);
+        const drawing = draw(inputs, calculateValidStairs(inputs), units);
         expect([...listDrawingFaults(drawing), ...listDrawingFaults(drawing, id)]).toEqual([]);
       },
     );

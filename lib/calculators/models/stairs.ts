@@ -16,8 +16,6 @@ import {
   type StairsValue,
 } from '../stairs';
 
-export type { StairsInputs };
-
 /** One on each side. The stair's width is not an input, so a centre stringer is not counted. */
 const STRINGER_COUNT = 2;
 
