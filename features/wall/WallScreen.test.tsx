@@ -9,14 +9,14 @@ async function renderWall(tier) {
 }
 
 const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const getFieldText = (label) => screen.getByLabelText(label).props.value;
 
 describe('a free user', () => {
   test('sees the marks and stud lengths of a straight wall', async () => {
     await renderWall('free');
 
-    await press('radio', 'Studs');
+    await pressControl('radio', 'Studs');
 
     expect(screen.getByLabelText('Stud 2, Mark 578, Length 2310')).toBeOnTheScreen();
   });
@@ -28,15 +28,26 @@ describe('a free user', () => {
   ])('gets the Paywall from the %s "%s"', async (role, name) => {
     const app = await renderWall('free');
 
-    await press(role, name);
+    await pressControl(role, name);
 
     expect(app.getPathname()).toBe('/paywall');
+  });
+
+  test('is offered metres for a joining wall at 2.4', async () => {
+    await renderWall('free');
+    await pressControl('button', 'Add a joining wall');
+    await enterText('Joining wall 1 from left end', '2.4');
+    await pressControl('button', 'Hide keypad');
+
+    await pressControl('button', '2.4 m?');
+
+    expect(getFieldText('Joining wall 1 from left end')).toBe('2400');
   });
 
   test('sees no cut list', async () => {
     await renderWall('free');
 
-    await press('radio', 'Cut list, needs Pro');
+    await pressControl('radio', 'Cut list, needs Pro');
 
     expect(screen.queryByText('8 × 2310 mm')).toBeNull();
     expect(screen.getByText('The cut list needs Pro')).toBeOnTheScreen();
@@ -46,22 +57,22 @@ describe('a free user', () => {
 describe('a Pro user', () => {
   test('keeps the right height through a switch to Straight and back', async () => {
     await renderWall('pro');
-    await press('radio', 'Raked');
+    await pressControl('radio', 'Raked');
     await enterText('Right height', '3150');
 
-    await press('radio', 'Straight');
-    await press('radio', 'Raked');
+    await pressControl('radio', 'Straight');
+    await pressControl('radio', 'Raked');
 
     expect(getFieldText('Right height')).toBe('3150');
   });
 
   test('gets no sill when a door’s head is raised', async () => {
     await renderWall('pro');
-    await press('button', 'Add a door');
+    await pressControl('button', 'Add a door');
 
     await enterText('Door 1 head height', '2250');
-    await press('button', 'Hide keypad');
-    await press('radio', 'Cut list');
+    await pressControl('button', 'Hide keypad');
+    await pressControl('radio', 'Cut list');
 
     expect(screen.getByLabelText('Jack stud, 2 × 2205 mm')).toBeOnTheScreen();
     expect(screen.queryByText('Sill')).toBeNull();
@@ -69,9 +80,9 @@ describe('a Pro user', () => {
 
   test('opens the cut list in the timber order', async () => {
     await renderWall('pro');
-    await press('radio', 'Cut list');
+    await pressControl('radio', 'Cut list');
 
-    await press('button', 'Work out the timber order');
+    await pressControl('button', 'Work out the timber order');
 
     await screen.findByLabelText('Piece 2 length');
     expect([getFieldText('Piece 2 quantity'), getFieldText('Piece 2 length')]).toEqual(['8', '2310']);

@@ -1,6 +1,7 @@
 import type { ErrorText } from '@/features/calculator/calculator-definition';
 import { describeCommonError } from '@/features/calculator/describe-error';
 import type { WallInputs } from '@/lib/calculators/models/wall';
+import type { OutOfRangeError } from '@/lib/calculators/validation';
 import type { OpeningError, WallError } from '@/lib/calculators/wall';
 import { formatMaximumLength, formatMinimumLength } from '@/lib/units/format-limit';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -18,7 +19,10 @@ function describeOpeningError(error: OpeningError, inputs: WallInputs, units: Un
     case 'opening_too_wide':
       return {
         title: `${name} is too wide`,
-        message: `This wall takes an opening up to ${formatMaximumLength(error.maximumWidthMm, units)} wide.`,
+        message:
+          error.maximumWidthMm > 0
+            ? `This wall takes an opening up to ${formatMaximumLength(error.maximumWidthMm, units)} wide.`
+            : 'This wall is too short for an opening. Check its length.',
       };
     case 'opening_too_tall':
       return {
@@ -63,11 +67,23 @@ function describeOutsideIntersection(index: number, inputs: WallInputs, units: U
   };
 }
 
-/** The opening or joining wall that a field such as `openings.1.widthMm` belongs to. */
-function findItemName(field: string, inputs: WallInputs): string | undefined {
-  const [listName, index] = field.split('.');
-  if (listName === 'openings') return getOpeningName(inputs.openings, Number(index));
-  return listName === 'intersections' ? getIntersectionName(Number(index)) : undefined;
+/** Names the opening or joining wall that a field such as `openings.1.widthMm` belongs to. */
+function describeItemRangeError(
+  error: OutOfRangeError,
+  inputs: WallInputs,
+  units: UnitPreferences,
+): ErrorText | undefined {
+  const [listName, indexText] = error.field.split('.');
+  if (listName !== 'openings' && listName !== 'intersections') return undefined;
+  const index = Number(indexText);
+  const name = listName === 'openings' ? getOpeningName(inputs.openings, index) : getIntersectionName(index);
+  const isFieldEmpty = Object.entries(inputs[listName][index] ?? {}).some(
+    ([key, value]) => error.field.endsWith(`.${key}`) && Number.isNaN(value),
+  );
+  return {
+    title: `Check ${name}`,
+    message: isFieldEmpty ? 'Fill in the missing measurement.' : describeCommonError(error, units).message,
+  };
 }
 
 export function describeWallError(
@@ -78,11 +94,8 @@ export function describeWallError(
   switch (error.code) {
     case 'too_many_items':
       return undefined;
-    case 'out_of_range': {
-      const itemName = findItemName(error.field, inputs);
-      if (itemName === undefined) return undefined;
-      return { title: `Check ${itemName}`, message: describeCommonError(error, units).message };
-    }
+    case 'out_of_range':
+      return describeItemRangeError(error, inputs, units);
     case 'insufficient_wall_height':
       return {
         title: 'The wall is too low',

@@ -1,32 +1,30 @@
 import * as fc from 'fast-check';
 
-import { buildOutcome } from '@/features/calculator/build-outcome';
 import { assertProperty } from '@/test/calculator-assertions';
+import { getOutcome, IMPERIAL, METRIC } from '@/test/calculator-outcome';
 import { listDrawingFaults } from '@/test/diagram/label-faults';
 
 import { findFreePosition } from './form/find-free-position';
 import { wallDefinition } from './wall-definition';
 import { WALL_PRESETS } from './wall-presets';
 
-const METRIC = { unitSystem: 'metric', fractionDenominator: 16 };
-const IMPERIAL = { unitSystem: 'imperial', fractionDenominator: 16 };
 const { example } = WALL_PRESETS.metric;
 const RAKED = { wallType: 'raked', lengthMm: 3600, startHeightMm: 2400, endHeightMm: 3600 };
 const WINDOW = { ...WALL_PRESETS.metric.window, positionMm: 1500 };
 const DOOR = { ...WALL_PRESETS.metric.door, positionMm: 300 };
 
-function getOutcome(changes, units = METRIC) {
+function getWallOutcome(changes, units = METRIC) {
   const inputs = { ...wallDefinition.createExample(units.unitSystem), ...changes };
-  return buildOutcome(wallDefinition, inputs, wallDefinition.model.calculate(inputs), units);
+  return getOutcome(wallDefinition, inputs, units);
 }
 
 function getTable(changes, title, units = METRIC) {
-  return getOutcome(changes, units).report.tables.find((table) => table.title === title);
+  return getWallOutcome(changes, units).report.tables.find((table) => table.title === title);
 }
 
 describe('the report', () => {
   it('gives a straight wall’s stud length, plate length and diagonal', () => {
-    const { stats } = getOutcome({ lengthMm: 3200 }).report;
+    const { stats } = getWallOutcome({ lengthMm: 3200 }).report;
     expect(stats.map(({ value }) => value)).toEqual(['2310', '3200', '4000']);
   });
 
@@ -102,17 +100,25 @@ describe('errors', () => {
     ],
     [{ intersections: [{ positionMm: 5000, widthMm: 90 }] }, 'Joining wall 1 misses the wall'],
   ])('names the item at fault in case %#', (changes, expected) => {
-    expect(getOutcome(changes).title).toBe(expected);
+    expect(getWallOutcome(changes).title).toBe(expected);
   });
 
   it('marks the head height of a door whose height is empty', () => {
     const door = { ...DOOR, heightMm: NaN, headHeightMm: NaN };
-    expect(getOutcome({ openings: [door] }).field).toBe('openings.0.headHeightMm');
+    expect(getWallOutcome({ openings: [door] }).field).toBe('openings.0.headHeightMm');
+  });
+
+  it.each([
+    [{ openings: [{ ...DOOR, positionMm: NaN }] }, 'Fill in the missing measurement.'],
+    [{ openings: [{ ...DOOR, widthMm: 0 }] }, 'Use a length over 0 and under 100 m.'],
+    [{ openings: [DOOR], lengthMm: 150 }, 'This wall is too short for an opening. Check its length.'],
+  ])('says how to fix case %#', (changes, expected) => {
+    expect(getWallOutcome(changes).message).toBe(expected);
   });
 
   it('rounds a maximum down, so that typing it is accepted', () => {
     // The underside of the plate is at 2837.57 over the lintel's low end.
-    const { message } = getOutcome({ ...RAKED, openings: [{ ...WINDOW, headHeightMm: 3000 }] });
+    const { message } = getWallOutcome({ ...RAKED, openings: [{ ...WINDOW, headHeightMm: 3000 }] });
     expect(message).toContain('2647 mm');
   });
 });
@@ -131,16 +137,18 @@ describe('the drawing', () => {
   const FULL_WALL = { ...RAKED, openings: [DOOR, WINDOW], noggingRowCount: 2 };
 
   it('shows every member', () => {
-    const { solution, drawings } = getOutcome(FULL_WALL);
+    const { solution, drawings } = getWallOutcome(FULL_WALL);
     expect(drawings[0]().shapes.filter(({ id }) => id)).toHaveLength(solution.value.members.length);
   });
 
   it('calls out the lengths of the selected stud', () => {
-    expect(getOutcome(RAKED).drawings[0]('mark-2').callouts).toMatchObject([{ text: 'LP 2715 · SP 2700' }]);
+    expect(getWallOutcome(RAKED).drawings[0]('mark-2').callouts).toMatchObject([
+      { text: 'LP 2715 · SP 2700' },
+    ]);
   });
 
   it('highlights every piece of a cut-list line', () => {
-    const { shapes } = getOutcome({}).drawings[0]('cut-1');
+    const { shapes } = getWallOutcome({}).drawings[0]('cut-1');
     expect(shapes.filter(({ id }) => id === 'cut-1')).toHaveLength(8);
   });
 
@@ -160,7 +168,7 @@ describe('the drawing', () => {
     assertProperty(
       samples,
       ({ units, highlightId, changes }) => {
-        const outcome = getOutcome(changes, units);
+        const outcome = getWallOutcome(changes, units);
         fc.pre(outcome.status === 'solved');
         expect(listDrawingFaults(outcome.drawings[0](highlightId), highlightId)).toEqual([]);
       },

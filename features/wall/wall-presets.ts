@@ -18,6 +18,9 @@ interface WallPresets {
   positionStepMm: number;
 }
 
+/** A position may be as small as half a stud's depth, at a corner. A smaller one was meant in metres. */
+export const MIN_PLAUSIBLE_POSITION_MM = 20;
+
 const PLAIN_WALL = {
   wallType: 'straight',
   layoutDirection: 'left',

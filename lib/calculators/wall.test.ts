@@ -134,3 +134,8 @@ it.each([
 ])('refuses %j with %s on %s', (overrides, code, field) => {
   expect(getError(calculateWith(overrides))).toMatchObject({ code, field });
 });
+
+it('gives the most nogging rows that a low wall takes', () => {
+  const error = getError(calculateWith({ startHeightMm: 200, endHeightMm: 200, noggingRowCount: 5 }));
+  expect(error).toMatchObject({ field: 'noggingRowCount', maximum: 1 });
+});

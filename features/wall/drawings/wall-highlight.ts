@@ -10,7 +10,7 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 import { getCutId } from '../report/cut-list-table';
 import { formatStudSpacing, MARK_ROLE_NAMES } from '../wall-names';
 
-/** The members that light up for a row or a field, and the text of their callout. */
+/** The members that are highlighted for a row or a field, and the text of their callout. */
 export interface MemberHighlight {
   members: WallMember[];
   text: string;

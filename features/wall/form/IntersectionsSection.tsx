@@ -4,13 +4,13 @@ import { FieldGrid } from '@/components/FieldGrid';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { createListEditor } from '@/features/calculator/fields/create-list-editor';
 import { ItemCard } from '@/features/calculator/fields/ItemCard';
 import { LengthField } from '@/features/calculator/fields/LengthField';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import { useUnits } from '@/features/preferences/use-units';
 
 import { getIntersectionName } from '../wall-names';
-import { WALL_PRESETS } from '../wall-presets';
+import { MIN_PLAUSIBLE_POSITION_MM, WALL_PRESETS } from '../wall-presets';
 import { findFreePosition } from './find-free-position';
 import type { WallPartProps } from './wall-part-props';
 
@@ -18,9 +18,7 @@ export function IntersectionsSection({ inputs, setInputs }: WallPartProps): Reac
   const { intersections } = inputs;
   const { positionStepMm } = WALL_PRESETS[useUnits().unitSystem];
   const focusField = useKeypad((state) => state.focusField);
-  const editor = createListEditor(intersections, (update) =>
-    setInputs((current) => ({ ...current, intersections: update(current.intersections) })),
-  );
+  const editor = useListEditor(setInputs, 'intersections');
 
   function addIntersection(): void {
     const widthMm = inputs.timberDepthMm ?? 0;
@@ -44,6 +42,7 @@ export function IntersectionsSection({ inputs, setInputs }: WallPartProps): Reac
                 label="From left end"
                 accessibilityLabel={`${name} from left end`}
                 hint="To its centre"
+                minPlausibleMm={MIN_PLAUSIBLE_POSITION_MM}
                 {...bindField('positionMm')}
               />
               <LengthField

@@ -6,6 +6,8 @@ import { ItemCard } from '@/features/calculator/fields/ItemCard';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import type { OpeningInputs } from '@/lib/calculators/models/wall';
 
+import { MIN_PLAUSIBLE_POSITION_MM } from '../wall-presets';
+
 interface Props {
   name: string;
   index: number;
@@ -31,7 +33,8 @@ export function OpeningCard({ name, index, opening, onChange, onRemove }: Props)
         label={label}
         accessibilityLabel={`${name} ${label.toLowerCase()}`}
         hint={hint}
-        isLong={key !== 'lintelDepthMm' && key !== 'positionMm'}
+        isLong={key !== 'lintelDepthMm'}
+        minPlausibleMm={key === 'positionMm' ? MIN_PLAUSIBLE_POSITION_MM : undefined}
         {...bindField(key)}
       />
     );

@@ -4,7 +4,7 @@ import { FieldGrid } from '@/components/FieldGrid';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { Notice } from '@/components/Notice';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
-import { createListEditor } from '@/features/calculator/fields/create-list-editor';
+import { useListEditor } from '@/features/calculator/fields/use-list-editor';
 import { useUnits } from '@/features/preferences/use-units';
 
 import { getOpeningName } from '../wall-names';
@@ -19,9 +19,7 @@ export function OpeningsSection({ inputs, setInputs, isReadOnly }: WallPartProps
   const { openings } = inputs;
   const presets = WALL_PRESETS[useUnits().unitSystem];
   const focusField = useKeypad((state) => state.focusField);
-  const editor = createListEditor(openings, (update) =>
-    setInputs((current) => ({ ...current, openings: update(current.openings) })),
-  );
+  const editor = useListEditor(setInputs, 'openings');
 
   function addOpening(size: OpeningSize): void {
     editor.append({ ...size, positionMm: findFreePosition(inputs, size.widthMm, presets.positionStepMm) });

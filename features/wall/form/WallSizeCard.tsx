@@ -49,7 +49,9 @@ export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement
     ));
   }
 
-  const spacingField = <LengthField label={WALL_LABELS.studSpacingMm} {...bindField('studSpacingMm')} />;
+  const spacingField = (
+    <LengthField isLong isInchesOnly label={WALL_LABELS.studSpacingMm} {...bindField('studSpacingMm')} />
+  );
   return (
     <Card>
       <ChoiceField

@@ -27,7 +27,10 @@ export function listWallInputs(inputs: WallInputs, units: UnitPreferences): Labe
     ...(inputs.wallType === 'raked'
       ? [createLine('startHeightMm', inputs.startHeightMm), createLine('endHeightMm', inputs.endHeightMm)]
       : [createLine('heightMm', inputs.heightMm)]),
-    createLine('studSpacingMm', inputs.studSpacingMm),
+    {
+      label: WALL_LABELS.studSpacingMm,
+      value: formatEnteredLength(inputs.studSpacingMm, { ...units, isInchesOnly: true }),
+    },
     createLine('timberThicknessMm', inputs.timberThicknessMm),
     ...(timberDepthMm === undefined ? [] : [createLine('timberDepthMm', timberDepthMm)]),
     { label: WALL_LABELS.layoutDirection, value: `The ${inputs.layoutDirection} end` },

@@ -6,16 +6,14 @@ import {
   checkLength,
   checkLengthOrZero,
   createLengthRangeError,
-  createRangeError,
   LENGTH_TOLERANCE_MM,
 } from '../validation';
 import { checkOpenings } from './check-openings';
-import { getNoggingPitchMm } from './noggings';
+import { getMaxNoggingRowCount } from './noggings';
 import type { WallError, WallIntersection } from './types';
 import { getPlateUndersideMm, type Wall } from './wall-geometry';
 
 const MAX_TOP_PLATE_COUNT = 2;
-const MAX_NOGGING_ROW_COUNT = 10;
 
 function checkRanges(wall: Wall): WallError | undefined {
   return (
@@ -24,8 +22,7 @@ function checkRanges(wall: Wall): WallError | undefined {
     checkLength('endHeightMm', wall.endHeightMm) ??
     checkLength('studSpacingMm', wall.studSpacingMm) ??
     checkLength('timberThicknessMm', wall.timberThicknessMm) ??
-    checkInteger('topPlateCount', wall.topPlateCount, 1, MAX_TOP_PLATE_COUNT) ??
-    checkInteger('noggingRowCount', wall.noggingRowCount, 0, MAX_NOGGING_ROW_COUNT)
+    checkInteger('topPlateCount', wall.topPlateCount, 1, MAX_TOP_PLATE_COUNT)
   );
 }
 
@@ -39,10 +36,6 @@ function checkFrame(wall: Wall): WallError | undefined {
   if (lowestUndersideMm <= thicknessMm + LENGTH_TOLERANCE_MM) {
     return { code: 'insufficient_wall_height', field: isEndLower ? 'endHeightMm' : 'startHeightMm' };
   }
-  if (getNoggingPitchMm(wall) < thicknessMm && wall.noggingRowCount > 0) {
-    const maximum = wall.noggingRowCount - 1;
-    return createRangeError('noggingRowCount', { valueType: 'integer', minimum: 0, maximum });
-  }
   const studsPerCentre = wall.doubleStuds === 'all' ? 2 : 1;
   if (wall.studSpacingMm <= studsPerCentre * thicknessMm) {
     return { code: 'spacing_too_small', field: 'studSpacingMm' };
@@ -53,6 +46,7 @@ function checkFrame(wall: Wall): WallError | undefined {
     (bayCount + 1) * studsPerCentre + 2 * wall.intersections.length + 4 * wall.openings.length;
   return (
     checkItemLimit(studCount, 'studSpacingMm') ??
+    checkInteger('noggingRowCount', wall.noggingRowCount, 0, getMaxNoggingRowCount(wall)) ??
     checkItemLimit(bayCount * wall.noggingRowCount, 'noggingRowCount')
   );
 }

@@ -1,5 +1,5 @@
 import { listMarks } from '../geometry';
-import { LENGTH_TOLERANCE_MM } from '../validation';
+import { floorWithTolerance, LENGTH_TOLERANCE_MM } from '../validation';
 import { createLevelMember } from './members';
 import type { WallMember } from './types';
 import {
@@ -11,14 +11,21 @@ import {
   type Wall,
 } from './wall-geometry';
 
-/** Rows are level, and divide the tallest stud into equal parts. */
-export function getNoggingPitchMm(wall: Wall): number {
-  const highestUndersideMm = getPlateUndersideMm(wall, wall.slope > 0 ? wall.lengthMm : 0);
-  return (highestUndersideMm - wall.timberThicknessMm) / (wall.noggingRowCount + 1);
+const MAX_NOGGING_ROW_COUNT = 10;
+
+function getTallestStudMm(wall: Wall): number {
+  return getPlateUndersideMm(wall, wall.slope > 0 ? wall.lengthMm : 0) - wall.timberThicknessMm;
 }
 
+/** A low wall takes fewer rows, since rows may not overlap. */
+export function getMaxNoggingRowCount(wall: Wall): number {
+  const fittingRowCount = floorWithTolerance(getTallestStudMm(wall) / wall.timberThicknessMm) - 1;
+  return Math.min(Math.max(0, fittingRowCount), MAX_NOGGING_ROW_COUNT);
+}
+
+/** Rows are level, and divide the tallest stud into equal parts. */
 export function listNoggingHeights(wall: Wall): number[] {
-  const pitchMm = getNoggingPitchMm(wall);
+  const pitchMm = getTallestStudMm(wall) / (wall.noggingRowCount + 1);
   return listMarks(wall.noggingRowCount, wall.timberThicknessMm + pitchMm, pitchMm);
 }
 
