@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { FieldGrid } from '@/components/FieldGrid';
@@ -16,6 +16,10 @@ import type { RafterValue } from '@/lib/calculators/rafter';
 import { MM_PER_INCH, type UnitSystem } from '@/lib/units/unit-preferences';
 
 import { RAFTER_LABELS } from './rafter-definition';
+
+type FieldOptions = Partial<ComponentProps<typeof LengthField>>;
+
+const MIN_PLAUSIBLE_OVERHANG_MM = 10;
 
 const PITCH_MODES = [
   { value: 'degrees', label: 'Degrees' },
@@ -39,7 +43,9 @@ const DEPTH_PRESETS: Record<UnitSystem, Preset<RafterInputs>[]> = {
 function togglePitchMode(inputs: RafterInputs): RafterInputs {
   if (inputs.pitchMode === 'degrees') {
     const { angleDegrees, ...roof } = inputs;
-    return { ...roof, pitchMode: 'in12', risePer12: convertDegreesToPitch(angleDegrees) };
+    // The tangent repeats, so 200° would otherwise become the valid pitch of 20°.
+    const risePer12 = Math.abs(angleDegrees) < 90 ? convertDegreesToPitch(angleDegrees) : NaN;
+    return { ...roof, pitchMode: 'in12', risePer12 };
   }
   const { risePer12, ...roof } = inputs;
   return { ...roof, pitchMode: 'degrees', angleDegrees: convertPitchToDegrees(risePer12) };
@@ -52,15 +58,15 @@ export function RafterForm({
   const { unitSystem } = useUnits();
   const bindField = bindFields(inputs, setInputs);
 
-  function renderField(key: keyof typeof RAFTER_LABELS): ReactElement {
-    return <LengthField label={RAFTER_LABELS[key]} isLong={key === 'spanMm'} {...bindField(key)} />;
+  function renderField(key: keyof typeof RAFTER_LABELS, options?: FieldOptions): ReactElement {
+    return <LengthField label={RAFTER_LABELS[key]} {...options} {...bindField(key)} />;
   }
 
   return (
     <>
       <Card>
         <FieldGrid>
-          {renderField('spanMm')}
+          {renderField('spanMm', { isLong: true })}
           {inputs.pitchMode === 'degrees' ? (
             <NumberField label="Pitch" suffix="°" {...bindFields(inputs, setInputs)('angleDegrees')} />
           ) : (
@@ -74,11 +80,11 @@ export function RafterForm({
           onChange={(pitchMode) => pitchMode !== inputs.pitchMode && setInputs(togglePitchMode(inputs))}
         />
         <FieldGrid>
-          {renderField('overhangMm')}
+          {renderField('overhangMm', { minPlausibleMm: MIN_PLAUSIBLE_OVERHANG_MM })}
           {renderField('ridgeThicknessMm')}
           {renderField('rafterDepthMm')}
           {renderField('seatLengthMm')}
-          {renderField('rafterSpacingMm')}
+          {renderField('rafterSpacingMm', { isLong: true, isInchesOnly: true })}
         </FieldGrid>
         <PresetChips
           label="Common depths"

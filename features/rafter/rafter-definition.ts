@@ -1,8 +1,15 @@
-import type { CalculatorDefinition } from '@/features/calculator/calculator-definition';
+import { MAX_LENGTH_MM } from '@/constants/limits';
+import type { CalculatorDefinition, ErrorText } from '@/features/calculator/calculator-definition';
 import { formatPitch, rafterModel, type RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterError, RafterValue } from '@/lib/calculators/rafter';
 import { listLengthInputs } from '@/lib/reports/length-rows';
-import { MM_PER_FOOT, MM_PER_INCH, type UnitSystem } from '@/lib/units/unit-preferences';
+import { formatMaximumLength } from '@/lib/units/format-limit';
+import {
+  MM_PER_FOOT,
+  MM_PER_INCH,
+  type UnitPreferences,
+  type UnitSystem,
+} from '@/lib/units/unit-preferences';
 
 import { drawBirdsmouth } from './drawings/draw-birdsmouth';
 import { drawHip } from './drawings/draw-hip';
@@ -51,14 +58,20 @@ const BIRDSMOUTH_FOCUS_IDS = [
   'notchDepthMm',
   'rafterDepthMm',
 ];
-const HIP_FOCUS_IDS = [
-  HIP_TABLE_ID,
-  'hipLengthMm',
-  'commonLengthMm',
-  'runMm',
-  'jackDifferenceMm',
-  'rafterSpacingMm',
-];
+const HIP_FOCUS_IDS = [HIP_TABLE_ID, 'hipLengthMm', 'jackDifferenceMm', 'rafterSpacingMm'];
+
+function describeRafterError(
+  { field, maximum }: RafterError,
+  _inputs: RafterInputs,
+  units: UnitPreferences,
+): ErrorText | undefined {
+  // Only the rafter's depth lowers the seat's maximum.
+  if (field !== 'seatLengthMm' || maximum === MAX_LENGTH_MM) return undefined;
+  return {
+    title: 'The notch is too deep',
+    message: `It would cut the rafter through. Use a seat under ${formatMaximumLength(maximum, units)}, or a deeper rafter.`,
+  };
+}
 
 export const rafterDefinition: CalculatorDefinition<RafterInputs, RafterValue, RafterError> = {
   model: rafterModel,
@@ -70,6 +83,7 @@ export const rafterDefinition: CalculatorDefinition<RafterInputs, RafterValue, R
   ],
   listDrawings: ({ inputs, value }, units) =>
     [drawRoof, drawBirdsmouth, drawHip].map((draw) => () => draw(inputs, value, units)),
+  describeError: describeRafterError,
   findDrawingIndex: (focusId) => {
     if (BIRDSMOUTH_FOCUS_IDS.includes(focusId)) return 1;
     return HIP_FOCUS_IDS.includes(focusId) ? 2 : 0;

@@ -1,7 +1,9 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
 import type { Dimension, Drawing } from '@/lib/diagram/drawing';
+import { getMidpoint } from '@/lib/diagram/geometry';
 import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
+import { formatAngle } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { createRafterGeometry, PLATE_CORNER } from './rafter-geometry';
@@ -13,7 +15,7 @@ const PLATE_THICKNESS_MM = 45;
 export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
   const { seatLengthMm, rafterDepthMm } = inputs;
   const { getTopPoint, getBottomPoint, traceOutline } = createRafterGeometry(inputs, rafter);
-  const format = (lengthMm: number): string => formatLengthValue(lengthMm, units);
+  const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, units);
   // The same length of rafter shows on each side of the notch, whatever the pitch.
   const marginMm = (rafterDepthMm * rafter.runMm) / rafter.rafterLengthMm;
   const startX = -Math.min(inputs.overhangMm, marginMm);
@@ -34,7 +36,7 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
       to: PLATE_CORNER,
       side: 'left',
       hasLevelText: true,
-      text: `Heel ${format(rafter.heelHeightMm)}`,
+      text: `Heel ${formatValue(rafter.heelHeightMm)}`,
     },
   ];
 
@@ -60,7 +62,7 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
         from: PLATE_CORNER,
         to: getTopPoint(0),
         side: 'right',
-        text: format(rafter.heightAbovePlateMm),
+        text: formatValue(rafter.heightAbovePlateMm),
       },
     ],
     callouts: [
@@ -69,7 +71,18 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
         at: getTopPoint(endX / 2),
         text: `Depth ${formatLengthInput(rafterDepthMm, units)}`,
       },
-      { id: 'notchDepthMm', at: PLATE_CORNER, text: `Notch ${format(rafter.notchDepthMm)} deep` },
+      {
+        id: 'plumbCut',
+        at: getBottomPoint(0),
+        side: 'left',
+        text: `Plumb ${formatAngle(rafter.plumbCutDegrees)}`,
+      },
+      {
+        id: 'seatCut',
+        at: getMidpoint(PLATE_CORNER, seatEnd),
+        text: `Seat ${formatAngle(rafter.seatCutDegrees)}`,
+      },
+      { id: 'notchDepthMm', at: PLATE_CORNER, text: `Notch ${formatValue(rafter.notchDepthMm)} deep` },
     ],
   };
 }

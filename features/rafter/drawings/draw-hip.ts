@@ -10,7 +10,7 @@ const MAX_DRAWN_JACK_COUNT = 200;
 /** One side of a hipped corner laid flat, so that every length on it is true. */
 export function drawHip(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
   const { runMm, rafterLengthMm, hipLengthMm, jackDifferenceMm } = rafter;
-  const format = (lengthMm: number): string => formatLengthValue(lengthMm, units);
+  const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, units);
   const [corner, commonFoot, peak] = [
     { x: 0, y: 0 },
     { x: runMm, y: 0 },
@@ -41,13 +41,13 @@ export function drawHip(inputs: RafterInputs, rafter: RafterValue, units: UnitPr
         to: peak,
         side: 'above',
         isAligned: true,
-        text: format(hipLengthMm),
+        text: formatValue(hipLengthMm),
       },
-      { id: 'commonLengthMm', from: commonFoot, to: peak, side: 'right', text: format(rafterLengthMm) },
-      { id: 'runMm', from: corner, to: commonFoot, side: 'below', text: format(runMm) },
+      { from: commonFoot, to: peak, side: 'right', text: formatValue(rafterLengthMm) },
+      { from: corner, to: commonFoot, side: 'below', text: formatValue(runMm) },
     ],
     callouts: [
-      { id: 'jackDifferenceMm', at: firstJackTop, text: `${format(jackDifferenceMm)} shorter` },
+      { id: 'jackDifferenceMm', at: firstJackTop, text: `${formatValue(jackDifferenceMm)} shorter` },
       {
         id: 'rafterSpacingMm',
         at: { x: firstJackTop.x, y: 0 },

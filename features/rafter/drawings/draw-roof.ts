@@ -1,21 +1,22 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
-import type { Drawing, Shape } from '@/lib/diagram/drawing';
+import type { Drawing, Point, Shape } from '@/lib/diagram/drawing';
 import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatAngle } from '@/lib/units/format-number';
+import { ceilLength } from '@/lib/units/round-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { createRafterGeometry } from './rafter-geometry';
 
 const WALL_WIDTH_MM = 90;
-/** How much of each wall shows, as a share of the span. */
+/** How much of each wall shows, as a fraction of the span. */
 const WALL_HEIGHT_RATIO = 0.1;
 
 /** A pair of common rafters on their walls. */
 export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
   const { spanMm, overhangMm, ridgeThicknessMm } = inputs;
   const { getTopPoint, getBottomPoint, traceOutline } = createRafterGeometry(inputs, rafter);
-  const format = (lengthMm: number): string => formatLengthValue(lengthMm, units);
+  const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, units);
   const outline = traceOutline(-overhangMm, rafter.runMm);
   const [tail, heel, peak] = [getTopPoint(-overhangMm), getTopPoint(0), getTopPoint(rafter.runMm)];
   const ridgeBottomY = getBottomPoint(rafter.runMm).y;
@@ -29,7 +30,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
     width: wallWidth,
     height: wallHeight,
   }));
-  const mirrorPoint = ({ x, y }: typeof peak): typeof peak => ({ x: spanMm - x, y });
+  const mirrorPoint = ({ x, y }: Point): Point => ({ x: spanMm - x, y });
   const seat = getBottomPoint(inputs.seatLengthMm);
 
   return {
@@ -57,7 +58,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
         to: peak,
         side: 'above',
         isAligned: true,
-        text: format(rafter.totalLengthMm),
+        text: formatValue(rafter.totalLengthMm),
       },
       {
         id: 'spanMm',
@@ -71,7 +72,7 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
         from: mirrorPoint(heel),
         to: mirrorPoint(peak),
         side: 'right',
-        text: format(rafter.riseMm),
+        text: formatValue(rafter.riseMm),
       },
     ],
     angles: [
@@ -85,9 +86,15 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
     ],
     callouts: [
       { id: 'overhangMm', at: tail, text: `Overhang ${formatLengthInput(overhangMm, units)}` },
-      { id: 'tailLengthMm', at: tail, text: `Tail ${format(rafter.tailLengthMm)}` },
+      { id: 'tailLengthMm', at: tail, text: `Tail ${formatValue(rafter.tailLengthMm)}` },
       { id: 'ridgeThicknessMm', at: peak, text: `Ridge ${formatLengthInput(ridgeThicknessMm, units)}` },
-      { id: 'rafterLengthMm', at: heel, text: `${format(rafter.rafterLengthMm)} from the ridge` },
+      { id: 'runMm', at: { x: rafter.runMm / 2, y: 0 }, text: `Run ${formatValue(rafter.runMm)}` },
+      {
+        id: 'boardLengthMm',
+        at: tail,
+        text: `Buy ${formatLengthValue(ceilLength(rafter.boardLengthMm, units), units)}`,
+      },
+      { id: 'rafterLengthMm', at: heel, text: `${formatValue(rafter.rafterLengthMm)} from the ridge` },
     ],
   };
 }
