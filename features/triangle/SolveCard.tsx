@@ -15,6 +15,9 @@ import type { RightTriangle, TriangleField } from '@/lib/calculators/triangle';
 import { TRIANGLE_LABELS } from './triangle-labels';
 import { TRIANGLE_PRESETS } from './triangle-presets';
 
+/** A rise may be a fall of a few centimetres, so it is not a long length. */
+const MIN_PLAUSIBLE_RISE_MM = 10;
+
 interface Props {
   inputs: TriangleSolveInputs;
   triangle: RightTriangle | undefined;
@@ -45,7 +48,7 @@ export function SolveCard({ inputs, triangle, onChange }: Props): ReactElement {
     <Card>
       <FormContext value={formState}>
         <FieldGrid>
-          <LengthField {...bindField('riseMm')} />
+          <LengthField minPlausibleMm={MIN_PLAUSIBLE_RISE_MM} {...bindField('riseMm')} />
           <LengthField isLong {...bindField('runMm')} />
           <LengthField isLong {...bindField('diagonalMm')} />
           <NumberField suffix="°" {...angleField} />

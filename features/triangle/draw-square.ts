@@ -8,7 +8,7 @@ import { findSquareCorrection } from './square-correction';
 
 /** A real error is a fraction of a degree, so side B is drawn at least this far from square. */
 const MIN_LEAN_DEGREES = 12;
-/** The arrow's head, as a share of its length. */
+/** The arrow's head, as a fraction of its length. */
 const ARROW_HEAD_RATIO = 0.4;
 
 const CORNER = { x: 0, y: 0 };
@@ -30,7 +30,7 @@ function drawArrow(tail: Point): Shape {
 }
 
 export function drawSquare(inputs: SquareCheckInputs, check: SquareCheck, units: UnitPreferences): Drawing {
-  const { sideAMm, sideBMm, measuredDiagonalMm = check.diagonalMm } = inputs;
+  const { sideAMm, sideBMm, measuredDiagonalMm } = inputs;
   const correction = findSquareCorrection(inputs, check, units);
   const errorDegrees = correction ? (check.cornerAngleDegrees ?? 90) - 90 : 0;
   const leanDegrees = Math.sign(errorDegrees) * Math.max(MIN_LEAN_DEGREES, Math.abs(errorDegrees));
@@ -57,7 +57,10 @@ export function drawSquare(inputs: SquareCheckInputs, check: SquareCheck, units:
         side: sideBMm > sideAMm ? 'right' : 'above',
         from: endB,
         to: endA,
-        text: formatLengthValue(measuredDiagonalMm, units),
+        text:
+          measuredDiagonalMm === undefined
+            ? formatLengthValue(check.diagonalMm, units)
+            : formatLengthInput(measuredDiagonalMm, units),
         isAligned: true,
       },
     ],

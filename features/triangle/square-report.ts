@@ -7,8 +7,8 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 import { findSquareCorrection } from './square-correction';
 
 const ADVICE = {
-  in: 'The corner is too open. Hold side A still, and pull the far end of side B in to shorten the diagonal.',
-  out: 'The corner is too tight. Hold side A still, and push the far end of side B out to lengthen the diagonal.',
+  in: 'Too open. Pull the far end of side B in.',
+  out: 'Too tight. Push the far end of side B out.',
 };
 
 export function buildSquareReport(
@@ -24,9 +24,7 @@ export function buildSquareReport(
       ...report,
       headline: `Diagonal ${formatLength(diagonalMm, units)}`,
       stats: [],
-      notices: [
-        { tone: 'muted', message: 'The corner is square when the ends of the two sides are this far apart.' },
-      ],
+      notices: [{ tone: 'muted', message: 'Measure from the end of A to the end of B.' }],
     };
   }
 
@@ -38,7 +36,7 @@ export function buildSquareReport(
   const correction = findSquareCorrection(inputs, check, units);
   if (!correction) {
     const step = units.unitSystem === 'metric' ? 'millimetre' : `1/${units.fractionDenominator}″`;
-    const message = `The diagonal is right to the nearest ${step}.`;
+    const message = `Right to the nearest ${step}`;
     return { ...report, headline: 'It’s square', stats, notices: [{ tone: 'success', message }] };
   }
   return {

@@ -42,6 +42,14 @@ describe('a right triangle', () => {
     expect(solveTriangle(values)).toMatchObject({ title: 'No triangle is possible', message });
   });
 
+  it('draws a typed side as it was typed, at a coarser fraction', () => {
+    const { drawings } = solveTriangle(
+      { riseMm: 3.0625 * 25.4, runMm: 254 },
+      { ...IMPERIAL, fractionDenominator: 2 },
+    );
+    expect(drawings[0]().dimensions.map(({ text }) => text)).toEqual(['10″', '3 1/16″', '10 1/2″']);
+  });
+
   it('draws with no label fault', () => {
     assertProperty(
       fc.tuple(lengths, lengths, unitChoices),

@@ -14,19 +14,19 @@ import { SQUARE_LABELS, TRIANGLE_LABELS } from './triangle-labels';
 import { TRIANGLE_PRESETS } from './triangle-presets';
 import { buildTriangleReport } from './triangle-report';
 
-/** Narrows `inputs` and `value` together, which their separate unions cannot do. */
-function narrowSolution({ inputs, value }: Solution<TriangleInputs, TriangleValue>): ModeSolution {
-  if (inputs.mode === 'solve' && value.mode === 'solve') return { mode: 'solve', inputs, value };
-  if (inputs.mode === 'square' && value.mode === 'square') return { mode: 'square', inputs, value };
-  throw new Error(`inputs.mode "${inputs.mode}" differs from value.mode "${value.mode}"`);
-}
-
 type ModeSolution = {
   [Mode in TriangleInputs['mode']]: { mode: Mode } & Solution<
     Extract<TriangleInputs, { mode: Mode }>,
     Extract<TriangleValue, { mode: Mode }>
   >;
 }[TriangleInputs['mode']];
+
+/** Narrows `inputs` and `value` together, which their separate unions cannot do. */
+function narrowSolution({ inputs, value }: Solution<TriangleInputs, TriangleValue>): ModeSolution {
+  if (inputs.mode === 'solve' && value.mode === 'solve') return { mode: 'solve', inputs, value };
+  if (inputs.mode === 'square' && value.mode === 'square') return { mode: 'square', inputs, value };
+  throw new Error(`inputs.mode "${inputs.mode}" differs from value.mode "${value.mode}"`);
+}
 
 function listTriangleInputs(inputs: TriangleInputs, units: UnitPreferences): LabelledValue[] {
   if (inputs.mode === 'solve') {
@@ -69,7 +69,7 @@ export const triangleDefinition: CalculatorDefinition<TriangleInputs, TriangleVa
   listInputs: listTriangleInputs,
   listDrawings: (solution, units) => {
     const { mode, inputs, value } = narrowSolution(solution);
-    return [() => (mode === 'solve' ? drawTriangle(value, units) : drawSquare(inputs, value, units))];
+    return [() => (mode === 'solve' ? drawTriangle(inputs, value, units) : drawSquare(inputs, value, units))];
   },
   describeError: (error, inputs, units) =>
     error.code === 'invalid_triangle'
