@@ -28,8 +28,8 @@ function buildSpacingReport(
   units: UnitPreferences,
 ): Report {
   const gapFormat = getFormatWithinLimit(value.gapMm, inputs.maxGapMm, units);
-  const format = (lengthMm: number): string => formatLengthValue(lengthMm, gapFormat);
-  const gapStat = { label: 'Gap', value: format(value.gapMm) };
+  const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, gapFormat);
+  const gapStat = { label: 'Gap', value: formatValue(value.gapMm) };
   const caption = 'Equal gaps, ends included';
   if (value.itemCount === 0) {
     const notices = [{ tone: 'success', message: 'The opening is already within the max gap' } as const];
@@ -40,7 +40,7 @@ function buildSpacingReport(
     headline: spacingModel.formatSummary(inputs, value, units),
     stats: [
       gapStat,
-      { label: 'Centres', value: format(value.centreSpacingMm) },
+      { label: 'Centres', value: formatValue(value.centreSpacingMm) },
       { label: 'Gaps', value: `${value.itemCount + 1}` },
     ],
     notices: listDriftNotices(

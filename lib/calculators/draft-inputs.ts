@@ -10,7 +10,7 @@ function parseDraft(json: string, emptyValue: number): { schemaVersion: unknown 
   return JSON.parse(json, (_key, value: unknown) => value ?? emptyValue);
 }
 
-/** Returns undefined for a draft that this version of `model` cannot read. */
+/** Returns undefined for a draft that this version of `model` cannot read. Throws if `json` is malformed. */
 export function decodeDraft<Inputs, Value>(
   model: CalculatorModel<Inputs, Value>,
   json: string,

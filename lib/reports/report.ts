@@ -38,7 +38,7 @@ export interface ReportTable {
 }
 
 export interface ReportRow {
-  /** Unique in its table. The shape or dimension with the same id lights up with the row. */
+  /** Unique in its table. The shape or dimension with the same id is highlighted with the row. */
   id: string;
   /** The first cell names the row. The others are its values. */
   cells: string[];

@@ -7,8 +7,6 @@ import { formatCount } from '@/lib/units/format-number';
 import type { CalculatorModel } from '../calculator-model';
 import { calculateSpacing, type SpacingError, type SpacingInputs, type SpacingValue } from '../spacing';
 
-export type { SpacingInputs };
-
 export const spacingModel: CalculatorModel<SpacingInputs, SpacingValue, SpacingError> = {
   kind: 'spacing',
   schemaVersion: 1,
