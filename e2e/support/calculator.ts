@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { CalculationKind } from '@/lib/calculators/calculator-model';
+
+import type { ServerAccount } from './server-account';
+
 const KEY_NAMES = { ' ': 'space', "'": 'Feet', '"': 'Inches', '/': 'Over', '+': 'Plus', '-': 'Minus' };
 
 export function getField(page: Page, label: string) {
@@ -25,4 +29,24 @@ export async function fillFields(page: Page, textsByLabel: Record<string, string
 /** Chooses a tab, a segment or a preset chip. */
 export async function chooseOption(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Scrolls every list back to its start, where the drawing and the result are. */
+export async function scrollToTop(page: Page) {
+  await page.locator('div').evaluateAll((elements) => {
+    for (const element of elements) element.scrollTop = 0;
+  });
+}
+
+/** The `openApp` options that open a saved calculation. `inputs` is the stored column, with its `schemaVersion`. */
+export function createSavedCalculationOptions(
+  kind: CalculationKind,
+  title: string,
+  inputs: Record<string, unknown>,
+) {
+  const row = { jobId: null, kind, title, inputs, results: {}, unitsAtSave: 'metric' } as const;
+  return {
+    seed: (account: ServerAccount) => account.insertRow('calculations', row),
+    url: ({ id }: { id: string }) => `/tools/${kind}?calculationId=${id}`,
+  };
 }
