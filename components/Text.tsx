@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
@@ -37,26 +37,31 @@ interface Props extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   tone?: Tone;
   align?: 'center' | 'right';
+  /** Multiplies the variant's size. */
+  scale?: number;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
   align,
+  scale = 1,
   style,
   children,
   ...props
 }: Props): ReactElement {
   const color = useToneColor(tone);
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
+  const scaledSize = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <NativeText
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...props}
-      style={[styles.text, TEXT_STYLES[variant], { color, textAlign: align }, style]}
+      style={[styles.text, TEXT_STYLES[variant], scaledSize, { color, textAlign: align }, style]}
     >
       {typeof children === 'string' ? preventLengthBreaks(children) : children}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
