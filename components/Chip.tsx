@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
+import { useStableCallback } from './use-stable-callback';
 
 interface Props {
   label: string;
@@ -18,7 +19,13 @@ interface Props {
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected, isMultiSelect = false, icon }: Props): ReactElement {
+const MemoizedChip = memo(function MemoizedChip({
+  label,
+  onPress,
+  isSelected,
+  isMultiSelect = false,
+  icon,
+}: Props): ReactElement {
   const styles = useStyles();
   const tone = isSelected ? 'onAccent' : 'secondary';
   const selectionRole = isMultiSelect ? 'checkbox' : 'radio';
@@ -41,6 +48,10 @@ export function Chip({ label, onPress, isSelected, isMultiSelect = false, icon }
       </View>
     </Touchable>
   );
+});
+
+export function Chip(props: Props): ReactElement {
+  return <MemoizedChip {...props} onPress={useStableCallback(props.onPress)} />;
 }
 
 /** Lays chips out in lines that wrap. */

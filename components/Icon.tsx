@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useToneColor, type Tone } from './tone';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A decorative icon: the control around it carries the accessibility label. */
-export function Icon({ name, size = 22, tone = 'default', color }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'default', color }: Props): ReactElement {
   const toneColor = useToneColor(tone);
   return <Ionicons name={name} size={size} color={color ?? toneColor} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** One line of status, with an icon so that colour is not the only signal. */
-export function Notice({ tone, message }: Props): ReactElement {
+export const Notice = memo(function Notice({ tone, message }: Props): ReactElement {
   useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={styles.notice}>
@@ -30,7 +30,7 @@ export function Notice({ tone, message }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,7 +23,11 @@ export interface ScreenHeaderProps {
   headerAction?: ReactNode;
 }
 
-export function ScreenHeader({ title, navigation = 'back', headerAction }: ScreenHeaderProps): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  navigation = 'back',
+  headerAction,
+}: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useIsWindowNarrow() && navigation !== 'none' && !!headerAction;
@@ -54,7 +58,7 @@ export function ScreenHeader({ title, navigation = 'back', headerAction }: Scree
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, accent }) => ({
   header: { borderBottomWidth: 2, borderColor: applyOpacity(accent, 0.35), backgroundColor: colors.card },

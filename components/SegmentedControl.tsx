@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
+import { useStableCallback } from './use-stable-callback';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -24,6 +25,43 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentProps {
+  label: string;
+  index: number;
+  isSelected: boolean;
+  isLocked: boolean | undefined;
+  isDense: boolean;
+  onSelect: (index: number) => void;
+}
+
+const Segment = memo(function Segment(props: SegmentProps): ReactElement {
+  const { label, index, isSelected, isLocked, isDense, onSelect } = props;
+  const styles = useStyles();
+  const tone = isSelected ? 'onAccent' : 'muted';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={isLocked ? `${label}, needs Pro` : label}
+      onPress={() => onSelect(index)}
+      style={styles.target}
+    >
+      <View style={[styles.segment, isDense && styles.denseSegment, isSelected && styles.selected]}>
+        {isLocked && <Icon name="lock-closed" size={13} tone={tone} />}
+        <Text
+          variant="control"
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -31,44 +69,24 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const selectOption = useStableCallback((index: number) => {
+    const option = options[index];
+    playSelectionHaptic();
+    if (option) onChange(option.value);
+  });
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const tone = isSelected ? 'onAccent' : 'muted';
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.isLocked ? `${option.label}, needs Pro` : option.label}
-            onPress={() => {
-              playSelectionHaptic();
-              onChange(option.value);
-            }}
-            style={styles.target}
-          >
-            <View
-              style={[
-                styles.segment,
-                options.length > 3 && styles.denseSegment,
-                isSelected && styles.selected,
-              ]}
-            >
-              {option.isLocked && <Icon name="lock-closed" size={13} tone={tone} />}
-              <Text
-                variant="control"
-                tone={tone}
-                align="center"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option, index) => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          index={index}
+          isSelected={option.value === value}
+          isLocked={option.isLocked}
+          isDense={options.length > 3}
+          onSelect={selectOption}
+        />
+      ))}
     </View>
   );
 }

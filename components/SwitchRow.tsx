@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The whole row is the switch, since the platform's own is too small for a glove. */
-export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement {
+export const SwitchRow = memo(function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -43,7 +43,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement 
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, accent }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createGridPath } from '@/lib/diagram/path-data';
@@ -7,11 +7,10 @@ import { SceneView } from './SceneView';
 import type { Size } from './view-transform';
 
 /** A layer of its own, so that a change to the drawing does not repaint the dots. */
-export function DotGrid({ width, height }: Size): ReactElement {
-  const paths = useMemo(() => [createGridPath(width, height)], [width, height]);
+export const DotGrid = memo(function DotGrid({ width, height }: Size): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
-      <SceneView width={width} height={height} paths={paths} />
+      <SceneView width={width} height={height} paths={[createGridPath(width, height)]} />
     </View>
   );
-}
+});

@@ -9,6 +9,7 @@ import { applyKey, type EditKey } from '@/lib/keypad/apply-key';
 import { useFieldStyles } from '../Field';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { applyOpacity, useTheme } from '../theme';
+import { useStableCallback } from '../use-stable-callback';
 import type { KeypadLayoutName } from './keypad-layouts';
 import { useKeypad } from './keypad-store';
 
@@ -29,6 +30,7 @@ interface Props {
   layoutName: KeypadLayoutName;
   text: string;
   onChangeText: (text: string) => void;
+  /** A new function registers the field with the keypad again. */
   onNext?: () => void;
   suffix?: string;
   placeholder?: string;
@@ -40,7 +42,7 @@ interface Props {
 
 /** A text box that takes the measurement keypad in place of the system's, as well as paste and hardware keys. */
 export function KeypadInput(props: Props): ReactElement {
-  const { fieldId, label, layoutName, text, onChangeText, suffix, isInvalid, isReadOnly } = props;
+  const { fieldId, label, layoutName, text, onChangeText, onNext, suffix, isInvalid, isReadOnly } = props;
   const { colors, accent } = useTheme();
   const fieldStyles = useFieldStyles();
   const viewRef = useRef<View>(null);
@@ -54,26 +56,14 @@ export function KeypadInput(props: Props): ReactElement {
   const [editSource, setEditSource] = useState<'keypad' | 'keyboard'>();
   if (!isActive && editSource !== undefined) setEditSource(undefined);
 
-  function pressKey(key: EditKey): void {
+  const pressKey = useStableCallback((key: EditKey) => {
     setEditSource('keypad');
     onChangeText(applyKey(text, key, editSource === undefined));
-  }
-
-  // The registration outlives renders, so it reads the current handlers through a ref.
-  const handlersRef = useRef({ pressKey, onNext: props.onNext });
-  useLayoutEffect(() => {
-    handlersRef.current = { pressKey, onNext: props.onNext };
   });
-  const hasOnNext = props.onNext !== undefined;
   useLayoutEffect(() => {
     if (!viewRef.current || isReadOnly) return;
-    return registerTarget(fieldId, {
-      layoutName,
-      view: viewRef.current,
-      pressKey: (key) => handlersRef.current.pressKey(key),
-      onNext: hasOnNext ? () => handlersRef.current.onNext?.() : undefined,
-    });
-  }, [registerTarget, fieldId, layoutName, isReadOnly, hasOnNext]);
+    return registerTarget(fieldId, { layoutName, view: viewRef.current, pressKey, onNext });
+  }, [registerTarget, fieldId, layoutName, isReadOnly, pressKey, onNext]);
 
   // Also after each key, in case pressing it took the focus.
   useEffect(() => {

@@ -39,6 +39,8 @@ interface Props<Inputs, Value, Failure extends CalculationError> extends Calcula
   secondaryAction?: ReactNode;
 }
 
+/** One element for all renders, so that a keystroke does not render the header. */
+const UNIT_SWITCH = <UnitSwitch />;
 const READ_ONLY_EDITING = { setInputs: (): void => {}, replaceSolution: (): void => {} };
 
 /** Lays a calculator out. While the keypad is open, the drawing and the headline are pinned above the form. */
@@ -114,7 +116,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
   return (
     <Screen
       title={title}
-      headerAction={<UnitSwitch />}
+      headerAction={UNIT_SWITCH}
       hasBottomInset={!focus.isKeypadOpen}
       footer={
         !focus.isKeypadOpen && (

@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type ReactElement } from 'react';
+import { memo, use, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
@@ -6,6 +6,7 @@ import { Field } from '@/components/Field';
 import type { KeypadLayoutName } from '@/components/keypad/keypad-layouts';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { KeypadInput } from '@/components/keypad/KeypadInput';
+import { useStableCallback } from '@/components/use-stable-callback';
 import type { FieldReading } from '@/lib/keypad/read-field-text';
 
 import type { FieldBinding } from './bind-fields';
@@ -42,7 +43,7 @@ interface Edit {
 }
 
 /** Keeps typed text beside the number that it gave. Unreadable text gives NaN, so no result shows. */
-export function MeasurementField(props: Props): ReactElement {
+const MemoizedField = memo(function MemoizedField(props: Props): ReactElement {
   const { fieldId, label, layoutName, value } = props;
   const form = use(FormContext);
   const isActive = useKeypad((state) => state.activeFieldId === fieldId);
@@ -103,6 +104,23 @@ export function MeasurementField(props: Props): ReactElement {
         </ChipRow>
       )}
     </Field>
+  );
+});
+
+/** A keystroke renders the whole form. Stable handlers let the fields whose values are unchanged skip it. */
+export function MeasurementField(props: Props): ReactElement {
+  const readText = useStableCallback(props.readText);
+  const onChange = useStableCallback(props.onChange);
+  const onNext = useStableCallback(() => props.onNext?.());
+  const onClear = useStableCallback(() => props.onClear?.());
+  return (
+    <MemoizedField
+      {...props}
+      readText={readText}
+      onChange={onChange}
+      onNext={props.onNext && onNext}
+      onClear={props.onClear && onClear}
+    />
   );
 }
 

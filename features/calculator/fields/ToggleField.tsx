@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useStableCallback } from '@/components/use-stable-callback';
 
 import { FormContext } from './form-context';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function ToggleField({ label, hint, value, onChange }: Props): ReactElement {
   const { isReadOnly } = use(FormContext);
+  const handleChange = useStableCallback(onChange);
   if (isReadOnly) return <ListRow title={label} subtitle={hint} value={value ? 'Yes' : 'No'} />;
-  return <SwitchRow label={label} hint={hint} isOn={value} onChange={onChange} />;
+  return <SwitchRow label={label} hint={hint} isOn={value} onChange={handleChange} />;
 }
