@@ -5,14 +5,10 @@ import { TOUCH_TARGET } from '@/constants/theme';
 
 import { expect, test, type AppFixtures } from './fixtures';
 
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 820, height: 1180 },
-  { width: 390, height: 844 },
-];
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+/** The tablet is last, because its height resets the scroll offset of a short page. */
+const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 640 }, { width: 820, height: 1180 }];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-/** The width at which axe runs, once per colour scheme. */
-const AXE_WIDTH = 390;
 /** Time for `onLayout` and the render after it. */
 const LAYOUT_DELAY_MS = 200;
 
@@ -60,13 +56,15 @@ async function captureState(page: Page, feature: string, state: string): Promise
         path: `screenshots/${feature}/${state}-${colorScheme}-${viewport.width}.png`,
         style: '[data-testid="billing-panel"] { display: none }',
       });
-      if (viewport.width === AXE_WIDTH) {
+      if (viewport === PHONE_VIEWPORT) {
         expect.soft(await findSeriousViolations(page), `axe on ${state}, ${colorScheme}`).toEqual([]);
       }
     }
     expect.soft(await findSmallTargets(page), `targets on ${state} at ${viewport.width}`).toEqual([]);
   }
+  await page.setViewportSize(PHONE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 /** Declares one test per scenario. A scenario drives the app, and calls `capture` at each state. */
