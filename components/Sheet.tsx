@@ -10,7 +10,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useFlashPositionRequest } from './flash-position';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, CompactText, Text } from './Text';
 import { AccentContext, createStylesHook } from './theme';
 import { useAndroidBack } from './use-android-back';
 import { useAnnouncement } from './use-announcement';
@@ -67,7 +67,12 @@ function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
         style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, enterStyle]}
       >
         <View style={styles.header}>
-          <Text variant="title" role="heading" style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" variant="plain" tone="muted" onPress={onClose} />
@@ -75,7 +80,11 @@ function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <CompactText>{footer}</CompactText>
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
