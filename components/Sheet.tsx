@@ -77,7 +77,7 @@ function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
           </Text>
           <IconButton icon="close" label="Close" variant="plain" tone="muted" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer ? (
