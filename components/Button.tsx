@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { COLOR_ON_GRADIENT, FONTS, RADII, SPACING } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoize-control';
 import { Text } from './Text';
 import { applyOpacity, useTheme, type Theme } from './theme';
 import { Touchable } from './Touchable';
@@ -46,7 +47,7 @@ function getButtonColors(variant: Variant, { colors, accent, gradient }: Theme):
   }
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -75,7 +76,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

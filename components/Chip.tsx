@@ -1,14 +1,14 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoize-control';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
-import { useStableCallback } from './use-stable-callback';
 
 interface Props {
   label: string;
@@ -19,7 +19,7 @@ interface Props {
   icon?: IconName;
 }
 
-const MemoizedChip = memo(function MemoizedChip({
+export const Chip = memoizeControl(function Chip({
   label,
   onPress,
   isSelected,
@@ -49,10 +49,6 @@ const MemoizedChip = memo(function MemoizedChip({
     </Touchable>
   );
 });
-
-export function Chip(props: Props): ReactElement {
-  return <MemoizedChip {...props} onPress={useStableCallback(props.onPress)} />;
-}
 
 /** Lays chips out in lines that wrap. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { RADII } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoize-control';
 import { applyOpacity, createStylesHook } from './theme';
 import type { Tone } from './tone';
 import { Touchable } from './Touchable';
@@ -19,7 +20,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -39,7 +40,7 @@ export function IconButton({
       <Icon name={icon} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, accent }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.md, borderWidth: 1 },
