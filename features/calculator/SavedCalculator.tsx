@@ -3,8 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { showSuccess } from '@/components/flash';
-import { LoadingState } from '@/components/LoadingState';
 import { navigateBack } from '@/components/navigate-back';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TOOLS } from '@/constants/tools';
@@ -49,24 +49,21 @@ export function SavedCalculator<Inputs, Value, Failure extends CalculationError>
   const units = useUnits();
   const { isAllowed, requireAccess } = useGate();
   const [copiedInputs, setCopiedInputs] = useState<Inputs>();
-  const {
-    data: row,
-    isPending,
-    isError,
-  } = useLocalQuery({
+  const query = useLocalQuery({
     key: ['calculation', calculationId],
     tables: ['calculations'],
     query: (database) => database.read((queries) => getCalculation(queries, calculationId)),
   });
 
+  const row = query.data;
   const saved = useMemo(() => {
-    if (!row) return createFailure({ code: isError ? 'invalid' : 'missing' });
+    if (!row) return createFailure({ code: 'missing' as const });
     const solution = readSavedCalculation(definition.model, row);
     if (!solution.ok) return solution;
     const { inputs, value } = solution.value;
     const outcome = buildOutcome(definition, inputs, createSuccess(value), units);
     return createSuccess({ title: row.title, inputs, outcome });
-  }, [definition, row, isError, units]);
+  }, [definition, row, units]);
 
   const canDuplicate = isAllowed({ type: 'duplicateCalculation' });
   if (isDuplicate && canDuplicate && saved.ok && copiedInputs === undefined)
@@ -77,8 +74,8 @@ export function SavedCalculator<Inputs, Value, Failure extends CalculationError>
     return (
       <Screen title={TOOLS[definition.model.kind].name}>
         <ScreenScrollView>
-          {isPending ? (
-            <LoadingState message="Opening the calculation" />
+          {row === undefined ? (
+            <QueryFallback query={query} subject="the calculation" />
           ) : (
             <EmptyState
               icon="document-outline"
