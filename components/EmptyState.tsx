@@ -48,7 +48,7 @@ const useStyles = createStylesHook(({ accent }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  compact: { flexGrow: 0, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  compact: { flexGrow: 0, gap: SPACING.xs, paddingVertical: SPACING.lg },
   outerRing: {
     marginBottom: SPACING.sm,
     padding: 10,

@@ -45,7 +45,8 @@ function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): R
   );
 }
 
-function SolvedCard({ report }: { report: Report }): ReactElement {
+/** An answer with its stats and notices. */
+export function SolvedCard({ report }: { report: Omit<Report, 'tables'> }): ReactElement {
   const copyResult = useCopyResult();
   const isShort = useIsWindowShort();
   const isCompact =
@@ -92,9 +93,7 @@ function InvalidCard({
   return (
     <GradientCard>
       <Heading caption={partialHeadline ? 'So far' : caption} headline={partialHeadline ?? title} />
-      <Text tone="onGradient">
-        {isFieldError ? 'A measurement below is missing or out of range.' : message}
-      </Text>
+      <Text tone="onGradient">{isFieldError ? 'A measurement is missing or out of range.' : message}</Text>
     </GradientCard>
   );
 }
