@@ -46,7 +46,21 @@ function findSmallTargets(page: Page): Promise<string[]> {
   );
 }
 
+/** Runs in the page. While `window.pendingCapture` is pending, long timeouts wait, so a message stays in view. */
+function deferLongTimeouts(): void {
+  const MIN_DEFERRED_DELAY_MS = 2_500;
+  const scheduleTimeout = window.setTimeout;
+  window.setTimeout = (callback, delay, ...args) =>
+    delay >= MIN_DEFERRED_DELAY_MS
+      ? scheduleTimeout(
+          () => Promise.resolve(window.pendingCapture?.promise).then(() => callback(...args)),
+          delay,
+        )
+      : scheduleTimeout(callback, delay, ...args);
+}
+
 async function captureState(page: Page, feature: string, state: string): Promise<void> {
+  await page.evaluate(() => void (window.pendingCapture = Promise.withResolvers()));
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
@@ -62,6 +76,7 @@ async function captureState(page: Page, feature: string, state: string): Promise
     }
     expect.soft(await findSmallTargets(page), `targets on ${state} at ${viewport.width}`).toEqual([]);
   }
+  await page.evaluate(() => window.pendingCapture.resolve());
   await page.setViewportSize(PHONE_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -73,12 +88,14 @@ export function defineScreenshots(
   scenarios: Record<string, (tools: ScenarioTools) => Promise<void>>,
 ): void {
   for (const [title, runScenario] of Object.entries(scenarios)) {
-    test(`${feature}: ${title}`, ({ page, openApp, openSecondDevice }) =>
-      runScenario({
+    test(`${feature}: ${title}`, async ({ page, openApp, openSecondDevice }) => {
+      await page.addInitScript(deferLongTimeouts);
+      await runScenario({
         page,
         openApp,
         openSecondDevice,
         capture: (state) => captureState(page, feature, state),
-      }));
+      });
+    });
   }
 }
