@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -13,12 +15,14 @@ import { searchTools } from './search-tools';
 import { ToolGrid } from './ToolGrid';
 
 export function HomeScreen(): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   const [query, setQuery] = useState('');
   const tools = searchTools(query);
   const sections = [...new Set(tools.map((tool) => tool.section))];
   return (
     <Screen title={<Wordmark />} navigation="none" headerAction={<SyncBadge />} hasBottomInset={false}>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollView}>
         <TimerBanner />
         <SearchField placeholder="Search tools" value={query} onChangeText={setQuery} />
         {sections.map((section) => (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ToolIcon } from '@/components/ToolIcon';
 import { Touchable } from '@/components/Touchable';
@@ -11,10 +12,13 @@ import { SPACING } from '@/constants/theme';
 import type { Tool } from '@/constants/tools';
 import { useGate } from '@/features/entitlement/use-gate';
 
-export function ToolCard({ tool }: { tool: Tool }): ReactElement {
+export type ToolCardSize = 'small' | 'regular' | 'large';
+
+export function ToolCard({ tool, size }: { tool: Tool; size: ToolCardSize }): ReactElement {
   const { isAllowed, requireAccess } = useGate();
   const action = { type: 'openTool', toolId: tool.id } as const;
   const isLocked = !isAllowed(action);
+  const isLarge = size === 'large';
   return (
     <Touchable
       aria-label={isLocked ? `${tool.name}, needs Pro` : tool.name}
@@ -22,13 +26,13 @@ export function ToolCard({ tool }: { tool: Tool }): ReactElement {
       onPress={() => requireAccess(action) && router.navigate(tool.route)}
       style={styles.fill}
     >
-      <Card style={[styles.fill, styles.card]}>
-        <View style={styles.iconRow}>
+      <Card style={[styles.fill, styles.card, isLarge && styles.largeCard]}>
+        <View style={[styles.iconRow, isLarge && styles.largeIconRow]}>
           <ToolIcon tool={tool} />
-          {isLocked && <ProBadge />}
+          {isLocked && (size === 'small' ? <Icon name="lock-closed" size={18} tone="muted" /> : <ProBadge />)}
         </View>
-        <Text variant="heading">{tool.name}</Text>
-        <Text variant="caption" tone="muted">
+        <Text variant={isLarge ? 'value' : 'heading'}>{tool.name}</Text>
+        <Text variant={isLarge ? 'body' : 'caption'} tone="muted">
           {tool.description}
         </Text>
       </Card>
@@ -39,10 +43,12 @@ export function ToolCard({ tool }: { tool: Tool }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { gap: 0, padding: SPACING.md },
+  largeCard: { gap: 2, padding: SPACING.xl },
   iconRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     marginBottom: SPACING.sm,
   },
+  largeIconRow: { marginBottom: SPACING.xl },
 });

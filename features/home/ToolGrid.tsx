@@ -4,26 +4,31 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { Tool } from '@/constants/tools';
 
-import { ToolCard } from './ToolCard';
+import { ToolCard, type ToolCardSize } from './ToolCard';
 
 const MIN_TABLET_WIDTH = 600;
+/** Below this width at normal text size, two cards no longer hold a badge beside their icons. */
+const MIN_REGULAR_WIDTH = 360;
 /** Below this width at normal text size, two cards no longer hold their names. */
 const MIN_TWO_COLUMN_WIDTH = 250;
 const CELL_PADDING = SPACING.md / 2;
 
-function getColumnCount(effectiveWidth: number): number {
-  if (effectiveWidth >= MIN_TABLET_WIDTH) return 3;
-  return effectiveWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+function getGridLayout(effectiveWidth: number): { columnCount: number; cardSize: ToolCardSize } {
+  if (effectiveWidth >= MIN_TABLET_WIDTH) return { columnCount: 3, cardSize: 'large' };
+  if (effectiveWidth >= MIN_REGULAR_WIDTH) return { columnCount: 2, cardSize: 'regular' };
+  if (effectiveWidth >= MIN_TWO_COLUMN_WIDTH) return { columnCount: 2, cardSize: 'small' };
+  return { columnCount: 1, cardSize: 'regular' };
 }
 
 export function ToolGrid({ tools }: { tools: readonly Tool[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const cellWidth = `${Math.floor(10_000 / getColumnCount(width / fontScale)) / 100}%` as const;
+  const { columnCount, cardSize } = getGridLayout(width / fontScale);
+  const cellWidth = `${Math.floor(10_000 / columnCount) / 100}%` as const;
   return (
     <View style={styles.grid}>
       {tools.map((tool) => (
         <View key={tool.id} style={[styles.cell, { width: cellWidth }]}>
-          <ToolCard tool={tool} />
+          <ToolCard tool={tool} size={cardSize} />
         </View>
       ))}
     </View>

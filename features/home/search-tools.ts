@@ -1,10 +1,15 @@
 import { TOOLS, type Tool } from '@/constants/tools';
 
-/** Returns the tools that match every word of `query`, in Home's order. */
+const WORD_SEPARATOR_PATTERN = /[\s.,/'’-]+/;
+
+/** Returns the tools that match every word of `query`, singular or plural, in Home's order. */
 export function searchTools(query: string): Tool[] {
-  const words = query.toLowerCase().split(/[\s-]+/);
+  const stems = query
+    .toLowerCase()
+    .split(WORD_SEPARATOR_PATTERN)
+    .map((word) => word.replace(/s$/, ''));
   return Object.values(TOOLS).filter(({ name, description, keywords }) => {
-    const text = `${name} ${description} ${keywords}`.toLowerCase();
-    return words.every((word) => text.includes(word));
+    const text = `${name} ${name.replaceAll(' ', '')} ${description} ${keywords} calculator`.toLowerCase();
+    return stems.every((stem) => text.includes(stem));
   });
 }
