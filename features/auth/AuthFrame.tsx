@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { applyOpacity, createStylesHook } from '@/components/theme';
+import { useIsTextLarge } from '@/components/use-is-text-large';
+import { useIsWindowShort } from '@/components/use-is-window-short';
 import { Wordmark } from '@/components/Wordmark';
 import { RADII, SPACING } from '@/constants/theme';
 
@@ -26,6 +28,9 @@ interface Props {
 export function AuthFrame({ title, subtitle, children, footer }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
+  const isWindowShort = useIsWindowShort();
+  const isCompact = isTextLarge || isWindowShort;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={[styles.circle, styles.topCircle]} />
@@ -36,12 +41,14 @@ export function AuthFrame({ title, subtitle, children, footer }: Props): ReactEl
         contentContainerStyle={styles.content}
       >
         <View style={styles.brand}>
-          <Wordmark size={52} />
-          <Text tone="secondary" align="center">
-            Set out, cut right, log your hours.
-          </Text>
+          <Wordmark size={isCompact ? 40 : 52} />
+          {!isCompact && (
+            <Text tone="secondary" align="center">
+              Set out, cut right, log your hours.
+            </Text>
+          )}
         </View>
-        <MarkedPole />
+        {!isCompact && <MarkedPole />}
         <Card style={styles.card}>
           {title && (
             <View style={styles.heading}>

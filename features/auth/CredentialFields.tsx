@@ -3,15 +3,16 @@ import type { TextInput } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import type { LogInRequest } from '@/lib/api/api-types';
 import { PASSWORD_HINT } from '@/lib/session/credentials';
 
 import { PasswordField } from './PasswordField';
-import type { FormErrors } from './use-account-request';
+import type { AccountRequest } from './use-account-request';
 
 interface Props {
   credentials: LogInRequest;
-  errors: FormErrors;
+  request: AccountRequest;
   isNewAccount?: boolean;
   onChange: (credentials: LogInRequest) => void;
   onSubmit: () => void;
@@ -19,17 +20,24 @@ interface Props {
 
 export function CredentialFields({
   credentials,
-  errors,
+  request: { errors, clearError },
   isNewAccount,
   onChange,
   onSubmit,
 }: Props): ReactElement {
   const passwordInput = useRef<TextInput>(null);
+  const isTextLarge = useIsTextLarge();
+
+  function changeField(field: keyof LogInRequest, text: string): void {
+    onChange({ ...credentials, [field]: text });
+    clearError(field);
+  }
+
   return (
     <>
       <TextField
         label="Email"
-        placeholder="name@example.com"
+        placeholder={isTextLarge ? undefined : 'name@example.com'}
         inputMode="email"
         autoComplete="email"
         textContentType="username"
@@ -39,7 +47,7 @@ export function CredentialFields({
         submitBehavior="submit"
         value={credentials.email}
         error={errors.email}
-        onChangeText={(email) => onChange({ ...credentials, email })}
+        onChangeText={(text) => changeField('email', text)}
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <PasswordField
@@ -49,7 +57,7 @@ export function CredentialFields({
         autoComplete={isNewAccount ? 'new-password' : 'current-password'}
         value={credentials.password}
         error={errors.password}
-        onChangeText={(password) => onChange({ ...credentials, password })}
+        onChangeText={(text) => changeField('password', text)}
         onSubmitEditing={onSubmit}
       />
       {errors.form && <Notice tone="error" message={errors.form} />}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
+import { Notice } from '@/components/Notice';
 import { useSessionManager, useSessionState } from '@/features/session/use-session';
 import type { ApiFailure } from '@/lib/api/api-failure';
 import type { ErrorCode, Session } from '@/lib/api/api-types';
@@ -13,7 +14,7 @@ import { AuthFrame } from './AuthFrame';
 import { useMagicLink } from './use-magic-link';
 import { useReturnToApp } from './use-return-to-app';
 
-const DEAD_LINKS: Partial<Record<ErrorCode, { title: string; hint: string }>> = {
+const LINK_REFUSALS: Partial<Record<ErrorCode, { title: string; hint: string }>> = {
   magic_link_expired: {
     title: 'This link has expired',
     hint: 'A sign-in link lasts 15 minutes. Ask for a new one.',
@@ -30,12 +31,21 @@ const DEAD_LINKS: Partial<Record<ErrorCode, { title: string; hint: string }>> = 
 
 function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () => void }): ReactElement {
   const returnToApp = useReturnToApp();
-  const isSignedIn = !!useSessionState().account?.token;
-  const deadLink = failure.kind === 'server' ? DEAD_LINKS[failure.code] : undefined;
+  const { account } = useSessionState();
+  const isSignedIn = !!account?.token;
+  const refusal = failure.kind === 'server' ? LINK_REFUSALS[failure.code] : undefined;
+
+  function openSignIn(): void {
+    if (!account) return router.dismissTo('/sign-in');
+    // Continue offline goes back, so the app must be under Sign-in, also after a cold start.
+    returnToApp();
+    router.navigate('/sign-in');
+  }
+
   return (
     <>
-      {deadLink ? (
-        <EmptyState isCompact icon="unlink-outline" {...deadLink} />
+      {refusal ? (
+        <EmptyState isCompact icon="unlink-outline" {...refusal} />
       ) : (
         <>
           <EmptyState
@@ -47,10 +57,11 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
           <Button label="Try again" onPress={onRetry} />
         </>
       )}
+      {isSignedIn && <Notice tone="success" message={`You’re still signed in as ${account.user.email}.`} />}
       <Button
         label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
-        variant={deadLink ? 'primary' : 'secondary'}
-        onPress={isSignedIn ? returnToApp : () => router.dismissTo('/sign-in')}
+        variant={refusal ? 'primary' : 'secondary'}
+        onPress={isSignedIn ? returnToApp : openSignIn}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -20,15 +20,17 @@ import { useRequestMagicLink } from './use-request-magic-link';
 /** With `isReset`, the session came from a sign-in link, which stands in for the current password. */
 export function PasswordScreen(): ReactElement {
   const { isReset } = useLocalSearchParams<{ isReset?: string }>();
+  const navigation = useNavigation();
   const manager = useSessionManager();
   const { user, api } = useAccount();
   const [password, setPassword] = useState('');
   const [currentPassword, setCurrentPassword] = useState('');
   const passwordInput = useRef<TextInput>(null);
-  const { errors, isPending, submit } = useAccountRequest();
+  const { errors, isPending, submit, clearError } = useAccountRequest();
   const linkRequest = useAccountRequest();
   const requestMagicLink = useRequestMagicLink(linkRequest);
-  const needsCurrentPassword = (user.hasPassword && !isReset) || errors.currentPassword !== undefined;
+  const needsCurrentPassword =
+    (user.hasPassword && !isReset) || errors.currentPassword !== undefined || currentPassword !== '';
   const formError = errors.form ?? linkRequest.errors.form;
 
   function savePassword(): void {
@@ -40,7 +42,8 @@ export function PasswordScreen(): ReactElement {
       },
       send: () => api.setPassword({ password, currentPassword: currentPassword || undefined }),
       async onSuccess(updatedUser) {
-        navigateBack();
+        // After a slow request, another screen may be on top.
+        if (navigation.isFocused()) navigateBack();
         showSuccess('Password saved');
         await manager.updateUser(updatedUser);
       },
@@ -69,7 +72,10 @@ export function PasswordScreen(): ReactElement {
               submitBehavior="submit"
               value={currentPassword}
               error={errors.currentPassword}
-              onChangeText={setCurrentPassword}
+              onChangeText={(text) => {
+                setCurrentPassword(text);
+                clearError('currentPassword');
+              }}
               onSubmitEditing={() => passwordInput.current?.focus()}
             />
           )}
@@ -80,7 +86,10 @@ export function PasswordScreen(): ReactElement {
             autoComplete="new-password"
             value={password}
             error={errors.password}
-            onChangeText={setPassword}
+            onChangeText={(text) => {
+              setPassword(text);
+              clearError('password');
+            }}
             onSubmitEditing={savePassword}
           />
           {formError && <Notice tone="error" message={formError} />}

@@ -33,6 +33,10 @@ export function SignInScreen(): ReactElement {
     void requestMagicLink(credentials.email);
   }
 
+  function openSignUp(): void {
+    router.navigate({ pathname: '/sign-up', params: { email: credentials.email } });
+  }
+
   return (
     <AuthFrame
       title={account ? 'Sign in again' : 'Welcome'}
@@ -51,17 +55,14 @@ export function SignInScreen(): ReactElement {
               onPress={navigateBack}
             />
           )}
-          <Button label="Create an account" variant="plain" onPress={() => router.navigate('/sign-up')} />
+          <Button label="Create an account" variant="plain" onPress={openSignUp} />
         </>
       }
     >
       <CredentialFields
         credentials={credentials}
-        errors={request.errors}
-        onChange={(next) => {
-          setCredentials(next);
-          request.clearErrors();
-        }}
+        request={request}
+        onChange={setCredentials}
         onSubmit={signIn}
       />
       <Button label="Sign in" isLoading={request.isPending && method === 'password'} onPress={signIn} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,10 +15,11 @@ import { getInitialPreferences } from './get-initial-preferences';
 import { useAccountRequest } from './use-account-request';
 
 export function SignUpScreen(): ReactElement {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { locale } = useServices();
   const manager = useSessionManager();
   const openLegalPage = useOpenLegalPage();
-  const [credentials, setCredentials] = useState({ email: '', password: '' });
+  const [credentials, setCredentials] = useState({ email, password: '' });
   const request = useAccountRequest();
 
   function signUp(): void {
@@ -45,11 +46,8 @@ export function SignUpScreen(): ReactElement {
       <CredentialFields
         isNewAccount
         credentials={credentials}
-        errors={request.errors}
-        onChange={(next) => {
-          setCredentials(next);
-          request.clearErrors();
-        }}
+        request={request}
+        onChange={setCredentials}
         onSubmit={signUp}
       />
       <Button label="Create account" isLoading={request.isPending} onPress={signUp} />

@@ -60,6 +60,34 @@ describe('password', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(credentials.email);
   });
 
+  test('the email typed at Sign-in is kept for sign-up', async () => {
+    await launchSignedOut();
+    await typeText('Email', 'name+site@example.com');
+    await pressButton('Create an account');
+    await screen.findByText('Create your account');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('name+site@example.com');
+  });
+
+  test('an edit clears only the error of its own field', async () => {
+    await launchSignedOut();
+    await pressButton('Sign in');
+    await typeText('Email', 'n');
+    expect(screen.queryByText('Enter your email.')).toBeNull();
+    expect(screen.getByText('Enter a password.')).toBeVisible();
+  });
+
+  test('a change of password that completes after its screen closed does not navigate', async () => {
+    const app = await renderApp({ url: '/password' });
+    await typeText('Current password', app.account.credentials.password);
+    await typeText('New password', 'a new password');
+    app.server.setSwitches({ delayMs: 3_000 });
+    await pressButton('Save password');
+    await pressButton('Back');
+    await act(() => router.push('/jobs/new'));
+    await screen.findByText('Password saved');
+    expect(app.getPathname()).toBe('/jobs/new');
+  });
+
   test('sign-in without signal says so', async () => {
     await (await launchSignedOut()).setOnline(false);
     await submitCredentials(createCredentials());
@@ -98,6 +126,19 @@ describe('magic link', () => {
     expect(await app.account.api.logIn({ email, password: 'a new password' })).toMatchObject({ ok: true });
   });
 
+  test('a reset that starts at Change password returns to Settings', async () => {
+    const app = await renderApp({ url: '/settings' });
+    await pressButton(/Change password/);
+    await pressButton('Forgot it? Email me a link');
+    await screen.findByText('Check your email');
+    await act(() => router.push(`/magic?token=${app.magicLinks.at(-1).token}`));
+    await pressButton('Set a new password');
+    await typeText('New password', 'a new password');
+    await pressButton('Save password');
+    await screen.findByText('Password saved');
+    expect(app.getPathname()).toBe('/settings');
+  });
+
   test('an expired link leads back to Sign-in', async () => {
     const device = createTestDevice();
     const linkPath = await requestLinkPath(device, 'name@example.com');
@@ -106,6 +147,15 @@ describe('magic link', () => {
     await screen.findByText('This link has expired');
     await pressButton('Back to sign-in');
     expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  test('a link opened a second time says that the user is still signed in', async () => {
+    const device = createTestDevice();
+    const linkPath = await requestLinkPath(device, 'name@example.com');
+    await launchApp(device, linkPath);
+    await screen.findByText('You’re signed in');
+    await launchApp(device, linkPath);
+    expect(await screen.findByText('You’re still signed in as name@example.com.')).toBeVisible();
   });
 
   test('a link opened without signal works on a retry', async () => {
@@ -152,6 +202,25 @@ describe('refused session', () => {
     expect(await screen.findByText('Sample Job')).toBeVisible();
   });
 
+  test.each([
+    ['a cold start', launchApp],
+    [
+      'a running app',
+      async (app, path) => {
+        await act(() => router.push(path));
+        return app;
+      },
+    ],
+  ])('Continue offline opens Home after an invalid link in %s', async (_name, openLink) => {
+    const app = await renderApp();
+    await refuseSession(app);
+    const { getPathname } = await openLink(app, '/magic?token=invalid');
+    await pressButton('Back to sign-in');
+    await pressButton('Continue offline');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    expect(getPathname()).toBe('/');
+  });
+
   test('another account sees nothing of the first', async () => {
     const app = await renderApp({ seed: insertJob, url: '/jobs' });
     const other = await signUpTestAccount(createMemoryApiClient(app.server));
@@ -181,6 +250,21 @@ describe('account lost in a server restore', () => {
       const [account] = app.server.createBackup().accounts.values();
       expect([...account.rows.values()]).toMatchObject([{ row: { name: 'Sample Job' } }]);
     });
+  });
+
+  test('an email that is proven from Settings gets the offer once', async () => {
+    const app = await loseAccount();
+    await pressButton('Create an account');
+    await submitCredentials(app.account.credentials, 'Create account');
+    await openTab('Settings');
+    await pressButton(/Earlier work on this phone/);
+    await pressButton('Email me a link');
+    await screen.findByText('Check your email');
+    await act(() => router.push(`/magic?token=${app.magicLinks.at(-1).token}`));
+    await pressButton('Open Storypole');
+    await pressButton('Add to this account');
+    await screen.findByText('Earlier work added');
+    expect(screen.queryByText('Bring back your earlier work?')).toBeNull();
   });
 
   test('an unproven email cannot', async () => {

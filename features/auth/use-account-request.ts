@@ -31,7 +31,8 @@ export interface AccountRequest {
   errors: FormErrors;
   isPending: boolean;
   submit: <Value>(submission: Submission<Value>) => Promise<void>;
-  clearErrors: () => void;
+  /** Removes the messages of `field` and of the form, for an edit of `field`. */
+  clearError: (field: keyof FormErrors) => void;
 }
 
 function getFormErrors(failure: ApiFailure): FormErrors {
@@ -62,5 +63,9 @@ export function useAccountRequest(): AccountRequest {
     setIsPending(false);
   }
 
-  return { errors, isPending, submit, clearErrors: () => setErrors({}) };
+  function clearError(field: keyof FormErrors): void {
+    setErrors((previous) => ({ ...previous, [field]: undefined, form: undefined }));
+  }
+
+  return { errors, isPending, submit, clearError };
 }

@@ -19,7 +19,7 @@ function AccountTasks(): ReactElement {
   useSyncTriggers();
   usePreferenceSync();
   useEffect(() => {
-    if (token === null) router.push('/sign-in');
+    if (token === null) router.navigate('/sign-in');
   }, [token]);
   return <EntitlementRefresher />;
 }
