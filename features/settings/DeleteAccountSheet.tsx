@@ -55,7 +55,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       footer={
         <>
           {errors.form && <Notice tone="error" message={errors.form} />}
-          <SwitchRow label="I know this can’t be undone" isOn={isAcknowledged} onChange={setIsAcknowledged} />
           <Button
             label="Delete everything"
             variant="danger"
@@ -71,6 +70,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         and this phone. To keep a copy, export your data first.
       </Text>
       <RenewalWarning />
+      {/* Last in the scrolling content, so that the warnings above it are passed on the way. */}
+      <SwitchRow label="I know this can’t be undone" isOn={isAcknowledged} onChange={setIsAcknowledged} />
     </Sheet>
   );
 }

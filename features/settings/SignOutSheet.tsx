@@ -5,6 +5,7 @@ import { showError } from '@/components/flash';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useAccount } from '@/features/session/use-account';
 import { useSessionManager } from '@/features/session/use-session';
 import { formatChangeCount } from '@/features/sync/summarize-sync';
 import { describeWriteError } from '@/lib/session/describe-failure';
@@ -21,8 +22,10 @@ function describeUnsynced(unsyncedCount: number, removesData: boolean): string {
 /** Tries a push as it opens, and warns about whatever is left. */
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const manager = useSessionManager();
+  const hasSession = useAccount().token !== null;
   const { unsyncedCount, isPushing } = useUnsyncedWork();
   const [removesData, setRemovesData] = useState(false);
+  const signOutLabel = unsyncedCount ? 'Sign out anyway' : 'Sign out';
 
   function signOut(): void {
     manager.signOut({ removesData }).catch((error: unknown) => showError(describeWriteError(error)));
@@ -35,7 +38,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       footer={
         <>
           <Button
-            label={unsyncedCount ? 'Sign out anyway' : 'Sign out'}
+            label={removesData ? 'Sign out and erase' : signOutLabel}
             variant={unsyncedCount || removesData ? 'danger' : 'primary'}
             isDisabled={removesData && unsyncedCount === undefined}
             onPress={signOut}
@@ -44,13 +47,17 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
         </>
       }
     >
-      {unsyncedCount === 0 && <Notice tone="success" message="All your work is synced." />}
+      {unsyncedCount === 0 && hasSession && <Notice tone="success" message="All your work is synced." />}
+      {/* The server also refuses the session of an account that it has lost. */}
+      {removesData && !hasSession && (
+        <Notice tone="warning" message="Your session has ended, so this phone may have the only copy." />
+      )}
       {!!unsyncedCount && <Notice tone="warning" message={describeUnsynced(unsyncedCount, removesData)} />}
       {!!unsyncedCount && isPushing && <Notice tone="muted" message="Trying to sync now…" />}
       <Notice tone="muted" message="You need signal to sign in again." />
       <SwitchRow
         label="Erase this phone’s copy"
-        hint="For a shared or old phone"
+        hint="Also erases measurements and voice notes not saved to a job"
         isOn={removesData}
         onChange={setRemovesData}
       />

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { useAccount } from '@/features/session/use-account';
+import { ConfirmEmailSheet } from '@/features/sync/ConfirmEmailSheet';
 import { EarlierDataSheet } from '@/features/sync/EarlierDataSheet';
 import { FailedEntries } from '@/features/sync/FailedEntries';
 import { JobConflicts } from '@/features/sync/JobConflicts';
@@ -11,7 +13,9 @@ import { useEarlierAccounts } from '@/features/sync/use-earlier-accounts';
 
 export function SyncSection(): ReactElement {
   const { earlierAccounts } = useEarlierAccounts();
-  const [isOfferOpen, setIsOfferOpen] = useState(false);
+  const { isEmailVerified } = useAccount().user;
+  const [openSheet, setOpenSheet] = useState<'confirmEmail' | 'offer' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   return (
     <Section title="Sync">
       <SyncCard />
@@ -21,13 +25,15 @@ export function SyncSection(): ReactElement {
             icon="archive-outline"
             title="Earlier work on this phone"
             subtitle="Add it to this account"
-            onPress={() => setIsOfferOpen(true)}
+            onPress={() => setOpenSheet(isEmailVerified ? 'offer' : 'confirmEmail')}
           />
         </ListCard>
       )}
       <FailedEntries />
       <JobConflicts />
-      {isOfferOpen && <EarlierDataSheet onClose={() => setIsOfferOpen(false)} />}
+      {/* Once the email is verified, `EarlierDataOffer` opens the offer. */}
+      {openSheet === 'confirmEmail' && !isEmailVerified && <ConfirmEmailSheet onClose={closeSheet} />}
+      {openSheet === 'offer' && <EarlierDataSheet onClose={closeSheet} />}
     </Section>
   );
 }

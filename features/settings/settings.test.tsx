@@ -205,6 +205,17 @@ describe('leaving', () => {
     expect(await screen.findByText(/1 change not synced yet/)).toBeVisible();
   });
 
+  test('erasing the copy of an account that the server lost warns that it may be the only one', async () => {
+    const app = await renderApp({ url: '/settings', seed: insertJob });
+    await screen.findByText('Everything is backed up.');
+    await act(() => app.server.restoreBackup(createTestDevice().server.createBackup()));
+    await pressButton('Continue offline');
+    await pressButton(/Sign out/);
+    await pressControl('switch', 'Erase this phone’s copy');
+    expect(await screen.findByText(/may have the only copy/)).toBeVisible();
+    expect(screen.queryByText('All your work is synced.')).toBeNull();
+  });
+
   test('a removal that was interrupted is completed at the next start', async () => {
     const app = await renderApp({ url: '/settings', seed: insertJob });
     jest.spyOn(app.services.databases, 'delete').mockRejectedValueOnce(new Error('The app was killed'));

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { useUnits } from '@/features/preferences/use-units';
 import { useTimeFormatter } from '@/features/time/use-time-formatter';
 
@@ -12,17 +13,18 @@ import type { ListedConflict } from './use-conflicts';
 
 export function ConflictCard({ conflict }: { conflict: ListedConflict }): ReactElement {
   const { table, reason, currentRow, losingValues, namesById } = conflict;
-  const format = { timeFormatter: useTimeFormatter(), units: useUnits(), namesById };
+  const separator = useIsTextLarge() ? '\n' : ' · ';
+  const format = { timeFormatter: useTimeFormatter(), units: useUnits(), namesById, separator };
   const { restoreValues, dismissValues } = useConflictActions(conflict);
   const losingRow = { ...currentRow, ...losingValues };
-  const jobName = namesById[String(currentRow.jobId)];
   const isOverwritten = reason === 'overwritten';
 
   return (
     <ReviewCard
       tone="warning"
       status={isOverwritten ? 'Replaced on another device' : 'Deleted on another device'}
-      title={[describeRow(table, currentRow, format.timeFormatter), jobName].filter(Boolean).join(' · ')}
+      title={describeRow(table, currentRow, format.timeFormatter)}
+      subtitle={namesById[String(currentRow.jobId)]}
       actions={
         <>
           <Button label="Dismiss" variant="secondary" onPress={dismissValues} style={REVIEW_STYLES.action} />

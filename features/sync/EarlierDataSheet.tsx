@@ -3,11 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { showSuccess } from '@/components/flash';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useAccountRequest } from '@/features/auth/use-account-request';
-import { useRequestMagicLink } from '@/features/auth/use-request-magic-link';
 import { useServices } from '@/features/services/services-context';
 import { importEarlierAccount } from '@/features/session/earlier-accounts';
 import { removeAccountData } from '@/features/session/remove-account-data';
@@ -16,34 +13,7 @@ import { useLocalWrite } from '@/features/session/use-local-write';
 
 import { useEarlierAccounts } from './use-earlier-accounts';
 
-/** Anyone can sign up with this email, so the data stays locked until a sign-in link has proven it. */
-function ConfirmEmailSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { email } = useAccount().user;
-  const request = useAccountRequest();
-  const requestMagicLink = useRequestMagicLink(request);
-  return (
-    <Sheet
-      title="Confirm your email"
-      onClose={onClose}
-      footer={
-        <Button
-          label="Email me a link"
-          icon="mail-outline"
-          isLoading={request.isPending}
-          onPress={() => requestMagicLink(email)}
-        />
-      }
-    >
-      <Text tone="secondary">
-        This phone has jobs and hours from an earlier account for {email}. Open a link from that inbox, and
-        you can add them to this account.
-      </Text>
-      {request.errors.form && <Notice tone="error" message={request.errors.form} />}
-    </Sheet>
-  );
-}
-
-/** Offers to upload the data of an account that the server no longer has. */
+/** Offers to upload the data of an account that the server no longer has. The email must be verified. */
 export function EarlierDataSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();
   const account = useAccount();
@@ -64,7 +34,6 @@ export function EarlierDataSheet({ onClose }: { onClose: () => void }): ReactEle
     onClose();
   }
 
-  if (!account.user.isEmailVerified) return <ConfirmEmailSheet onClose={onClose} />;
   if (isConfirmingRemoval) {
     return (
       <ConfirmSheet

@@ -12,21 +12,25 @@ interface Props {
   tone: 'warning' | 'error';
   status: string;
   title: string;
+  subtitle?: string;
   children: ReactNode;
   /** Buttons with `REVIEW_STYLES.action`. */
   actions: ReactNode;
 }
 
 /** Something that sync left for the user to decide. */
-export function ReviewCard({ tone, status, title, children, actions }: Props): ReactElement {
+export function ReviewCard({ tone, status, title, subtitle, children, actions }: Props): ReactElement {
   const borderColor = applyOpacity(useToneColor(tone), 0.5);
   return (
     <Card style={{ borderColor }}>
       <View style={REVIEW_STYLES.header}>
         <Notice tone={tone} message={status} />
-        <Text variant="heading" numberOfLines={3}>
-          {title}
-        </Text>
+        <Text variant="heading">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
       </View>
       {children}
       <View style={REVIEW_STYLES.actions}>{actions}</View>

@@ -9,6 +9,8 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 export interface RowFormat {
   timeFormatter: TimeFormatter;
   units: UnitPreferences;
+  /** Goes between the parts of a value, such as a duration and its date. */
+  separator: string;
   /** The name of each job and client that a described field references. */
   namesById: Record<string, string>;
 }
@@ -60,7 +62,7 @@ export function describeField(field: string, row: JsonObject, format: RowFormat)
     case 'jobId':
       return format.namesById[String(value)] ?? 'Not on this phone';
     case 'minutes':
-      return describeHours(row as TimeEntry, format.timeFormatter);
+      return describeHours(row as TimeEntry, format);
     case 'inputs':
       return summarizeCalculation(row as Calculation, format.units);
     default:
@@ -68,11 +70,11 @@ export function describeField(field: string, row: JsonObject, format: RowFormat)
   }
 }
 
-function describeHours(entry: TimeEntry, timeFormatter: TimeFormatter): string {
+function describeHours(entry: TimeEntry, { timeFormatter, separator }: RowFormat): string {
   const duration = entry.running ? 'Timer running' : formatDuration(entry.minutes);
   const lines = [[duration, timeFormatter.formatDate(entry.date)], timeFormatter.describeTimes(entry)];
   return lines
-    .map((parts) => parts.join(' · '))
+    .map((parts) => parts.join(separator))
     .join('\n')
     .trim();
 }
