@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
 import { FONTS, SPACING } from '@/constants/theme';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
@@ -14,12 +15,15 @@ const BENEFITS: { icon: IconName; text: string }[] = [
 ];
 
 export function BenefitList(): ReactElement {
+  const textVariant = useIsWindowNarrow() ? 'control' : 'body';
   return (
     <Card>
       {BENEFITS.map(({ icon, text }) => (
         <View key={icon} style={styles.row}>
           <Icon name={icon} tone="accent" />
-          <Text style={styles.text}>{text}</Text>
+          <Text variant={textVariant} style={styles.text}>
+            {text}
+          </Text>
         </View>
       ))}
     </Card>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import type { PaidPlan, PlanPrices } from '@/lib/billing/plans';
 import { TRIAL_DAY_COUNT } from '@/lib/entitlement/entitlement';
@@ -34,9 +34,11 @@ export function CheckoutActions({ checkout, plan, prices, isTrialAvailable }: Pr
       {notice && <Notice {...notice} />}
       {isTrialAvailable && !hasUnconfirmedPurchase && (
         <>
-          <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            The trial needs no card and does not renew.
-          </Text>
+          {!notice && (
+            <Text variant="caption" tone="muted" align="center">
+              The trial needs no card and won’t renew.
+            </Text>
+          )}
           <Button
             label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
             onPress={() => submitRequest({ type: 'trial' })}

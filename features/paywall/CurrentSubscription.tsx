@@ -25,7 +25,7 @@ export function CurrentSubscription({ isPaused }: { isPaused: boolean }): ReactE
     >
       <ScreenScrollView>
         {isPaused ? (
-          <PaywallHero title="Pro is paused" subtitle="Everything you saved is still here." />
+          <PaywallHero title="Pro is paused" subtitle="Your saved work is still here." />
         ) : (
           <PaywallHero title="You have Pro" subtitle="Every tool is unlocked." />
         )}

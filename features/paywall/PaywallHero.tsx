@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GradientCard } from '@/components/GradientCard';
-import { Text } from '@/components/Text';
+import { CompactText, Text } from '@/components/Text';
 import { RADII, SPACING } from '@/constants/theme';
 
 import type { Headline } from './paywall-text';
@@ -10,13 +10,15 @@ import type { Headline } from './paywall-text';
 export function PaywallHero({ title, subtitle }: Headline): ReactElement {
   return (
     <GradientCard style={styles.card}>
-      <Text variant="label" tone="onGradient">
-        Storypole Pro
-      </Text>
-      <Text variant="display" tone="onGradient" role="heading" maxFontSizeMultiplier={1.5}>
-        {title}
-      </Text>
-      <Text tone="onGradient">{subtitle}</Text>
+      <CompactText>
+        <Text variant="label" tone="onGradient">
+          Storypole Pro
+        </Text>
+        <Text variant="display" tone="onGradient" role="heading">
+          {title}
+        </Text>
+        <Text tone="onGradient">{subtitle}</Text>
+      </CompactText>
     </GradientCard>
   );
 }

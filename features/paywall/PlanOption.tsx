@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { RADII, SPACING } from '@/constants/theme';
 
 interface Props {
@@ -28,6 +29,7 @@ export function PlanOption({
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="radio"
@@ -46,7 +48,7 @@ export function PlanOption({
         <View style={styles.titleRow}>
           <Text variant="heading">{name}</Text>
           {badge !== undefined && <Badge label={badge} tone="success" />}
-          <Text variant="title" align="right" style={styles.price}>
+          <Text variant="title" style={isTextLarge ? styles.stackedPrice : styles.price}>
             {price}
           </Text>
         </View>
@@ -73,5 +75,6 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   selected: { borderColor: accent },
   text: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  price: { flexGrow: 1 },
+  price: { flexGrow: 1, textAlign: 'right' },
+  stackedPrice: { width: '100%' },
 }));

@@ -76,7 +76,8 @@ export function useCheckout(): Checkout {
   function handleError(error: Error): void {
     const errorNotice = ERROR_NOTICES[getBillingErrorCode(error)];
     setNotice(errorNotice);
-    if (errorNotice) AccessibilityInfo.announceForAccessibility(errorNotice.message);
+    // `Notice` announces an error itself.
+    if (errorNotice?.tone === 'muted') AccessibilityInfo.announceForAccessibility(errorNotice.message);
   }
 
   return {
