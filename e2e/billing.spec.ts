@@ -4,12 +4,9 @@ import { getValue } from '@/test/api/test-account';
 
 import { runBillingCommand, START_TRIAL, SUBSCRIBE_YEARLY } from './support/billing';
 import { expect, openTab, test } from './support/fixtures';
+import { getButton } from './support/jobs';
 
 const LOCKED_STAIRS = 'Stairs, needs Pro';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function getServerTier(account) {
   return (await getValue(account.api.getEntitlement())).tier;

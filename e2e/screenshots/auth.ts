@@ -1,9 +1,10 @@
 import { createCredentials } from '@/test/api/test-account';
 
-import { requestMagicLink } from '../support/account-steps';
+import { fillCredentials, requestMagicLink, signIn } from '../support/account-steps';
 import { expect, launchApp } from '../support/fixtures';
+import { getButton } from '../support/jobs';
 import { defineScreenshots } from '../support/screenshots';
-import { getMagicLinkPath } from '../support/server-account';
+import { anonymousApi, createServerAccount, getMagicLinkPath } from '../support/server-account';
 
 defineScreenshots('auth', {
   async 'sign-in and sign-up'({ page, capture }) {
@@ -17,6 +18,28 @@ defineScreenshots('auth', {
     await page.getByRole('button', { name: 'Create an account' }).click();
     await expect(page.getByText('Create your account')).toBeVisible();
     await capture('sign-up');
+
+    await fillCredentials(page, (await createServerAccount()).credentials);
+    await getButton(page, 'Create account').click();
+    await expect(page.getByText('already has an account')).toBeVisible();
+    await capture('sign-up-email-taken');
+  },
+
+  async 'failed sign-in'({ page, capture }) {
+    await launchApp(page);
+    await signIn(page, createCredentials());
+    await expect(page.getByText('email and password don’t match')).toBeVisible();
+    await capture('sign-in-refused');
+
+    await page.context().setOffline(true);
+    await getButton(page, 'Sign in').click();
+    await expect(page.getByText('Check your signal')).toBeVisible();
+    await capture('sign-in-offline');
+
+    await page.context().setOffline(false);
+    await page.route('**/auth/login', () => {});
+    await getButton(page, 'Sign in').click();
+    await capture('sign-in-loading');
   },
 
   async 'magic link'({ page, capture }) {
@@ -35,25 +58,30 @@ defineScreenshots('auth', {
     await capture('magic-link-used');
   },
 
+  async 'magic link without signal'({ page, capture }) {
+    await page.route('**/auth/magic/verify', (route) => route.abort());
+    await launchApp(page, '/magic?token=unused');
+    await expect(page.getByText('Couldn’t check this link')).toBeVisible();
+    await capture('magic-link-offline');
+
+    await page.route('**/auth/magic/verify', () => {});
+    await getButton(page, 'Try again').click();
+    await capture('magic-link-loading');
+  },
+
+  async 'magic link of another account'({ page, openApp, capture }) {
+    await openApp();
+    const { email } = createCredentials();
+    await anonymousApi.requestMagicLink(email);
+    await launchApp(page, await getMagicLinkPath(email));
+    await expect(page.getByText('Switch account?')).toBeVisible();
+    await capture('magic-link-switch');
+  },
+
   async 'ended session'({ page, openApp, capture }) {
     const account = await openApp();
     await account.api.deleteAccount();
     await expect(page.getByRole('button', { name: 'Continue offline' })).toBeVisible();
     await capture('session-ended');
-  },
-
-  async 'storage failure'({ page, openApp, capture }) {
-    await openApp();
-    // A browser lets only one tab open the database.
-    await page.goto('about:blank');
-    await launchApp(await page.context().newPage());
-    await launchApp(page);
-    await expect(page.getByText('Couldn’t open your jobs')).toBeVisible();
-    await capture('storage-failure');
-  },
-
-  async 'unknown link'({ page, capture }) {
-    await launchApp(page, '/no-such-page');
-    await capture('not-found');
   },
 });

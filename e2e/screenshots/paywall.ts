@@ -42,6 +42,20 @@ defineScreenshots('paywall', {
     await capture('unconfirmed');
   },
 
+  async 'expired trial'({ page, openApp, capture }) {
+    await openApp({
+      tier: 'free',
+      entitlement: { status: 'expired' },
+      url: '/paywall?feature=addConcreteSegment',
+    });
+    await expect(page.getByRole('button', { name: SUBSCRIBE_YEARLY })).toBeVisible();
+    await capture('offer-after-trial');
+
+    await page.getByRole('button', { name: 'Restore' }).click();
+    await expect(page.getByText('Nothing to restore')).toBeVisible();
+    await capture('nothing-to-restore');
+  },
+
   async 'prices and trial'({ page, openApp, capture }) {
     await openApp({ tier: 'free', url: '/settings' });
     const openButton = page.getByRole('button', { name: 'Try Pro free' });

@@ -4,7 +4,7 @@ import type { LogInRequest } from '@/lib/api/api-types';
 
 import { expect, openTab } from './fixtures';
 
-async function fillCredentials(page: Page, { email, password }: LogInRequest): Promise<void> {
+export async function fillCredentials(page: Page, { email, password }: LogInRequest): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
 }

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Wordmark } from '@/components/Wordmark';
 
 import { AppTheme } from './AppTheme';
 
@@ -15,12 +17,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <AppTheme>
-      <SafeAreaView style={styles.fill}>
+      <ScreenHeader title={<Wordmark />} navigation="none" />
+      <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
           <EmptyState
             icon="construct-outline"
             title="Something went wrong"
-            hint="Everything you saved is still on this phone, and a running timer keeps counting."
+            hint="Your saved work is safe, and a running timer keeps counting."
             action={{ label: 'Restart Storypole', icon: 'refresh', onPress: retry }}
           />
         </ScrollView>

@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { showError } from '@/components/flash';
+import type { IconName } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 import { OverlayHost } from '@/components/Overlay';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -13,25 +16,30 @@ import { DatabaseError, type DatabaseErrorReason } from '@/lib/database/database
 import { describeWriteError } from '@/lib/session/describe-failure';
 
 interface Explanation {
+  icon: IconName;
   title: string;
   hint: string;
 }
 
 const DEFAULT_EXPLANATION: Explanation = {
+  icon: 'alert-circle-outline',
   title: 'Couldn’t open your jobs',
-  hint: 'Storypole could not read its storage, and has changed nothing. Try again, or restart your phone. Don’t uninstall the app: that would erase anything not yet synced.',
+  hint: 'Storypole could not read its storage, and has changed nothing. Try again, or restart your phone.',
 };
 
 const EXPLANATIONS: Partial<Record<DatabaseErrorReason, Explanation>> = {
   disk_full: {
+    icon: 'file-tray-full-outline',
     title: 'Your phone is out of storage',
-    hint: 'Your jobs and hours are safe. Free up some space, such as old videos, then try again.',
+    hint: 'Your jobs and hours are safe. Delete a few videos or photos, then try again.',
   },
   migration_failed: {
+    icon: 'construct-outline',
     title: 'The update didn’t finish',
-    hint: 'Storypole could not update its storage, so it left your jobs and hours as they were. Try again, or install the next update. Don’t uninstall the app: that would erase anything not yet synced.',
+    hint: 'Storypole could not update its storage, so it left your jobs and hours as they were. Try again, or install the next update.',
   },
   newer_schema: {
+    icon: 'cloud-download-outline',
     title: 'Update Storypole',
     hint: 'Your jobs were saved by a newer version of Storypole, and are safe. Install the latest version to open them.',
   },
@@ -68,7 +76,13 @@ export function StorageFailureScreen({ error }: { error: unknown }): ReactElemen
         }
       >
         <ScreenScrollView>
-          <EmptyState icon="file-tray-full-outline" {...explanation} />
+          <EmptyState {...explanation} />
+          <Card>
+            <Notice
+              tone="warning"
+              message="Don’t uninstall Storypole. That would erase anything not yet synced."
+            />
+          </Card>
         </ScreenScrollView>
       </Screen>
       {isConfirmingSignOut && (
