@@ -21,6 +21,8 @@ import { useCopyResult } from './use-copy-result';
 const LARGE_STAT_MAX_LENGTH = 7;
 const MIN_HEADLINE_SIZE = 21;
 const MAX_HEADLINE_SIZE = 28;
+/** At large text, a length such as `123′ 10 15/16″` still fits a line. */
+const MAX_SCALED_HEADLINE_SIZE = 38;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.53;
 /** The screen's and the card's padding, on both sides. */
 const HEADLINE_INSET = 4 * SPACING.lg;
@@ -38,7 +40,12 @@ function Heading({ caption, headline }: Pick<Report, 'caption' | 'headline'>): R
       <Text variant="label" tone="onGradient">
         {caption}
       </Text>
-      <Text variant="display" tone="onGradient" style={{ fontSize, lineHeight: fontSize + 6 }}>
+      <Text
+        variant="display"
+        tone="onGradient"
+        maxFontSizeMultiplier={MAX_SCALED_HEADLINE_SIZE / fontSize}
+        style={{ fontSize, lineHeight: fontSize + 6 }}
+      >
         {headline}
       </Text>
     </>
