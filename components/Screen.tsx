@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 
 import { useFlashPositionRequest } from './flash-position';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -68,6 +68,8 @@ export const SCREEN_STYLES = StyleSheet.create({
   },
   /** Makes a footer button take the remaining width. */
   fill: { flex: 1 },
+  /** Gives a button the shape of the header's icon buttons. */
+  headerButton: { minHeight: TOUCH_TARGET, borderRadius: RADII.md },
 });
 
 const useStyles = createStylesHook(({ colors, accent }) => ({
