@@ -102,7 +102,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 }));
