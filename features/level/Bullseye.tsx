@@ -43,15 +43,15 @@ export function Bullseye({ size, bubbleOffset, isLevel }: VialProps): ReactEleme
         <Path d={MINOR_TICKS} stroke={colors.borderStrong} strokeWidth={1} />
         <Path d={MAJOR_TICKS} stroke={isLevel ? accent : colors.textMuted} strokeWidth={1.5} />
         <Circle r={DISH_RADIUS} fill={colors.card} stroke={colors.borderStrong} strokeWidth={0.7} />
-        {isLevel && (
-          <Circle r={DISH_RADIUS} fill={applyOpacity(BUBBLE_COLOR, 0.3)} stroke={accent} strokeWidth={2.5} />
-        )}
         <Circle r={54} fill="none" stroke={colors.borderStrong} strokeWidth={0.7} />
         <Path
           d={`M${-DISH_RADIUS} 0H${DISH_RADIUS}M0 ${-DISH_RADIUS}V${DISH_RADIUS}`}
           stroke={colors.borderStrong}
           strokeWidth={0.7}
         />
+        {isLevel && (
+          <Circle r={DISH_RADIUS} fill={applyOpacity(BUBBLE_COLOR, 0.3)} stroke={accent} strokeWidth={2.5} />
+        )}
       </Svg>
       <Bubble
         offset={bubbleOffset}

@@ -84,7 +84,8 @@ export function CalibrationSheet({ calibration, onChange, onClose }: Props): Rea
 
   const step = firstUp ? STEPS.second : STEPS.first;
   const canReset = Object.keys(calibration).length > 0 && !firstUp && !isMeasuring;
-  useAnnouncement(step.heading);
+  const heading = isMeasuring ? 'Keep it still' : step.heading;
+  useAnnouncement(heading);
   return (
     <Sheet
       title="Calibrate"
@@ -92,7 +93,7 @@ export function CalibrationSheet({ calibration, onChange, onClose }: Props): Rea
       footer={
         <>
           <Button
-            label={isMeasuring ? 'Keep it still' : step.buttonLabel}
+            label={isMeasuring ? 'Measuring' : step.buttonLabel}
             isLoading={isMeasuring}
             onPress={() => setIsMeasuring(true)}
           />
@@ -100,13 +101,13 @@ export function CalibrationSheet({ calibration, onChange, onClose }: Props): Rea
         </>
       }
     >
-      <Text variant="heading">{step.heading}</Text>
+      <Text variant="heading">{heading}</Text>
       <ProgressBar label="Readings taken" fraction={firstUp ? 0.5 : 0} />
       <Text tone="secondary">{step.instruction}</Text>
       {failure ? (
         <Notice tone="error" message={FAILURE_MESSAGES[failure]} />
       ) : (
-        <Notice tone="muted" message="The two readings cancel out a camera bump or a case." />
+        <Notice tone="muted" message="This allows for a case or a camera bump." />
       )}
     </Sheet>
   );

@@ -1,82 +1,55 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { CompactText, Text } from '@/components/Text';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { SPACING } from '@/constants/theme';
 import type { DisplayedReading } from '@/lib/level/describe-reading';
 import type { Pose } from '@/lib/level/tilt';
 
-import { Bullseye } from './Bullseye';
-import { Tube } from './Tube';
+import { AngleReadout } from './AngleReadout';
+import { RotatedPanel } from './RotatedPanel';
+import { SlopeStats } from './SlopeStats';
 import type { BubbleOffset } from './use-level';
+import { Vial } from './Vial';
 
 /** The app stays in portrait, so the gauge turns itself to face the user. */
-const ROTATIONS: Record<Pose, string> = {
-  flat: '0deg',
-  bottom: '0deg',
-  left: '90deg',
-  top: '180deg',
-  right: '-90deg',
-};
-/** The header, the stats, the calibration line and the footer. */
-const RESERVED_HEIGHT = 290;
-const MAX_HEIGHT = 720;
-/** The dial's and the figures' shares of the gauge's height. */
-const DIAL_SHARE = 0.68;
-const FONT_SHARE = 0.18;
+const ROTATION_DEGREES: Record<Pose, number> = { flat: 0, bottom: 0, left: 90, top: 180, right: -90 };
 
 interface Props {
   reading: DisplayedReading;
   bubbleOffset: BubbleOffset;
   isHeld: boolean;
+  isCalibrated: boolean;
 }
 
-/** The vial, the angle and the high side. */
-export function LevelGauge({ reading, bubbleOffset, isHeld }: Props): ReactElement {
-  const { pose, slopeDegrees, isLevel, directionText } = reading;
-  const windowSize = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const height = Math.min(MAX_HEIGHT, windowSize.height - insets.top - insets.bottom - RESERVED_HEIGHT);
-  const squareSize = Math.min(height, windowSize.width - 2 * SPACING.lg);
-  const fontSize = Math.round(height * FONT_SHARE);
-  const vialProps = { bubbleOffset, isLevel };
-  const poseText = pose === 'flat' ? 'Lying flat' : 'On edge';
+/** The vial and its figures. It does not scroll: the vial takes the space that the figures leave. */
+export function LevelGauge({ reading, bubbleOffset, isHeld, isCalibrated }: Props): ReactElement {
+  const scale = useInstrumentScale();
+  const gap = SPACING.md * scale;
+  const isSideways = reading.pose === 'left' || reading.pose === 'right';
   return (
-    <View
-      style={[
-        styles.gauge,
-        { width: squareSize, minHeight: height, transform: [{ rotate: ROTATIONS[pose] }] },
-      ]}
-    >
-      {pose === 'flat' ? (
-        <Bullseye {...vialProps} size={Math.min(squareSize, height * DIAL_SHARE)} />
-      ) : (
-        <Tube {...vialProps} size={squareSize} />
-      )}
-      <View accessible>
-        <Text
-          variant="display"
-          tone={isLevel ? 'accent' : 'default'}
-          align="center"
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.15, letterSpacing: fontSize * -0.02 }}
-        >
-          {`${slopeDegrees.toFixed(1)}°`}
-        </Text>
-        <Text
-          variant="label"
-          tone={isHeld ? 'warning' : 'muted'}
-          align="center"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {`${isHeld ? 'Held' : poseText} · ${directionText}`}
-        </Text>
-      </View>
-    </View>
+    <RotatedPanel rotationDegrees={ROTATION_DEGREES[reading.pose]}>
+      <CompactText>
+        <View style={[styles.gauge, { gap }]}>
+          <Vial reading={reading} bubbleOffset={bubbleOffset} />
+          <View style={[isSideways && styles.row, { gap }]}>
+            <AngleReadout reading={reading} isHeld={isHeld} isBesideStats={isSideways} />
+            <View style={[isSideways && styles.fill, { gap }]}>
+              <SlopeStats slopeDegrees={reading.slopeDegrees} />
+              <Text variant="caption" tone="muted" align="center" scale={scale}>
+                {isCalibrated ? 'Calibrated on this side.' : 'Calibrate this side before you rely on it.'}
+              </Text>
+            </View>
+          </View>
+        </View>
+      </CompactText>
+    </RotatedPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  gauge: { alignSelf: 'center', justifyContent: 'center', gap: SPACING.md },
+  gauge: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  fill: { flex: 1 },
 });

@@ -4,27 +4,23 @@ import { Screen } from '@/components/Screen';
 import { AccentContext } from '@/components/theme';
 import { TOOLS } from '@/constants/tools';
 import { useServices } from '@/features/services/services-context';
-import { useForegroundEffect } from '@/features/services/use-foreground-effect';
-import type { MotionAccess } from '@/lib/services/measuring-services';
 
 import { LevelUnavailable } from './LevelUnavailable';
 import { LevelView } from './LevelView';
 import { useCalibration } from './use-calibration';
 
-/** Checks for the sensor, and again on return from the phone's settings. */
+/** Checks for the sensor and loads the calibration. */
 function LevelLoader(): ReactElement {
   const { motion } = useServices();
   const [calibration, saveCalibration] = useCalibration();
-  const [access, setAccess] = useState<MotionAccess>();
+  const [isAvailable, setIsAvailable] = useState<boolean>();
 
-  function requestAccess(): void {
-    motion.requestAccess().then(setAccess, () => setAccess('unavailable'));
-  }
-  useEffect(requestAccess, [motion]);
-  useForegroundEffect(requestAccess);
+  useEffect(() => {
+    motion.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
+  }, [motion]);
 
-  if (!access || !calibration) return <Screen title={TOOLS.level.name}>{null}</Screen>;
-  if (access !== 'granted') return <LevelUnavailable reason={access} />;
+  if (isAvailable === undefined || !calibration) return <Screen title={TOOLS.level.name}>{null}</Screen>;
+  if (!isAvailable) return <LevelUnavailable reason="unavailable" />;
   return <LevelView calibration={calibration} onChangeCalibration={saveCalibration} />;
 }
 

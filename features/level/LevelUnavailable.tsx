@@ -5,16 +5,11 @@ import { navigateBack } from '@/components/navigate-back';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TOOLS } from '@/constants/tools';
-import { useOpenAppSettings } from '@/features/services/use-open-app-settings';
 
 const TEXTS = {
   unavailable: {
     title: 'No motion sensor',
     hint: 'The spirit level needs a motion sensor, and this device has none. The other tools still work.',
-  },
-  denied: {
-    title: 'Motion access is off',
-    hint: 'Allow Storypole to use the motion sensor, then come back.',
   },
   timeout: {
     title: 'The motion sensor isn’t answering',
@@ -23,15 +18,14 @@ const TEXTS = {
 };
 
 export function LevelUnavailable({ reason }: { reason: keyof typeof TEXTS }): ReactElement {
-  const openAppSettings = useOpenAppSettings();
-  const action =
-    reason === 'denied'
-      ? { label: 'Open settings', onPress: openAppSettings }
-      : { label: 'Go back', onPress: navigateBack };
   return (
     <Screen title={TOOLS.level.name}>
       <ScreenScrollView>
-        <EmptyState icon="speedometer-outline" {...TEXTS[reason]} action={action} />
+        <EmptyState
+          icon="speedometer-outline"
+          {...TEXTS[reason]}
+          action={{ label: 'Go back', onPress: navigateBack }}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Text } from '@/components/Text';
+import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { SPACING } from '@/constants/theme';
 import { TOOLS } from '@/constants/tools';
 import { useIsScreenActive } from '@/features/services/use-is-screen-active';
@@ -15,7 +14,6 @@ import type { Calibration } from '@/lib/level/calibration';
 import { CalibrationSheet } from './CalibrationSheet';
 import { LevelGauge } from './LevelGauge';
 import { LevelUnavailable } from './LevelUnavailable';
-import { SlopeStats } from './SlopeStats';
 import { useLevel } from './use-level';
 
 interface Props {
@@ -27,6 +25,7 @@ interface Props {
 export function LevelView({ calibration, onChangeCalibration }: Props): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const [isCalibrating, setIsCalibrating] = useState(false);
+  const padding = SPACING.md * useInstrumentScale();
   const isScreenActive = useIsScreenActive();
   // It also pauses during calibration, whose readings its haptic would disturb.
   const { reading, bubbleOffset, hasTimedOut } = useLevel(
@@ -70,15 +69,16 @@ export function LevelView({ calibration, onChangeCalibration }: Props): ReactEle
         </>
       }
     >
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <LevelGauge reading={reading} bubbleOffset={bubbleOffset} isHeld={isHeld} />
-        <SlopeStats slopeDegrees={reading.slopeDegrees} />
-        <Text variant="caption" tone="muted" align="center">
-          {calibration[reading.pose]
-            ? 'Calibrated on this side.'
-            : 'Calibrate this side before you rely on it.'}
-        </Text>
-      </ScreenScrollView>
+      <View
+        style={[SCREEN_STYLES.content, SCREEN_STYLES.fill, { paddingTop: padding, paddingBottom: padding }]}
+      >
+        <LevelGauge
+          reading={reading}
+          bubbleOffset={bubbleOffset}
+          isHeld={isHeld}
+          isCalibrated={reading.pose in calibration}
+        />
+      </View>
       {isCalibrating && (
         <CalibrationSheet
           calibration={calibration}
@@ -91,6 +91,5 @@ export function LevelView({ calibration, onChangeCalibration }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: SPACING.md },
   button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

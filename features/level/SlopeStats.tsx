@@ -2,26 +2,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { SPACING } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
 import { listSlopeStats } from '@/lib/level/describe-reading';
 
+/** A rise per foot can be as long as `11 15/16″`. */
+const WIDTH_WEIGHTS = { metric: [1, 1, 1], imperial: [1, 1.3, 1] };
+
 export function SlopeStats({ slopeDegrees }: { slopeDegrees: number }): ReactElement {
   const { unitSystem } = useUnits();
+  const scale = useInstrumentScale();
   return (
-    <View style={styles.row}>
-      {listSlopeStats(slopeDegrees, unitSystem).map(({ label, value }) => (
-        <Card key={label} accessible style={styles.stat}>
-          <Text
-            variant="title"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+    <View style={[styles.row, { gap: SPACING.sm * scale }]}>
+      {listSlopeStats(slopeDegrees, unitSystem).map(({ label, value }, index) => (
+        <Card
+          key={label}
+          accessible
+          style={[
+            styles.stat,
+            { flex: WIDTH_WEIGHTS[unitSystem][index], paddingVertical: SPACING.md * scale },
+          ]}
+        >
+          <Text variant="title" scale={scale} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="label" tone="muted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="label" tone="muted" align="center" scale={scale}>
             {label}
           </Text>
         </Card>
@@ -31,6 +38,6 @@ export function SlopeStats({ slopeDegrees }: { slopeDegrees: number }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  stat: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: 2, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row' },
+  stat: { alignItems: 'center', gap: 0, paddingHorizontal: 2 },
 });

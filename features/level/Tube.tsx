@@ -10,6 +10,7 @@ import type { VialProps } from './Bullseye';
 
 // The tube is drawn on a grid 200 wide and 80 high, centred on the origin.
 const VIEW_BOX = '-100 -40 200 80';
+export const TUBE_ASPECT_RATIO = 200 / 80;
 const VIAL = { x: -98, y: -24, width: 196, height: 48, rx: 24 };
 const BUBBLE_WIDTH = 46;
 const BUBBLE_HEIGHT = 36;
@@ -30,7 +31,7 @@ const MAJOR_TICKS = traceTicks(5, 9);
 export function Tube({ size, bubbleOffset, isLevel }: VialProps): ReactElement {
   const { colors, accent } = useTheme();
   const scale = size / 200;
-  const height = 80 * scale;
+  const height = size / TUBE_ASPECT_RATIO;
   return (
     <View accessible role="img" aria-label="Tube level" style={styles.tube}>
       <Svg width={size} height={height} viewBox={VIEW_BOX}>

@@ -7,14 +7,13 @@ import { useServices } from '@/features/services/services-context';
 import type { Calibration } from '@/lib/level/calibration';
 import { roundReading, type DisplayedReading } from '@/lib/level/describe-reading';
 import { getBubbleOffset, LevelTracker } from '@/lib/level/level-tracker';
+import { FIRST_SAMPLE_TIMEOUT_MS } from '@/lib/level/motion-sample';
 import type { Tilt } from '@/lib/level/tilt';
 
 /** Digits that change faster than this cannot be read. */
 const READOUT_INTERVAL_SECONDS = 0.15;
 /** The haptic shakes the phone, which must not trigger it again. */
 const HAPTIC_INTERVAL_SECONDS = 1.5;
-/** Android's "Sensors off" switch leaves the sensor listed, but it sends nothing. */
-const FIRST_SAMPLE_TIMEOUT_MS = 3_000;
 
 export type BubbleOffset = SharedValue<{ x: number; y: number }>;
 

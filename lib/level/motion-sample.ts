@@ -12,6 +12,9 @@ export interface MotionSample {
   timeSeconds: number;
 }
 
+/** Android's "Sensors off" switch leaves the sensor listed, but it sends nothing. */
+export const FIRST_SAMPLE_TIMEOUT_MS = 3_000;
+
 /** Core Motion reports gravity, which points down. Android reports the reaction to it, which points up. */
 export function convertAcceleration(
   { x, y, z, timestamp }: Vector & { timestamp: number },

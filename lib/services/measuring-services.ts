@@ -34,10 +34,9 @@ export interface SpeechService {
   speakText(text: string, signal: AbortSignal): Promise<void>;
 }
 
-export type MotionAccess = 'granted' | 'denied' | 'unavailable';
-
 export interface MotionService {
-  requestAccess(): Promise<MotionAccess>;
+  /** The accelerometer needs no permission on either platform. */
+  isAvailable(): Promise<boolean>;
   /** Runs the accelerometer at about 60 Hz. Returns the function that stops it. */
   subscribe(listener: (sample: MotionSample) => void): () => void;
 }

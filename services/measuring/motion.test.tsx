@@ -27,7 +27,7 @@ it('points up out of a phone that lies screen up', () => {
 it('reports a device without an accelerometer', async () => {
   Accelerometer.isAvailableAsync.mockResolvedValue(false);
 
-  expect(await createMotionService().requestAccess()).toBe('unavailable');
+  expect(await createMotionService().isAvailable()).toBe(false);
 });
 
 it('declares the permission without which Android 12 samples at 5 Hz', () => {

@@ -9,10 +9,7 @@ const UPDATE_INTERVAL_MS = 16;
 
 export function createMotionService(): MotionService {
   return {
-    async requestAccess() {
-      if (!(await Accelerometer.isAvailableAsync())) return 'unavailable';
-      return (await Accelerometer.requestPermissionsAsync()).granted ? 'granted' : 'denied';
-    },
+    isAvailable: () => Accelerometer.isAvailableAsync(),
     subscribe(listener) {
       Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
       const subscription = Accelerometer.addListener((measurement) =>

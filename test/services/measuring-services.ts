@@ -1,10 +1,6 @@
 import type { ClipStore } from '@/lib/audio/clip-store';
 import type { MotionSample } from '@/lib/level/motion-sample';
-import type {
-  MeasuringServices,
-  MicrophonePermission,
-  MotionAccess,
-} from '@/lib/services/measuring-services';
+import type { MeasuringServices, MicrophonePermission } from '@/lib/services/measuring-services';
 import { createMemoryClipStore } from '@/test/measuring/memory-clips';
 
 /** The simulated duration of each utterance and each playback. */
@@ -20,7 +16,7 @@ export interface FakeHardware {
   isRecording: boolean;
   playedUris: string[];
   spokenTexts: string[];
-  motionAccess: MotionAccess;
+  hasAccelerometer: boolean;
   motionListeners: Set<(sample: MotionSample) => void>;
   wakeLockCount: number;
 }
@@ -33,7 +29,7 @@ export function createFakeHardware(overrides: Partial<FakeHardware> = {}): FakeH
     isRecording: false,
     playedUris: [],
     spokenTexts: [],
-    motionAccess: 'granted',
+    hasAccelerometer: true,
     motionListeners: new Set(),
     wakeLockCount: 0,
     ...overrides,
@@ -82,7 +78,7 @@ export function createFakeMeasuringServices(hardware = createFakeHardware()): Me
       },
     },
     motion: {
-      requestAccess: async () => hardware.motionAccess,
+      isAvailable: async () => hardware.hasAccelerometer,
       subscribe(listener) {
         hardware.motionListeners.add(listener);
         return () => hardware.motionListeners.delete(listener);

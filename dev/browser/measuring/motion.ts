@@ -2,7 +2,7 @@ import { convertToRadians } from '@/lib/calculators/geometry';
 import type { Vector } from '@/lib/level/motion-sample';
 import type { MotionService } from '@/lib/services/measuring-services';
 
-const SAMPLE_INTERVAL_MS = 16;
+export const SAMPLE_INTERVAL_MS = 16;
 
 function getUpVector(betaDegrees: number, gammaDegrees: number): Vector {
   const beta = convertToRadians(betaDegrees);
@@ -12,7 +12,7 @@ function getUpVector(betaDegrees: number, gammaDegrees: number): Vector {
 
 /** Follows `deviceorientation`, which the devtools' Sensors panel sets. It starts slightly off level. */
 export const browserMotion: MotionService = {
-  requestAccess: async () => ('DeviceOrientationEvent' in window ? 'granted' : 'unavailable'),
+  isAvailable: async () => 'DeviceOrientationEvent' in window,
   subscribe(listener) {
     let up = getUpVector(0.6, -1.05);
     const controller = new AbortController();
