@@ -5,9 +5,10 @@ import { playSelectionHaptic, playSuccessHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigate-back';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { RADII, SPACING } from '@/constants/theme';
 
 import { moveMarkIndex } from './set-out-store';
@@ -36,6 +37,7 @@ export function SetOutFooter({
   markCount: number;
 }): ReactElement {
   const styles = useStyles();
+  const scale = useInstrumentScale();
   const height = Math.round(useWindowDimensions().height * BUTTON_SHARE_OF_WINDOW_HEIGHT);
   const remainingCount = markCount - markIndex;
   const { label, onPress } = getNextAction(remainingCount);
@@ -50,10 +52,10 @@ export function SetOutFooter({
         style={{ width: height, height }}
       />
       <Touchable aria-label={label} onPress={onPress} style={styles.nextButton}>
-        <Text variant="title" tone="onAccent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="title" tone="onAccent" scale={scale}>
           {label}
         </Text>
-        <Icon name={remainingCount > 1 ? 'arrow-forward' : 'checkmark'} size={24} tone="onAccent" />
+        <Icon name={remainingCount > 1 ? 'arrow-forward' : 'checkmark'} size={24 * scale} tone="onAccent" />
       </Touchable>
     </>
   );

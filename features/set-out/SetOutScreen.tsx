@@ -6,10 +6,11 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { showUndo } from '@/components/flash';
 import { IconButton } from '@/components/IconButton';
-import { Screen, SCREEN_STYLES } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { AccentContext } from '@/components/theme';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { SPACING } from '@/constants/theme';
 import { useKeepAwake } from '@/features/services/use-keep-awake';
 import { formatCount } from '@/lib/units/format-number';
@@ -29,6 +30,7 @@ const INTERVALS = [
 function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
   const markIndex = useSetOutStore((state) => state.markIndex);
   const voice = useMarkVoice(setOut, markIndex);
+  const scale = useInstrumentScale();
   const mark = setOut.marks[markIndex];
   useKeepAwake(mark !== undefined);
 
@@ -50,7 +52,7 @@ function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
       }
       footer={<SetOutFooter markIndex={markIndex} markCount={setOut.marks.length} />}
     >
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={[styles.content, { gap: SPACING.md * scale }]}>
         {mark ? (
           <>
             <MarkView setOut={setOut} mark={mark} markIndex={markIndex} />
@@ -63,33 +65,27 @@ function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
               value={voice.intervalSeconds}
               onChange={voice.setIntervalSeconds}
             />
-            <View style={styles.row}>
-              {markIndex > 0 && (
-                <Button
-                  label="Start again"
-                  variant="plain"
-                  onPress={restartList}
-                  style={SCREEN_STYLES.fill}
-                />
-              )}
-              {voice.isOn && (
-                <Button
-                  label="Say it again"
-                  variant="plain"
-                  onPress={voice.repeatMark}
-                  style={SCREEN_STYLES.fill}
-                />
-              )}
-            </View>
           </>
         ) : (
           <EmptyState
             icon="checkmark-done"
             title="All marked out"
             hint={`${setOut.title}: ${formatCount(setOut.marks.length, 'mark')} ${setOut.origin}.`}
-            action={{ label: 'Start again', icon: 'refresh', onPress: restartList }}
           />
         )}
+        <View style={styles.actions}>
+          {markIndex > 0 && (
+            <Button label="Start again" icon="refresh" variant="plain" onPress={restartList} />
+          )}
+          {mark && voice.isOn && (
+            <Button
+              label="Say it again"
+              icon="volume-high-outline"
+              variant="plain"
+              onPress={voice.repeatMark}
+            />
+          )}
+        </View>
       </ScreenScrollView>
     </Screen>
   );
@@ -100,12 +96,14 @@ export function SetOutScreen(): ReactElement {
   if (!setOut || setOut.marks.length === 0) {
     return (
       <Screen title={TITLE}>
-        <EmptyState
-          icon="locate-outline"
-          title="No marks to set out"
-          hint="Open a calculator’s Marks tab and tap “Set out the marks”."
-          action={{ label: 'Choose a tool', onPress: () => router.dismissTo('/') }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="locate-outline"
+            title="No marks to set out"
+            hint="Open a calculator’s Marks tab and tap “Set out the marks”."
+            action={{ label: 'Choose a tool', onPress: () => router.dismissTo('/') }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }
@@ -118,5 +116,12 @@ export function SetOutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: SPACING.xs },
-  row: { minHeight: 52, flexDirection: 'row', marginTop: -SPACING.sm },
+  // The row keeps its height while it is empty, so that the mark does not move when a button appears.
+  actions: {
+    minHeight: 52,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginTop: -SPACING.sm,
+  },
 });

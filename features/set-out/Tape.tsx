@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { createStylesHook } from '@/components/theme';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { TAPE_COLORS } from '@/constants/instrument-colors';
 import { FONTS, RADII } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
@@ -17,15 +18,17 @@ const HOOK_WIDTH = 5;
 /** A short length of tape measure, with a pointer on the mark. */
 export function Tape({ positionMm, width }: { positionMm: number; width: number }): ReactElement {
   const styles = useStyles();
-  const { startX, ticks, labels } = layoutTape(positionMm, useUnits(), width);
-  const centerX = width / 2;
+  const scale = useInstrumentScale();
+  const viewBoxWidth = width / scale;
+  const { startX, ticks, labels } = layoutTape(positionMm, useUnits(), viewBoxWidth);
+  const centerX = viewBoxWidth / 2;
   const tickPath = ticks
     .map(({ x, heightFraction }) => `M${x} ${BLADE_TOP}v${heightFraction * BLADE_HEIGHT}`)
     .join('');
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={width} height={HEIGHT}>
-        <Rect x={startX} y={BLADE_TOP} width={width} height={BLADE_HEIGHT} fill={TAPE_COLORS.blade} />
+      <Svg width={width} height={HEIGHT * scale} viewBox={`0 0 ${viewBoxWidth} ${HEIGHT}`}>
+        <Rect x={startX} y={BLADE_TOP} width={viewBoxWidth} height={BLADE_HEIGHT} fill={TAPE_COLORS.blade} />
         {startX > 0 && (
           <Rect
             x={startX - HOOK_WIDTH}

@@ -10,12 +10,20 @@ export interface FittedMark {
   fontSize: number;
 }
 
-/** Finds the largest size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
+/** Tabular figures share one width, which that of the zero bounds. */
+function measureEms(text: string): number {
+  return measureText(text.replace(/\d/g, '0'), 1);
+}
+
+/** The largest size at which `text` fits on one line of `width`. */
+export function fitFontSize(text: string, width: number): number {
+  return Math.floor(width / measureEms(text));
+}
+
+/** Finds the largest size, up to `maxFontSize`, at which `text` fits `width` with its fraction scaled down. */
 export function fitMark(text: string, width: number, maxFontSize: number): FittedMark {
   const fractionText = / (\d+\/\d+″)$/.exec(text)?.[1] ?? '';
   const wholeText = text.slice(0, text.length - fractionText.length);
-  // Tabular figures share one width, which that of the zero bounds.
-  const measureEms = (part: string): number => measureText(part.replace(/\d/g, '0'), 1);
   const widthEms = measureEms(wholeText) + measureEms(fractionText) * FRACTION_SCALE;
   return { wholeText, fractionText, fontSize: Math.min(maxFontSize, Math.floor(width / widthEms)) };
 }

@@ -51,6 +51,15 @@ it('ends after the last mark', async () => {
   expectMark('All marked out');
 });
 
+it('starts again from the end', async () => {
+  await openMarks();
+  for (const name of ['Next mark', 'Next mark', 'Finish']) await pressButton(name);
+
+  await pressButton('Start again');
+
+  expectMark('1755');
+});
+
 it('resumes an unfinished list when it is opened again', async () => {
   await openMarks();
   await pressButton('Next mark');
