@@ -47,6 +47,15 @@ test('Next on the keypad adds the next segment, and the list survives a restart'
   await expect(page.getByText('2145 mm', { exact: true })).toBeVisible();
 });
 
+test('typing continues in the last segment after its length is cleared', async ({ page, openApp }) => {
+  await openApp({ tier: 'free', url: RUNNING_URL });
+  await typeOnKeypad(page, 'Segment 1', '1200');
+
+  for (const key of ['Next', '7', 'Clear', '4', '5']) await pressKey(page, key);
+
+  await expect(page.getByText('1245 mm', { exact: true })).toBeVisible();
+});
+
 test('the marks of a run open in the set-out view', async ({ page, openApp }) => {
   await openApp({ tier: 'free', url: RUNNING_URL });
   await addSegments(page, ['1200', '450']);

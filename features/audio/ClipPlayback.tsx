@@ -24,7 +24,7 @@ export function ClipPlayback({
     return (
       <Notice
         tone="muted"
-        message="This voice note isn’t on this phone yet. It arrives once the phone that recorded it, and then this one, have had signal."
+        message="This voice note isn’t on this phone yet. It arrives when the phone that recorded it has synced, and this one has signal."
       />
     );
   }

@@ -13,7 +13,7 @@ export function MicrophoneHint({ microphone }: { microphone: Microphone }): Reac
   if (!microphone.isDenied) return null;
   return (
     <View>
-      <Notice tone="warning" message="Microphone access is off. Allow it to record voice notes." />
+      <Notice tone="warning" message="Microphone access is off. Allow it to record." />
       <ChipRow>
         <Chip label="Open settings" icon="settings-outline" onPress={openAppSettings} />
         {microphone.canAskAgain && (

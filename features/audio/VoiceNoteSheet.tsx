@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { SCREEN_STYLES } from '@/components/Screen';
+import { FieldGrid } from '@/components/FieldGrid';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
 
 import { ClipPlayback } from './ClipPlayback';
 import { MicrophoneHint } from './MicrophoneHint';
@@ -58,40 +57,31 @@ export function VoiceNoteSheet({ title, clipId, microphone, onChangeClip, onClos
           />
         }
       >
-        {progress ? (
-          <RecordingMeter {...progress} />
-        ) : (
-          <Text tone="muted" style={styles.waiting}>
-            Starting the microphone…
-          </Text>
-        )}
+        <RecordingMeter progress={progress} />
       </Sheet>
     );
   }
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      {clipId !== undefined && <ClipPlayback key={clipId} clipId={clipId} startsPlaying={startsPlaying} />}
+      {clipId === undefined ? (
+        <Text tone="muted">Nothing is recorded yet.</Text>
+      ) : (
+        <ClipPlayback key={clipId} clipId={clipId} startsPlaying={startsPlaying} />
+      )}
       {onChangeClip && (
         <>
-          <View style={styles.row}>
+          <FieldGrid>
             <Button
               label={clipId === undefined ? 'Record' : 'Replace'}
               icon="mic-outline"
               variant="tinted"
               isDisabled={microphone.isDenied}
               onPress={requestRecording}
-              style={SCREEN_STYLES.fill}
             />
             {clipId !== undefined && (
-              <Button
-                label="Delete"
-                icon="trash-outline"
-                variant="secondary"
-                onPress={deleteClip}
-                style={SCREEN_STYLES.fill}
-              />
+              <Button label="Delete" icon="trash-outline" variant="secondary" onPress={deleteClip} />
             )}
-          </View>
+          </FieldGrid>
           <MicrophoneHint microphone={microphone} />
         </>
       )}
@@ -99,8 +89,4 @@ export function VoiceNoteSheet({ title, clipId, microphone, onChangeClip, onClos
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  waiting: { minHeight: 64 },
-  stopButton: { minHeight: 72 },
-});
+const styles = StyleSheet.create({ stopButton: { minHeight: 72 } });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { useKeypad } from '@/components/keypad/keypad-store';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { RADII, SPACING } from '@/constants/theme';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { useUnits } from '@/features/preferences/use-units';
@@ -13,7 +14,13 @@ import { formatLengthValue } from '@/lib/units/format-length';
 import { useRunningState, type OpenSheet } from './running-context';
 import { appendQuantity, getSegmentFieldId, getSegmentLabel, getSegmentTitle } from './segment-text';
 
+// These match `Field`, so that the total lines up with its label and the buttons with its box.
+const LABEL_HEIGHT = 16;
+const LABEL_GAP = 6;
 const BUTTON_SIZE = 52;
+
+/** A bare number under this, such as `2.4`, was probably meant in metres. */
+const MIN_PLAUSIBLE_LENGTH_MM = 10;
 
 interface Props {
   segment: RunningSegment;
@@ -32,8 +39,10 @@ export function SegmentRow(props: Props): ReactElement {
   const units = useUnits();
   const { microphone, setOpenSheet } = useRunningState();
   const closeKeypad = useKeypad((state) => state.closeKeypad);
+  const isStacked = useIsTextLarge();
   const title = getSegmentTitle(index);
   const hasClip = segment.audioId !== undefined;
+  const hasButtons = hasClip || !isReadOnly;
 
   function openSheet(type: OpenSheet['type']): void {
     closeKeypad();
@@ -41,32 +50,32 @@ export function SegmentRow(props: Props): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
+    <View style={isStacked ? styles.column : styles.row}>
+      <View style={!isStacked && styles.field}>
         <LengthField
           fieldId={getSegmentFieldId(index)}
           label={appendQuantity(title, segment)}
           accessibilityLabel={title}
           hint={getSegmentLabel(segment)}
           placeholder={isBlank ? 'Add' : undefined}
+          minPlausibleMm={MIN_PLAUSIBLE_LENGTH_MM}
           value={segment.lengthMm}
           onChange={props.onChangeLength}
           onClear={props.onClearLength}
         />
       </View>
       {!isBlank && (
-        <View style={styles.side}>
+        <View style={isStacked ? styles.sideRow : styles.sideColumn}>
           <Text
             variant="control"
             tone="accent"
             align="right"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.total}
+            style={[styles.total, !isStacked && !hasButtons && styles.totalBesideBox]}
           >
             {runningTotalMm === undefined ? ' ' : `= ${formatLengthValue(runningTotalMm, units)}`}
           </Text>
           <View style={styles.buttons}>
-            {(hasClip || !isReadOnly) && (
+            {hasButtons && (
               <IconButton
                 icon={hasClip ? 'play' : 'mic-outline'}
                 label={`${hasClip ? 'Play the' : 'Record a'} voice note on ${title.toLowerCase()}`}
@@ -95,10 +104,12 @@ export function SegmentRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  column: { gap: SPACING.sm },
   field: { flex: 1 },
-  side: { minWidth: 2 * BUTTON_SIZE + SPACING.sm, gap: 6 },
-  // As high as a field's label, so that the buttons line up with its box.
-  total: { lineHeight: 16 },
+  sideColumn: { minWidth: 2 * BUTTON_SIZE + SPACING.sm, gap: LABEL_GAP },
+  sideRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  total: { flexShrink: 1, lineHeight: LABEL_HEIGHT },
+  totalBesideBox: { marginTop: LABEL_GAP + (LABEL_HEIGHT + BUTTON_SIZE) / 2 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
   button: { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: RADII.md },
 });

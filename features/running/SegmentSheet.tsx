@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FieldGrid } from '@/components/FieldGrid';
 import { showUndo } from '@/components/flash';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
@@ -75,22 +76,20 @@ export function SegmentSheet({ segments, segment, onEdit, onClose }: Props): Rea
         value={quantityText}
         onChangeText={changeQuantity}
       />
-      <View style={styles.row}>
+      <FieldGrid>
         <Button
           label="Move up"
           variant="tinted"
           isDisabled={index === 0}
           onPress={() => onEdit(insertSegment(segment, index - 1))}
-          style={SCREEN_STYLES.fill}
         />
         <Button
           label="Move down"
           variant="tinted"
           isDisabled={index === segments.length - 1}
           onPress={() => onEdit(insertSegment(segment, index + 1))}
-          style={SCREEN_STYLES.fill}
         />
-      </View>
+      </FieldGrid>
     </Sheet>
   );
 }

@@ -94,6 +94,14 @@ describe('segments', () => {
     expect(screen.getByRole('button', { name: 'Play the voice note on segment 1' })).toBeOnTheScreen();
   });
 
+  it('offers metres for a length such as 2.4', async () => {
+    await openRun(['2.4']);
+
+    await pressButton('2.4 m?');
+
+    expect(screen.getByText('2400 mm')).toBeOnTheScreen();
+  });
+
   it('repeats a segment', async () => {
     await openRun(['450']);
     await pressButton('Edit segment 1');
