@@ -35,3 +35,28 @@ export async function setOrientation(page: Page, beta: number, gamma: number) {
     { beta, gamma },
   );
 }
+
+/** Rocks the phone until the returned function is called, so that no calibration reading completes. */
+export async function startRocking(page: Page) {
+  const timerId = await page.evaluate(() =>
+    window.setInterval(() => {
+      const angles = { beta: 0, gamma: 10 * Math.sin(performance.now() / 200) };
+      window.dispatchEvent(new DeviceOrientationEvent('deviceorientation', angles));
+    }, 50),
+  );
+  return () => page.evaluate((id) => window.clearInterval(id), timerId);
+}
+
+/** From now until the next load, a timer that `method` starts with exactly `delayMs` never fires. */
+export async function suppressTimers(page: Page, method: 'setInterval' | 'setTimeout', delayMs: number) {
+  await page.evaluate(
+    (timer) => {
+      const startTimer = window[timer.method].bind(window);
+      Object.assign(window, {
+        [timer.method]: (handler: TimerHandler, timeout?: number, ...args: unknown[]) =>
+          timeout === timer.delayMs ? 0 : startTimer(handler, timeout, ...args),
+      });
+    },
+    { method, delayMs },
+  );
+}
