@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { DevPorts } from '../ports';
 import { isListening } from './network';
-import { PROJECT_DIRECTORY, requireSuccess, SetupError, startProcess } from './processes';
+import { hasExited, PROJECT_DIRECTORY, requireSuccess, SetupError, startProcess } from './processes';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/storypole_dev';
 export const DEFAULT_REDIS_URL = 'redis://127.0.0.1:6379';
@@ -64,7 +64,7 @@ export async function startGoServer(options: GoServerOptions): Promise<ChildProc
     },
   });
   while (!(await isListening('localhost', ports.api))) {
-    if (server.exitCode !== null) throw new SetupError(START_FAILURE_HELP);
+    if (hasExited(server)) throw new SetupError(START_FAILURE_HELP);
     await delay(POLL_INTERVAL_MS);
   }
   return server;

@@ -23,8 +23,13 @@ export function startProcess(command: string, args: string[], options: SpawnOpti
   return child;
 }
 
+export function hasExited(child: ChildProcess): boolean {
+  return child.exitCode !== null || child.signalCode !== null;
+}
+
 /** Resolves with the exit code of `child`, or null if a signal ended it. */
 export async function waitForExit(child: ChildProcess): Promise<number | null> {
+  if (hasExited(child)) return child.exitCode;
   const [exitCode] = await once(child, 'close').catch((error: Error) => {
     throw new SetupError(
       `Could not run ${child.spawnfile} (${error.message}). Install it, and put it on PATH.`,
