@@ -15,7 +15,7 @@ function describeNarrowedRange(
     case 'availableRunMm':
       return {
         title: 'The run is too short',
-        message: `This many steps need over ${formatMinimumLength(minimum, units)}. Check the run, the rise and the max riser.`,
+        message: 'The steps don’t fit. Check the run and the rise.',
       };
     case 'treadThicknessMm':
       return {
@@ -47,6 +47,6 @@ export function describeStairsError(
   const minimumRiseMm = inputs.maxRiserMm - inputs.topFloorThicknessMm + inputs.bottomFloorThicknessMm;
   return {
     title: 'That is a single step',
-    message: `A stair needs a rise over ${formatMinimumLength(minimumRiseMm, units)}, or a lower max riser.`,
+    message: `A stair needs a rise over ${formatMinimumLength(minimumRiseMm, units)}.`,
   };
 }

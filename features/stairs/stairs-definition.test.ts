@@ -32,6 +32,21 @@ it('shows a throat that rounds to its limit as a decimal', () => {
   );
 });
 
+it('shows a pitch that rounds to its limit with two decimals', () => {
+  // atan(180 / 238.7) is 37.019°.
+  expect(listMessages({ availableRunMm: 25 + 14 * 238.7, region: 'new_zealand' }, METRIC)).toContain(
+    'New Zealand guidance: a pitch of at most 37°, not 37.02°. Allow more run.',
+  );
+});
+
+it('shows no passed check beside a warning', () => {
+  expect(getReport({ stringerWidthMm: 240 }, METRIC).notices.map(({ tone }) => tone)).toEqual(['warning']);
+});
+
+it('tells the set-out view that the last mark is past the top cut', () => {
+  expect(getReport({}, METRIC).tables[1].listMarks().marks.at(-1).label).toContain('Past the top cut');
+});
+
 it('says how far the rounded riser drifts', () => {
   expect(listMessages({ totalRiseMm: 108 * INCH }, IMPERIAL)).toContain(
     'The exact riser is 7.714″. Use the marks: 7 11/16″ steps drift 3/8″.',
@@ -51,7 +66,7 @@ it('says how much board to leave before the first mark', () => {
 
 it.each([
   [{ totalRiseMm: 150, topFloorThicknessMm: 19 }, 'A stair needs a rise over 171 mm'],
-  [{ availableRunMm: 200 }, 'This many steps need over 277 mm'],
+  [{ availableRunMm: 200 }, 'The steps don’t fit'],
   [{ maxRiserMm: 19 }, 'Keep the tread under the riser’s 18 mm, or raise the max riser'],
   [{ topFloorThicknessMm: 250 }, 'Keep the flooring under 216 mm'],
   [{ stringerWidthMm: 140 }, 'Use a stringer over 147 mm'],

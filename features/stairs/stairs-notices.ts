@@ -12,8 +12,16 @@ import { listDriftNotices } from '@/lib/reports/drift-notices';
 import type { ReportNotice } from '@/lib/reports/report';
 import type { LengthFormat } from '@/lib/units/format-length';
 import { formatComparedLengths } from '@/lib/units/format-limit';
-import { formatDecimal } from '@/lib/units/format-number';
+import { formatAngle, formatDecimal } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
+
+/** A pitch that would round to the region's limit gets a second decimal, rounded up. */
+function formatSteepPitch(angleDegrees: number, { maxPitchDegrees }: StairRegion): string {
+  const pitch = formatAngle(angleDegrees);
+  return pitch === `${maxPitchDegrees}°`
+    ? `${formatDecimal(Math.ceil(angleDegrees * 100) / 100, 2)}°`
+    : pitch;
+}
 
 function describeRegionWarning(
   warning: StairsWarning,
@@ -34,10 +42,8 @@ function describeRegionWarning(
       return `a going of at least ${formatLimitAndLength(stairs.goingMm, region.minGoingMm)}. Allow more run.`;
     case 'going_too_long':
       return `a going of at most ${formatLimitAndLength(stairs.goingMm, region.maxGoingMm)}. Shorten the run.`;
-    case 'pitch_too_steep': {
-      const pitch = formatDecimal(Math.ceil(stairs.angleDegrees * 100) / 100, 2);
-      return `a pitch of at most ${region.maxPitchDegrees}°, not ${pitch}°. Allow more run.`;
-    }
+    case 'pitch_too_steep':
+      return `a pitch of at most ${region.maxPitchDegrees}°, not ${formatSteepPitch(stairs.angleDegrees, region)}. Allow more run.`;
     case 'flight_too_high':
       return `a rise in one flight of at most ${formatLimitAndLength(stairs.finishedRiseMm, region.maxFlightRiseMm)}. Add a landing.`;
     case 'too_many_risers':
@@ -63,7 +69,11 @@ function createStepFormulaNotice(stairs: StairsValue, format: LengthFormat): Rep
   ).map((text) => text.replace(' mm', ''));
   const range = limits.join('–');
   if (!stairs.warnings.includes('step_formula_out_of_range')) {
-    return { tone: 'success', message: `2R + G is ${sum}, within ${range}` };
+    // The range in fractional inches takes a second line on a small phone.
+    return {
+      tone: 'success',
+      message: `2R + G is ${sum}, within ${format.unitSystem === 'metric' ? range : 'range'}`,
+    };
   }
   const advice = stairs.stepFormulaMm < MIN_STEP_FORMULA_MM ? 'Allow more run.' : 'Shorten the run.';
   return { tone: 'warning', message: `2R + G is ${sum}, outside ${range}. ${advice}` };
@@ -75,6 +85,7 @@ function listThroatNotices(stairs: StairsValue, format: LengthFormat): ReportNot
   return [{ tone: 'warning', message: `The throat is ${throat}, under ${minimum}. Use a wider stringer.` }];
 }
 
+/** The checks that passed are listed only while none has failed. */
 export function listStairsNotices(
   inputs: StairsInputs,
   stairs: StairsValue,
@@ -87,10 +98,14 @@ export function listStairsNotices(
     lengthMm: stairs.riserHeightMm,
     repeatCount: stairs.riserCount,
   };
-  return [
+  const checks = [
     createStepFormulaNotice(stairs, format),
     ...listThroatNotices(stairs, format),
     ...(inputs.region ? listRegionNotices(stairs, STAIR_REGIONS[inputs.region], format) : []),
+  ];
+  const warnings = checks.filter(({ tone }) => tone === 'warning');
+  return [
+    ...(warnings.length > 0 ? warnings : checks),
     // A metric riser is shown to 0.1 mm, which does not drift.
     ...(units.unitSystem === 'imperial' ? listDriftNotices(risers, format) : []),
   ];

@@ -48,7 +48,7 @@ function listCutRows(inputs: StairsInputs, stairs: StairsValue, units: UnitPrefe
 function describeMarks(stairs: StairsValue, units: UnitPreferences): string {
   // The first riser cut runs back from the first mark, towards the end of the board.
   const endDistanceMm = stairs.firstRiserCutMm * Math.sin(convertToRadians(stairs.angleDegrees));
-  return `Along the stringer’s top edge, from the first step’s point. Put that point at least ${formatMinimumLength(endDistanceMm, units)} from the end of the board. The last mark is past the top cut: it only lines up the square.`;
+  return `Along the stringer’s top edge, from the first step’s point. Put that point at least ${formatMinimumLength(endDistanceMm, units)} from the end of the board.`;
 }
 
 export function buildStairsReport(
@@ -76,6 +76,8 @@ export function buildStairsReport(
         origin: 'from the first step',
         note: describeMarks(stairs, units),
         units,
+        describeMark: (index) =>
+          index === stairs.treadCount ? 'Past the top cut: it only lines up the square' : undefined,
       }),
     ],
   };
