@@ -1,4 +1,4 @@
-import { chooseOption, fillFields, typeOnKeypad } from '../support/calculator';
+import { chooseOption, fillFields, scrollToTop, typeOnKeypad } from '../support/calculator';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots('triangle', {
@@ -8,8 +8,11 @@ defineScreenshots('triangle', {
     await fillFields(page, { Diagonal: '2000' });
     await capture('impossible');
     await chooseOption(page, 'Square check');
-    await page.getByRole('button', { name: 'Expand drawing' }).scrollIntoViewIfNeeded();
+    await scrollToTop(page);
     await capture('square');
+    await fillFields(page, { 'Measured diagonal': '3000' });
+    await scrollToTop(page);
+    await capture('is-square');
   },
 
   async imperial({ page, openApp, capture }) {
@@ -18,7 +21,7 @@ defineScreenshots('triangle', {
     await capture('keypad');
     await chooseOption(page, 'Square check');
     await fillFields(page, { 'Measured diagonal': '10\' 3/8"' });
-    await page.getByRole('button', { name: 'Expand drawing' }).scrollIntoViewIfNeeded();
+    await scrollToTop(page);
     await capture('out-of-square');
   },
 });

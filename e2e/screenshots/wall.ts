@@ -2,19 +2,20 @@ import { WALL_PRESETS } from '@/features/wall/wall-presets';
 import { wallModel } from '@/lib/calculators/models/wall';
 import { serializeInputs } from '@/lib/calculators/saved-calculation';
 
-import { chooseOption, fillFields, getField, pressKey } from '../support/calculator';
-import { expect } from '../support/fixtures';
+import {
+  chooseOption,
+  createSavedCalculationOptions,
+  fillFields,
+  getField,
+  pressKey,
+  scrollToTop,
+} from '../support/calculator';
+import { expect, launchApp } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 
 async function addItem(page, name: string) {
   await page.getByRole('button', { name }).click();
   await pressKey(page, 'Hide keypad');
-}
-
-function scrollToTop(page) {
-  return page
-    .getByText(/^(Straight wall|Raked wall|No result)$/)
-    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
 }
 
 defineScreenshots('wall', {
@@ -26,6 +27,32 @@ defineScreenshots('wall', {
     await capture('free-locked-controls');
     await chooseOption(page, 'Cut list, needs Pro');
     await capture('free-cut-list');
+  },
+
+  async expired({ page, openApp, capture }) {
+    const account = await openApp({ url: '/tools/wall' });
+    await chooseOption(page, 'Raked');
+    await account.setEntitlement({ tier: 'free' });
+    await launchApp(page, '/tools/wall');
+    await expect(page.getByText('This needs Pro')).toBeVisible();
+    await capture('locked-inputs');
+  },
+
+  async joining({ page, openApp, capture }) {
+    await openApp({ url: '/tools/wall' });
+    await page.getByRole('button', { name: 'Add a joining wall' }).click();
+    await getField(page, 'Joining wall 1 from left end').fill('2700');
+    await capture('joining-wall');
+    await pressKey(page, 'Hide keypad');
+    await addItem(page, 'Add a door');
+    await fillFields(page, { 'Door 1 from left end': '110' });
+    await scrollToTop(page);
+    await capture('packing');
+    await fillFields(page, { 'Wall length': '24000', 'Stud spacing': '400', 'Door 1 from left end': '600' });
+    await scrollToTop(page);
+    await capture('long');
+    await page.getByRole('radio', { name: 'All', exact: true }).scrollIntoViewIfNeeded();
+    await capture('timber-form');
   },
 
   async raked({ page, openApp, capture }) {
@@ -69,19 +96,7 @@ defineScreenshots('wall', {
       intersections: [{ positionMm: 2700, widthMm: 90 }],
       noggingRowCount: 1,
     });
-    const row = {
-      jobId: null,
-      kind: 'wall',
-      title: 'Laundry wall',
-      inputs,
-      results: {},
-      unitsAtSave: 'metric',
-    };
-    await openApp({
-      tier: 'free',
-      seed: (account) => account.insertRow('calculations', row),
-      url: (calculation) => `/tools/wall?calculationId=${calculation.id}`,
-    });
+    await openApp({ tier: 'free', ...createSavedCalculationOptions('wall', 'Laundry wall', inputs) });
     await expect(getField(page, 'Wall length')).toBeVisible();
     await capture('saved');
   },
