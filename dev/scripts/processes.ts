@@ -28,7 +28,7 @@ export function hasExited(child: ChildProcess): boolean {
 }
 
 /** Resolves with the exit code of `child`, or null if a signal ended it. */
-export async function waitForExit(child: ChildProcess): Promise<number | null> {
+async function waitForExit(child: ChildProcess): Promise<number | null> {
   if (hasExited(child)) return child.exitCode;
   const [exitCode] = await once(child, 'close').catch((error: Error) => {
     throw new SetupError(

@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-import { startTestMailServer, type TestMailServer } from './test-mail-server';
+import { startSmtpListener } from '@/dev/scripts/smtp-listener';
 
 const ADMIN_DATABASE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
 const REDIS_URL = process.env.TEST_REDIS_URL ?? 'redis://127.0.0.1:6379/1';
@@ -23,7 +23,7 @@ export interface GoServer {
   url: string;
   databaseUrl: string;
   /** The token of the latest sign-in link that was mailed to `email`. */
-  getMagicLinkToken: TestMailServer['getMagicLinkToken'];
+  getMagicLinkToken(email: string): string | undefined;
   /** Ends the process with SIGKILL, and starts it again on the same port and database. */
   killAndRestart(): Promise<void>;
   /** Also drops the database and removes the audio directory. */
@@ -38,7 +38,10 @@ export async function startGoServer(): Promise<GoServer> {
 
   const databaseName = `storypole_test_${randomBytes(8).toString('hex')}`;
   const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName }).href;
-  const mailServer = await startTestMailServer();
+  const tokensByEmail = new Map<string, string | null>();
+  const mailServer = await startSmtpListener(0, (link) =>
+    tokensByEmail.set(link.email, new URL(link.url).searchParams.get('token')),
+  );
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -76,7 +79,7 @@ export async function startGoServer(): Promise<GoServer> {
   return {
     url,
     databaseUrl,
-    getMagicLinkToken: mailServer.getMagicLinkToken,
+    getMagicLinkToken: (email) => tokensByEmail.get(email) ?? undefined,
     killAndRestart: () => killProcess(child).then(startProcess),
     stop,
   };
