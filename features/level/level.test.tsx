@@ -34,7 +34,7 @@ async function openLevel(overrides) {
 }
 
 /** Calibrates a phone with a 1° camera bump on a bench that slopes 2°. */
-async function calibrate({ holdPhone }) {
+async function calibrateLevel({ holdPhone }) {
   await holdPhone(createFlatUp(1 + 2));
   await pressButton('Calibrate');
   await pressButton('Take first reading');
@@ -105,7 +105,7 @@ it('stops the sensor when another screen covers it', async () => {
 
 it('applies a calibration after a restart', async () => {
   const app = await openLevel();
-  await calibrate(app);
+  await calibrateLevel(app);
 
   await launchApp(app, URL);
   await app.holdPhone(createFlatUp(1 + 2));
@@ -128,7 +128,7 @@ it('asks to start again when the two readings are from different sides', async (
 
 it('resets the calibration', async () => {
   const app = await openLevel();
-  await calibrate(app);
+  await calibrateLevel(app);
 
   await pressButton('Calibrate');
   await pressButton('Reset calibration');

@@ -6,7 +6,7 @@ import { MAX_RECORDING_MS, recordClip } from './record-clip';
 beforeEach(() => jest.useFakeTimers());
 
 /** Records for `durationMs`, then calls `endRecording`. */
-async function recordFor(durationMs, endRecording) {
+async function runRecording(durationMs, endRecording) {
   const hardware = createFakeHardware();
   const clips = createMemoryClipStore();
   const controller = new AbortController();
@@ -18,14 +18,14 @@ async function recordFor(durationMs, endRecording) {
 }
 
 it('stores the clip when stopped, without waiting for a timer', async () => {
-  expect(await recordFor(2_000, ({ controller }) => controller.abort())).toEqual({
+  expect(await runRecording(2_000, ({ controller }) => controller.abort())).toEqual({
     end: 'stopped',
     clipIds: ['clip'],
   });
 });
 
 it('keeps a recording that a call interrupted', async () => {
-  const outcome = await recordFor(2_000, ({ hardware }) => {
+  const outcome = await runRecording(2_000, ({ hardware }) => {
     hardware.isRecording = false;
     return jest.advanceTimersByTimeAsync(100);
   });
@@ -34,7 +34,7 @@ it('keeps a recording that a call interrupted', async () => {
 });
 
 it('keeps a recording during which the clock was set back', async () => {
-  const outcome = await recordFor(2_000, ({ controller }) => {
+  const outcome = await runRecording(2_000, ({ controller }) => {
     jest.setSystemTime(Date.now() - 60_000);
     controller.abort();
   });
@@ -43,11 +43,11 @@ it('keeps a recording during which the clock was set back', async () => {
 });
 
 it('stops and keeps a recording at the limit', async () => {
-  expect(await recordFor(MAX_RECORDING_MS)).toEqual({ end: 'limit_reached', clipIds: ['clip'] });
+  expect(await runRecording(MAX_RECORDING_MS)).toEqual({ end: 'limit_reached', clipIds: ['clip'] });
 });
 
 it('does not store a recording too short to play', async () => {
-  expect(await recordFor(200, ({ controller }) => controller.abort())).toEqual({
+  expect(await runRecording(200, ({ controller }) => controller.abort())).toEqual({
     end: 'too_short',
     clipIds: [],
   });

@@ -8,7 +8,7 @@ import { validateValue } from './openapi';
 export function describeEvents(anonymous: ContractClient): void {
   let socket: WebSocket;
 
-  async function connect(token?: string) {
+  async function connectSocket(token?: string) {
     socket = new WebSocket(`${anonymous.server.url.replace('http', 'ws')}/sync/events`);
     await once(socket, 'open');
     socket.send(JSON.stringify({ token }));
@@ -26,7 +26,7 @@ export function describeEvents(anonymous: ContractClient): void {
 
   test('an event follows authentication and each push', async () => {
     const user = await anonymous.signUp();
-    await connect(user.token);
+    await connectSocket(user.token);
     await receiveEvent();
 
     const [event] = await Promise.all([receiveEvent(), user.push(createInsert('jobs', createJob()))]);
@@ -35,14 +35,14 @@ export function describeEvents(anonymous: ContractClient): void {
   });
 
   test('a refused token closes the socket with 4401', async () => {
-    await connect('refused');
+    await connectSocket('refused');
 
     expect(await receiveCloseCode()).toBe(4401);
   });
 
   test.each(['POST /auth/logout', 'DELETE /account'])('%s closes the socket with 4401', async (route) => {
     const user = await anonymous.signUp();
-    await connect(user.token);
+    await connectSocket(user.token);
     await receiveEvent();
 
     const [closeCode] = await Promise.all([receiveCloseCode(), user.send(route)]);

@@ -33,13 +33,13 @@ export function createTrace(
   // At rest and screen up, Core Motion reports z = −1 and Android's TYPE_ACCELEROMETER z = +1.
   const sign = platform === 'ios' ? -1 : 1;
   // The Box-Muller transform.
-  const measure = (component: number) =>
+  const measureAxis = (component: number) =>
     sign * component + noise * Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
   return stages
     .flatMap(({ up, seconds }) => Array<Vector>(Math.round(seconds * rateHertz)).fill(up))
     .map(({ x, y, z }, index) =>
       convertAcceleration(
-        { x: measure(x), y: measure(y), z: measure(z), timestamp: 5_000 + index / rateHertz },
+        { x: measureAxis(x), y: measureAxis(y), z: measureAxis(z), timestamp: 5_000 + index / rateHertz },
         platform,
       ),
     );
