@@ -56,12 +56,29 @@ describe('sizes', () => {
   });
 });
 
+describe('quantities', () => {
+  it.each(['Quantity (pcs)', 'Qty required', 'Total qty', "Q'ty", 'No. of pieces', 'Number off'])(
+    'reads the column %s',
+    (title) => {
+      expect(parseMetric(`Width,Height,${title}\n600,300,4`).value[0].quantity).toBe(4);
+    },
+  );
+
+  it('prefers a plain title to one that only mentions a quantity', () => {
+    expect(parseMetric('Width,Height,Qty in stock,Qty\n600,300,9,4').value[0].quantity).toBe(4);
+  });
+});
+
 describe('rotation', () => {
   it.each([
     ['Rotate', 'No', false],
     ['Rotate', 'TRUE', true],
     ['Rotate', '', true],
     ['Grain', 'yes', false],
+    ['Can rotate? (Y/N)', 'N', false],
+    ['Rotatable', 'no', false],
+    ['Grain (yes/no)', 'yes', false],
+    ['Grain match', 'yes', false],
     ['Grain', 'none', true],
     ['Grain', '', true],
   ])('reads %s "%s"', (title, cell, canRotate) => {

@@ -34,11 +34,14 @@ const UNITS: Record<string, LengthUnit> = {
 const UNIT_SUFFIX_PATTERN = new RegExp(`^(.+?)(?: in)? (${Object.keys(UNITS).join('|')})$`);
 const MAX_TITLE_LENGTH = 40;
 
-/** In order of preference, for a table that has several. */
+// Each list is in order of preference, for a table that has several such columns.
 const NAME_PATTERNS = [/^(part )?name$/, /^label$/, /^parts?$/, /^description$/, /^item$/];
-const QUANTITY_PATTERN = /^(quantity|qty|count|pcs|pieces|copies|no off)$/;
-const ROTATE_PATTERN = /^(can |allow )?rotat(e|ion)( allowed)?$/;
-const GRAIN_PATTERN = /^grain( direction| locked)?$/;
+const QUANTITY_PATTERNS = [
+  /^(quantity|qty|count|pcs|pieces|copies|no off)$/,
+  /\b(quantity|qty)\b|^(no|number) (off|of (parts|pieces))$/,
+];
+const ROTATE_PATTERN = /^(can |allow )?rotat(e|ion|able)( allowed)?( y n| yes no)?$/;
+const GRAIN_PATTERN = /^grain( direction| locked| match)?( y n| yes no)?$/;
 
 /** Splits a title such as `Length (mm)`, `length_mm` or `lengthMm` into its label and unit. */
 function readTitle(title: string): { label: string; unit?: LengthUnit } {
@@ -46,6 +49,7 @@ function readTitle(title: string): { label: string; unit?: LengthUnit } {
   const words = title
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(/(\w)['’](\w)/g, '$1$2')
     .replace(/["″”]/g, ' in')
     .replace(/['′’]/g, ' ft')
     .replace(/[^a-z0-9]+/g, ' ')
@@ -66,6 +70,10 @@ export function readHeader(cells: readonly string[]): TableHeader | undefined {
     duplicate ??= second;
     return first;
   };
+  const findPreferredColumn = (patterns: RegExp[]): TableColumn | undefined => {
+    const pattern = patterns.find((candidate) => columns.some(({ label }) => candidate.test(label)));
+    return pattern && findColumn(pattern);
+  };
 
   const lengthColumn = findColumn(/^(cut |part )?length$/);
   const widthColumn = findColumn(/^(cut |part )?width$/);
@@ -74,12 +82,11 @@ export function readHeader(cells: readonly string[]): TableHeader | undefined {
     ? [lengthColumn, widthColumn]
     : [widthColumn, findColumn(/^(cut |part )?height$/)];
   if (width === undefined || height === undefined) return undefined;
-  const namePattern = NAME_PATTERNS.find((pattern) => columns.some(({ label }) => pattern.test(label)));
   return {
     width,
     height,
-    name: namePattern && findColumn(namePattern),
-    quantity: findColumn(QUANTITY_PATTERN),
+    name: findPreferredColumn(NAME_PATTERNS),
+    quantity: findPreferredColumn(QUANTITY_PATTERNS),
     rotate: findColumn(ROTATE_PATTERN),
     grain: findColumn(GRAIN_PATTERN),
     duplicate,
