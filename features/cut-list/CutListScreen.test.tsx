@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { serializeInputs } from '@/lib/calculators/saved-calculation';
 import { launchApp, renderApp } from '@/test/render-app';
+import { pressButton, typeText } from '@/test/user-actions';
 
 import { cutListDefinition } from './cut-list-definition';
 import { writeLayout } from './search/layout-storage';
@@ -17,13 +18,19 @@ const TWO_SHEET_LAYOUT = {
   sheetCountLowerBound: 1,
 };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 async function pasteTable(text) {
   const app = await renderApp({ url: URL });
   await app.services.clipboard.setText(text);
   await pressButton('Import a list');
   await pressButton('Paste from a spreadsheet');
+  return app;
+}
+
+async function storeTwoSheetLayout() {
+  const app = await pasteTable('Name,Width,Height,Qty\nDoor,400,400,2');
+  await pressButton('Replace my list');
+  await launchApp(app, '/');
+  await writeLayout(app.account.user.id, INPUTS, TWO_SHEET_LAYOUT);
   return app;
 }
 
@@ -34,6 +41,24 @@ test('pasted parts are added only after the preview', async () => {
   await pressButton('Add to my list');
 
   expect(await screen.findByRole('button', { name: 'Parts: 24' })).toBeOnTheScreen();
+});
+
+test('the preview warns when no quantity was read', async () => {
+  await pasteTable('Width,Height,How many\n400,400,2\n600,300,8');
+
+  expect(await screen.findByText(/^This is one of each/)).toBeOnTheScreen();
+});
+
+test('a part that is added to a full page stays listed', async () => {
+  await pasteTable(`Width,Height\n${'100,100\n'.repeat(40)}`);
+  await pressButton('Replace my list');
+  await pressButton('Add a part');
+  await typeText('Part AO width', '300');
+  await typeText('Part AO height', '200');
+
+  await pressButton('Done');
+
+  expect(screen.getByText('300 × 200')).toBeOnTheScreen();
 });
 
 test('a bad cell is named by row and column', async () => {
@@ -52,14 +77,21 @@ test('the search improves on first-fit', async () => {
 });
 
 test('the last layout comes back after a restart, without a new search', async () => {
-  const app = await pasteTable('Name,Width,Height,Qty\nDoor,400,400,2');
-  await pressButton('Replace my list');
-  await launchApp(app, '/');
-  await writeLayout(app.account.user.id, INPUTS, TWO_SHEET_LAYOUT);
+  const app = await storeTwoSheetLayout();
 
   await launchApp(app, URL);
 
   expect(await screen.findByText('2 sheets')).toBeOnTheScreen();
+});
+
+test('a longer search improves on the stored layout', async () => {
+  const app = await storeTwoSheetLayout();
+  await launchApp(app, URL);
+  await screen.findByText('2 sheets');
+
+  await pressButton('Search longer');
+
+  expect(await screen.findByText('1 sheet', {}, { timeout: 60_000 })).toBeOnTheScreen();
 });
 
 test('a saved layout reopens exactly as it was saved', async () => {

@@ -41,7 +41,9 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
         </View>
         <Button label={nextStep ? 'Next cut' : 'Finish'} onPress={() => select(nextStep?.id)} />
       </View>
-      <Text variant="caption" tone="secondary">{`On the ${step.pieceSize} piece. ${step.instruction}`}</Text>
+      <Text variant="caption" tone="secondary">
+        {step.instruction}
+      </Text>
     </Card>
   );
 }

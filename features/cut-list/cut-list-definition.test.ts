@@ -46,8 +46,8 @@ test('the cut order gives each measurement and the part that it finishes', () =>
   expect(report.tables[0].listRows()).toEqual([
     {
       id: 'cut-0-0',
-      cells: ['1.1', '2440 × 1220', '700'],
-      detail: 'From the left edge, blade past the line. Finishes A Door.',
+      cells: ['1.1', '700'],
+      detail: 'On the 2440 × 1220 piece. From the left edge, blade past the line. Finishes A Door.',
     },
   ]);
 });
@@ -100,7 +100,24 @@ test('a cut keeps the sixteenths of its part at a coarser fraction', () => {
   const inputs = createInputs({ widthMm: 23.1875 * 25.4, heightMm: 1220 });
   const { report } = getOutcome(cutListDefinition, inputs, { ...IMPERIAL, fractionDenominator: 2 });
 
-  expect(report.tables[0].listRows()[0].cells[2]).toBe('23 3/16″');
+  expect(report.tables[0].listRows()[0].cells[1]).toBe('23 3/16″');
+});
+
+test('a cut that spans a decimal kerf is not rounded to a coarser fraction', () => {
+  const inputs = createInputs({ widthMm: 23 * 25.4, heightMm: 1220, quantity: 2 }, { kerfMm: 3 });
+  const { report } = getOutcome(cutListDefinition, inputs, { ...IMPERIAL, fractionDenominator: 2 });
+
+  // 2440 mm less 23″ and the kerf is 72.94″.
+  expect(report.tables[0].listRows()[1].detail).toContain('72 15/16″');
+});
+
+test('an error on the Sheet tab gives its own range', () => {
+  const inputs = createInputs({ widthMm: 600, heightMm: 300 }, { trimMm: 700 });
+
+  expect(getOutcome(cutListDefinition, inputs)).toMatchObject({
+    title: 'Check the Sheet tab',
+    message: expect.stringContaining('610 mm'),
+  });
 });
 
 test('a long list is not packed on the keystroke', () => {

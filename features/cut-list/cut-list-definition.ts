@@ -1,57 +1,28 @@
 import type { CalculatorDefinition, ErrorText, Solution } from '@/features/calculator/calculator-definition';
+import { describeCommonError } from '@/features/calculator/describe-error';
 import {
   countPieces,
   type CutListInput,
-  type CutListPart,
   type CutListValue,
   type PartTooLargeError,
 } from '@/lib/calculators/cut-list';
 import { cutListModel } from '@/lib/calculators/cut-list/model';
 import { formatEnteredLength } from '@/lib/units/format-entered-length';
-import { MM_PER_INCH, type UnitPreferences, type UnitSystem } from '@/lib/units/unit-preferences';
+import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 import { parsePartId, parsePlanItemId } from './cut-list-ids';
 import { describePart, formatSize, getPartLabel, getPartName } from './cut-list-names';
+import { CUT_LIST_EXAMPLES } from './cut-list-presets';
 import { buildCutListReport } from './cut-list-report';
 import { drawSheet } from './draw-sheet';
 import { calculateInstantLayout, type InstantLayoutError } from './search/instant-layout';
 
-type ExamplePart = [name: string, width: number, height: number, quantity: number, canRotate: boolean];
-
-function createParts(mmPerUnit: number, rows: ExamplePart[]): CutListPart[] {
-  return rows.map(([name, width, height, quantity, canRotate]) => ({
-    name,
-    widthMm: width * mmPerUnit,
-    heightMm: height * mmPerUnit,
-    quantity,
-    canRotate,
-  }));
+function describeRemedy({ fitsIfRotated, fitsWithLessTrim }: PartTooLargeError): string {
+  if (fitsIfRotated) return 'Allow it to rotate, and it will fit.';
+  return fitsWithLessTrim
+    ? 'Use less edge trim, and it will fit.'
+    : 'Make it smaller, or use a larger sheet.';
 }
-
-const EXAMPLES: Record<UnitSystem, CutListInput> = {
-  metric: {
-    sheet: { widthMm: 2440, heightMm: 1220 },
-    kerfMm: 3,
-    trimMm: 0,
-    parts: createParts(1, [
-      ['Side', 720, 560, 8, false],
-      ['Base', 860, 560, 4, true],
-      ['Shelf', 600, 500, 4, true],
-      ['Rail', 860, 100, 6, true],
-    ]),
-  },
-  imperial: {
-    sheet: { widthMm: 96 * MM_PER_INCH, heightMm: 48 * MM_PER_INCH },
-    kerfMm: MM_PER_INCH / 8,
-    trimMm: 0,
-    parts: createParts(MM_PER_INCH, [
-      ['Side', 30, 23, 8, false],
-      ['Base', 34, 23, 4, true],
-      ['Shelf', 22, 20, 4, true],
-      ['Rail', 34, 4, 6, true],
-    ]),
-  },
-};
 
 function describeOversizePart(
   error: PartTooLargeError,
@@ -59,14 +30,9 @@ function describeOversizePart(
   units: UnitPreferences,
 ): ErrorText {
   const name = getPartName(inputs.parts[error.partIndex], error.partIndex);
-  const remedies = [
-    ...(error.fitsIfRotated ? ['Allow it to rotate'] : []),
-    ...(error.fitsWithLessTrim ? ['Use less edge trim'] : []),
-  ];
-  const remedy = remedies[0] ? `${remedies[0]}, and it will fit.` : 'Make it smaller, or use a larger sheet.';
   return {
     title: `${name} doesn’t fit`,
-    message: `${name} is too big for a ${formatSize(inputs.sheet, units)} sheet. ${remedy}`,
+    message: `${name} is too big for a ${formatSize(inputs.sheet, units)} sheet. ${describeRemedy(error)}`,
   };
 }
 
@@ -86,7 +52,7 @@ function findSheetIndex(
 
 export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue, InstantLayoutError> = {
   model: { ...cutListModel, calculate: calculateInstantLayout },
-  createExample: (unitSystem) => EXAMPLES[unitSystem],
+  createExample: (unitSystem) => CUT_LIST_EXAMPLES[unitSystem],
   buildReport: buildCutListReport,
   listInputs: (inputs, units) => [
     { label: 'Sheet', value: formatSize(inputs.sheet, units) },
@@ -112,10 +78,8 @@ export const cutListDefinition: CalculatorDefinition<CutListInput, CutListValue,
     }
     if (error.code === 'no_parts') return { title: 'No parts yet', message: 'Add a part, or import a list.' };
     if (error.code === 'out_of_range' && parsePartId(error.field) === undefined) {
-      return {
-        title: 'Check the sheet',
-        message: 'Give the sheet a size, a kerf, and a trim of under half its width.',
-      };
+      // The field is on a tab that may not be open.
+      return { title: 'Check the Sheet tab', message: describeCommonError(error, units).message };
     }
     return undefined;
   },

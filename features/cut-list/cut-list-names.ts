@@ -1,5 +1,5 @@
 import type { CutListPart, Size } from '@/lib/calculators/cut-list';
-import { formatLengthInput } from '@/lib/units/format-length';
+import { FINEST_DENOMINATOR, formatLengthInput } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
 const LETTER_COUNT = 26;
@@ -20,9 +20,13 @@ export function getPartLabel(part: CutListPart | undefined, partIndex: number): 
   return `${getPartLetter(partIndex)} ${part?.name ?? ''}`.trim();
 }
 
-/** Sheet goods are measured in inches, never in feet, and a cut keeps the sixteenths of its part. */
+/** Sheet goods are in inches, never feet, and in sixteenths: a strip rounded coarser could cut a part short. */
 export function formatSheetLength(lengthMm: number, units: UnitPreferences): string {
-  return formatLengthInput(lengthMm, { ...units, isInchesOnly: true });
+  return formatLengthInput(lengthMm, {
+    ...units,
+    isInchesOnly: true,
+    fractionDenominator: FINEST_DENOMINATOR,
+  });
 }
 
 /** Shows `?` for a side that is still empty. */

@@ -44,12 +44,12 @@ export function buildCutListReport(solution: CutListSolution, units: UnitPrefere
       {
         id: CUT_ORDER_TABLE_ID,
         title: 'Cut order',
-        columns: ['Cut', 'Piece', 'Measure'],
+        columns: ['Cut', 'Measure'],
         note: 'Cut 2.5 is the fifth on sheet 2. Keep each piece the way up that it is drawn.',
         listRows: () =>
-          listCutSteps(solution, units).map(({ id, number, pieceSize, distance, instruction }) => ({
+          listCutSteps(solution, units).map(({ id, number, distance, instruction }) => ({
             id,
-            cells: [number, pieceSize, distance],
+            cells: [number, distance],
             detail: instruction,
           })),
       },

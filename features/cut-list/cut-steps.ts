@@ -11,18 +11,18 @@ export interface CutStep {
   id: string;
   /** The sheet's number and the cut's, as in `2.5`. */
   number: string;
-  pieceSize: string;
   distance: string;
   instruction: string;
 }
 
-function describeCut(cut: Cut, sheet: SheetLayout, { parts }: CutListInput): string {
+function describeCut(cut: Cut, sheet: SheetLayout, { parts }: CutListInput, units: UnitPreferences): string {
   const edge = cut.direction === 'vertical' ? 'left' : 'top';
   const bladeSide = cut.kerfSide === 'after' ? 'past' : 'short of';
   const freedLabels = sheet.placements
     .filter((_placement, index) => cut.freedPlacementIndexes.includes(index))
     .map(({ partIndex }) => getPartLabel(parts[partIndex], partIndex));
   return [
+    `On the ${formatSize(cut.piece, units)} piece.`,
     `${cut.kind === 'trim' ? 'Trim from' : 'From'} the ${edge} edge, blade ${bladeSide} the line.`,
     ...(freedLabels.length > 0 ? [`Finishes ${[...new Set(freedLabels)].join(' and ')}.`] : []),
   ].join(' ');
@@ -37,9 +37,8 @@ export function listCutSteps(
     getCutPlan(inputs, sheet).cuts.map((cut, index) => ({
       id: getPlanItemId('cut', { sheetIndex, index }),
       number: `${sheetIndex + 1}.${index + 1}`,
-      pieceSize: formatSize(cut.piece, units),
       distance: formatSheetLength(cut.distanceMm, units),
-      instruction: describeCut(cut, sheet, inputs),
+      instruction: describeCut(cut, sheet, inputs, units),
     })),
   );
 }

@@ -18,6 +18,7 @@ import type { CutListPart } from '@/lib/calculators/cut-list';
 import { getPartId } from '../cut-list-ids';
 import { getPartLetter } from '../cut-list-names';
 
+const MIN_PLAUSIBLE_SIDE_MM = 5;
 const NEW_PART: CutListPart = { widthMm: NaN, heightMm: NaN, quantity: 1, canRotate: true };
 
 interface Props {
@@ -34,7 +35,9 @@ export function PartEditor({ index, part, onChange, onNextPart, onRemove, onClos
   const { error } = use(FormContext);
   const values = part ?? NEW_PART;
   const bindField = bindFields(values, onChange, `${getPartId(index)}.`);
-  const title = `Part ${getPartLetter(index)}`;
+  // The keypad scrolls the heading out of view, so the size labels repeat the letter.
+  const letter = getPartLetter(index);
+  const title = `Part ${letter}`;
   return (
     <View style={styles.editor}>
       <Text variant="heading" tone="accent" role="heading">
@@ -42,16 +45,18 @@ export function PartEditor({ index, part, onChange, onNextPart, onRemove, onClos
       </Text>
       <FieldGrid>
         <LengthField
-          label="Width"
+          label={`Width of ${letter}`}
           accessibilityLabel={`${title} width`}
           isInchesOnly
+          minPlausibleMm={MIN_PLAUSIBLE_SIDE_MM}
           onNext={part ? undefined : onClose}
           {...bindField('widthMm')}
         />
         <LengthField
-          label="Height"
+          label={`Height of ${letter}`}
           accessibilityLabel={`${title} height`}
           isInchesOnly
+          minPlausibleMm={MIN_PLAUSIBLE_SIDE_MM}
           {...bindField('heightMm')}
         />
         <NumberField

@@ -1,6 +1,7 @@
 import { use, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { FieldGrid } from '@/components/FieldGrid';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { ListCard } from '@/components/ListCard';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
@@ -12,18 +13,21 @@ import type { CutListPart } from '@/lib/calculators/cut-list';
 import { getPartId, parsePartId } from '../cut-list-ids';
 import { getPartName } from '../cut-list-names';
 import type { CutListPartProps } from '../cut-list-part-props';
-import { ImportSheet } from '../import/ImportSheet';
 import { PartEditor } from './PartEditor';
 import { PartRow } from './PartRow';
+import { ImportSheet } from '../import/ImportSheet';
+import { LongerSearchCard } from '../search/LongerSearchCard';
 
 /** The list of parts. The selected part, and one with an error, open an inline editor. */
 export function PartsForm({
-  inputs: { parts },
+  inputs,
+  value,
   setInputs,
   isReadOnly,
   selectedId,
   select,
 }: CutListPartProps): ReactElement {
+  const { parts } = inputs;
   const focusField = useKeypad((state) => state.focusField);
   const closeKeypad = useKeypad((state) => state.closeKeypad);
   const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
@@ -40,6 +44,16 @@ export function PartsForm({
   function closeEditor(): void {
     closeKeypad();
     select(undefined);
+  }
+
+  function openImport(): void {
+    closeEditor();
+    setIsImporting(true);
+  }
+
+  function clearParts(): void {
+    closeEditor();
+    listEditor.replaceAll([], 'List cleared');
   }
 
   function renderPart(part: CutListPart | undefined, index: number): ReactElement | null {
@@ -76,27 +90,26 @@ export function PartsForm({
       <ShowMoreButton itemCount={parts.length} listedCount={listedCount} onChange={setListedCount} />
       <AddItemButton label="Add a part" onPress={() => editPart(parts.length)} />
       {!isReadOnly && (
-        <Button
-          label="Import a list"
-          icon="clipboard-outline"
-          variant="secondary"
-          onPress={() => {
-            closeEditor();
-            setIsImporting(true);
-          }}
-        />
+        <FieldGrid>
+          <Button
+            label={parts.length > 0 ? 'Import' : 'Import a list'}
+            accessibilityLabel="Import a list"
+            icon="clipboard-outline"
+            variant="secondary"
+            onPress={openImport}
+          />
+          {parts.length > 0 && (
+            <Button
+              label="Clear"
+              accessibilityLabel="Clear the list"
+              icon="trash-outline"
+              variant="secondary"
+              onPress={clearParts}
+            />
+          )}
+        </FieldGrid>
       )}
-      {!isReadOnly && parts.length > 0 && (
-        <Button
-          label="Clear the list"
-          icon="trash-outline"
-          variant="secondary"
-          onPress={() => {
-            closeEditor();
-            listEditor.replaceAll([], 'List cleared');
-          }}
-        />
-      )}
+      {!isReadOnly && value && <LongerSearchCard inputs={inputs} layout={value} />}
       {isImporting && (
         <ImportSheet
           currentParts={parts}

@@ -83,7 +83,9 @@ export function ImportSheet({ currentParts, onImport, onClose }: Props): ReactEl
 
   const parts = reading.value;
   const combinedParts = [...currentParts, ...parts];
-  const canAppend = currentParts.length > 0 && !(countPieces(combinedParts) > MAX_ITEM_COUNT);
+  const isOverLimit = countPieces(combinedParts) > MAX_ITEM_COUNT;
+  const canAppend = currentParts.length > 0 && !isOverLimit;
+  const isOneOfEach = parts.length > 1 && parts.every(({ quantity }) => quantity === 1);
   const hiddenCount = parts.length - MAX_PREVIEW_ROW_COUNT;
 
   function importParts(newParts: CutListPart[]): void {
@@ -107,6 +109,13 @@ export function ImportSheet({ currentParts, onImport, onClose }: Props): ReactEl
         </>
       }
     >
+      <Notice
+        tone="muted"
+        message="All go on the same stock, so import one material and thickness at a time."
+      />
+      {isOneOfEach && (
+        <Notice tone="warning" message="This is one of each. Is there a column titled Quantity?" />
+      )}
       <View>
         {parts.slice(0, MAX_PREVIEW_ROW_COUNT).map((part, index) => (
           <PartRow key={index} part={part} index={index} />

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 
 import { useAccount } from '@/features/session/use-account';
-import {
-  checkInput,
-  type CutListInput,
-  type CutListValue,
-  type SearchProgress,
-} from '@/lib/calculators/cut-list';
+import { checkInput, type CutListInput, type CutListValue } from '@/lib/calculators/cut-list';
 
 import type { CutListPartProps } from '../cut-list-part-props';
 import { findLayouts } from './find-layouts';
 import { getProblemKey, readLayout, writeLayout } from './layout-storage';
+import { useSearchStore } from './search-store';
 
 const FIRST_SEARCH_BUDGET_MS = 1_000;
 const LONGER_SEARCH_BUDGET_MS = 10_000;
@@ -20,32 +16,24 @@ interface KeyedLayout {
   layout: CutListValue;
 }
 
-/** Continues from `layout`. */
-interface LongerSearch extends KeyedLayout {
-  seed: number;
-}
-
-interface LayoutSearch {
-  /** Undefined while no search runs. */
-  progress: SearchProgress | undefined;
-  searchLonger: () => void;
-}
-
 /**
  * Improves on first-fit after each edit, and abandons a search whose problem has changed. Renaming a
  * part changes no problem, so it keeps the layout and the search.
  */
-export function useLayoutSearch(props: CutListPartProps): LayoutSearch {
-  const { inputs, value, replaceSolution, isReadOnly } = props;
+export function useLayoutSearch({ inputs, replaceSolution, isReadOnly }: CutListPartProps): void {
   const userId = useAccount().user.id;
-  const [progress, setProgress] = useState<SearchProgress>();
+  const setProgress = useSearchStore((state) => state.setProgress);
+  const clearRequest = useSearchStore((state) => state.clearRequest);
   const [found, setFound] = useState<KeyedLayout>();
-  const [request, setRequest] = useState<LongerSearch>();
   const problemKey = useMemo(
     () => (isReadOnly || checkInput(inputs) ? undefined : getProblemKey(inputs)),
     [inputs, isReadOnly],
   );
-  if (request && request.problemKey !== problemKey) setRequest(undefined);
+  const request = useSearchStore((state) =>
+    state.request?.problemKey === problemKey ? state.request : undefined,
+  );
+  // A return to an earlier problem must not repeat its longer search.
+  useEffect(() => clearRequest, [problemKey, clearRequest]);
 
   // A layout effect, so that first-fit is never painted over a better layout of the same problem.
   useLayoutEffect(() => {
@@ -86,12 +74,5 @@ export function useLayoutSearch(props: CutListPartProps): LayoutSearch {
       controller.abort();
       setProgress(undefined);
     };
-  }, [problemKey, request, userId]);
-
-  function searchLonger(): void {
-    if (!value || problemKey === undefined) return;
-    setRequest({ problemKey, layout: value, seed: (request?.seed ?? 1) + 1 });
-  }
-
-  return { progress, searchLonger };
+  }, [problemKey, request, userId, setProgress]);
 }
