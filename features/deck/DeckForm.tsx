@@ -17,17 +17,15 @@ import { formatLengthInput } from '@/lib/units/format-length';
 import { DECK_LABELS } from './deck-definition';
 import { setBoardCount, setTargetGap } from './deck-mode';
 import { DECK_PRESETS } from './deck-presets';
+import { NeighbourCounts } from './NeighbourCounts';
 
 const MODE_OPTIONS = [
   { value: 'gap', label: 'By gap' },
   { value: 'count', label: 'By count' },
 ] as const;
 
-export function DeckForm({
-  inputs,
-  setInputs,
-  value,
-}: CalculatorPartProps<DeckInputs, DeckValue>): ReactElement {
+export function DeckForm(props: CalculatorPartProps<DeckInputs, DeckValue>): ReactElement {
+  const { inputs, setInputs, value } = props;
   const units = useUnits();
   const presets = DECK_PRESETS[units.unitSystem];
   const bindField = bindFields<DeckInputs>(inputs, setInputs);
@@ -56,13 +54,14 @@ export function DeckForm({
       ) : (
         <LengthField
           label={DECK_LABELS.targetGapMm}
-          hint="You get the nearest gap that needs no rip."
+          hint="Or the nearest that needs no rip."
           {...bindFields(inputs, setInputs)('targetGapMm')}
         />
       )}
+      <NeighbourCounts {...props} />
       <ToggleField
         label={DECK_LABELS.hasEndGaps}
-        hint="For boards between two walls or borders"
+        hint="Between walls or borders"
         {...bindField('hasEndGaps')}
       />
       <PresetChips<DeckInputs>

@@ -4,14 +4,7 @@ import { CalculatorScreen } from '@/features/calculator/CalculatorScreen';
 
 import { deckDefinition } from './deck-definition';
 import { DeckForm } from './DeckForm';
-import { NeighbourCounts } from './NeighbourCounts';
 
 export function DeckScreen(): ReactElement {
-  return (
-    <CalculatorScreen
-      definition={deckDefinition}
-      forms={[{ title: 'Inputs', Form: DeckForm }]}
-      Status={NeighbourCounts}
-    />
-  );
+  return <CalculatorScreen definition={deckDefinition} forms={[{ title: 'Inputs', Form: DeckForm }]} />;
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
-import { useIsKeypadOpen } from '@/components/keypad/keypad-store';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
@@ -24,9 +23,7 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
   const styles = useStyles();
   const units = useUnits();
   const isTextLarge = useIsTextLarge();
-  // The options come and go with the result, which would move the field being typed in.
-  const isKeypadOpen = useIsKeypadOpen();
-  if (isReadOnly || isKeypadOpen || !value || value.neighbours.length === 0) return null;
+  if (isReadOnly || !value || value.neighbours.length === 0) return null;
   return (
     <View style={[styles.options, !isTextLarge && styles.row]}>
       {value.neighbours.map(({ boardCount, gapMm }) => {
@@ -43,7 +40,7 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
             }}
             style={[styles.option, !isTextLarge && styles.rowOption]}
           >
-            <Icon name={isFewer ? 'remove-circle-outline' : 'add-circle-outline'} size={24} tone="accent" />
+            <Icon name={isFewer ? 'remove-circle-outline' : 'add-circle-outline'} size={20} tone="accent" />
             <View style={styles.text}>
               <Text variant="control">{boards}</Text>
               <Text variant="caption" tone="muted">
@@ -58,7 +55,7 @@ export function NeighbourCounts(props: CalculatorPartProps<DeckInputs, DeckValue
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  options: { gap: SPACING.sm },
+  options: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   rowOption: { flex: 1 },
   option: {
@@ -66,12 +63,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.lg,
+    borderRadius: RADII.md,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.card,
+    backgroundColor: colors.input,
   },
   text: { flex: 1 },
 }));

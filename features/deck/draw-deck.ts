@@ -49,14 +49,14 @@ function listPlanShapes({ spanMm, boardWidthMm }: DeckInputs, deck: DeckValue): 
   return [...joists, ...boards];
 }
 
-/** Labels the first board and the gap after it on the plan itself. */
-function labelFirstJoint({ spanMm, boardWidthMm }: DeckInputs, deck: DeckValue, texts: JointTexts): Joint {
-  const from = { x: deck.marksMm[0] ?? 0, y: spanMm * BOARD_LENGTH };
+/** Labels the first gap and the last board on the plan itself, so that the two labels stay apart. */
+function labelPlan({ spanMm, boardWidthMm }: DeckInputs, deck: DeckValue, texts: JointTexts): Joint {
+  const from = { x: deck.marksMm.at(-1) ?? 0, y: spanMm * BOARD_LENGTH };
   const to = { x: from.x + boardWidthMm, y: from.y };
   return {
     shapes: [],
     dimensions: [{ id: 'boardWidthMm', side: 'above', from, to, text: texts.width }],
-    notes: [createGapNote(to.x + deck.gapMm / 2, to.y, texts.gap)],
+    notes: [createGapNote((deck.marksMm[0] ?? 0) + boardWidthMm + deck.gapMm / 2, to.y, texts.gap)],
   };
 }
 
@@ -79,7 +79,7 @@ function drawJointDetail({ spanMm, boardWidthMm }: DeckInputs, deck: DeckValue, 
 
 export function drawDeck(inputs: DeckInputs, deck: DeckValue, units: UnitPreferences): Drawing {
   const { spanMm } = inputs;
-  const drawJoint = deck.boardCount > MAX_BOARD_COUNT_WITHOUT_DETAIL ? drawJointDetail : labelFirstJoint;
+  const drawJoint = deck.boardCount > MAX_BOARD_COUNT_WITHOUT_DETAIL ? drawJointDetail : labelPlan;
   const joint = drawJoint(inputs, deck, {
     width: formatLengthInput(inputs.boardWidthMm, units),
     gap: formatLengthValue(deck.gapMm, { ...units, precision: 'fine' }),
