@@ -42,7 +42,7 @@ export function FlooringForm({
         </FieldGrid>
         <ToggleField
           label={FLOORING_LABELS.hasBalancedRips}
-          hint="Rip the first and last rows to match"
+          hint="First and last rows match"
           {...bindField('hasBalancedRips')}
         />
         <PresetChips<FlooringInputs>

@@ -33,7 +33,7 @@ it('keeps a gap of 1/16″ at a coarser fraction', () => {
 });
 
 it.each([
-  [3550, 'The last row is under a third of a board.'],
+  [3550, 'Last row is under 1/3 of a board.'],
   [801, 'The last row is a whole board, and leaves 11 mm at the far wall.'],
 ])('warns of the last row of an area of %d', (areaWidthMm, message) => {
   expect(getFloor({ areaWidthMm }).report.notices).toEqual([{ tone: 'warning', message }]);

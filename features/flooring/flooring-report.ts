@@ -34,7 +34,7 @@ function describeRow(
 function describeWarning(warning: FlooringWarning, floor: FlooringValue, units: UnitPreferences): string {
   switch (warning) {
     case 'narrow_last_row':
-      return 'The last row is under a third of a board.';
+      return 'Last row is under 1/3 of a board.';
     case 'wide_end_gap':
       return `The last row is a whole board, and leaves ${formatLength(floor.endGapMm, { ...units, precision: 'fine' })} at the far wall.`;
   }
