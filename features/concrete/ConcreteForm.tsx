@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 
+import { Card } from '@/components/Card';
 import type { CalculatorPartProps } from '@/features/calculator/calculator-props';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { ItemCard } from '@/features/calculator/fields/ItemCard';
@@ -15,7 +16,7 @@ import { SegmentFields } from './SegmentFields';
 import { WasteCard } from './WasteCard';
 
 export function ConcreteForm(props: CalculatorPartProps<ConcreteInputs, ConcreteValue>): ReactElement {
-  const { inputs, setInputs, value, select } = props;
+  const { inputs, setInputs, value, isReadOnly, select } = props;
   const { segments } = inputs;
   const { unitSystem } = useUnits();
   const editor = useListEditor(setInputs, 'segments');
@@ -34,22 +35,31 @@ export function ConcreteForm(props: CalculatorPartProps<ConcreteInputs, Concrete
     select(getSegmentId(segments.length));
   }
 
+  function renderSegment(segment: ConcreteSegment, index: number): ReactElement {
+    // Indexes shift on a removal, so the key changes with the count and no card keeps another's state.
+    const key = `${index}/${segments.length}`;
+    const fields = (
+      <SegmentFields segment={segment} index={index} isReadOnly={isReadOnly} onChange={changeSegment} />
+    );
+    // A title would only repeat the result, and push the first fields off a small screen.
+    if (segments.length === 1) return <Card key={key}>{fields}</Card>;
+    const name = getSegmentName(segment, index);
+    const volumeM3 = value?.segmentVolumesM3[index];
+    return (
+      <ItemCard
+        key={key}
+        title={name}
+        value={volumeM3 === undefined ? undefined : formatVolume(volumeM3, unitSystem)}
+        onRemove={() => editor.remove(index, name)}
+      >
+        {fields}
+      </ItemCard>
+    );
+  }
+
   return (
     <>
-      {segments.map((segment, index) => {
-        const name = getSegmentName(segment, index);
-        const volumeM3 = value?.segmentVolumesM3[index];
-        return (
-          <ItemCard
-            key={index}
-            title={name}
-            value={volumeM3 === undefined ? undefined : formatVolume(volumeM3, unitSystem)}
-            onRemove={segments.length > 1 ? () => editor.remove(index, name) : undefined}
-          >
-            <SegmentFields segment={segment} index={index} onChange={changeSegment} />
-          </ItemCard>
-        );
-      })}
+      {segments.map(renderSegment)}
       <AddItemButton label="Add segment" gatedAction={ADD_SEGMENT_ACTION} onPress={addSegment} />
       <WasteCard {...props} />
     </>

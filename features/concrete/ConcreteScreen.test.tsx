@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { encodeDraft } from '@/lib/calculators/draft-inputs';
 import { launchApp, renderApp } from '@/test/render-app';
+import { pressButton, typeText } from '@/test/user-actions';
 
 import { concreteDefinition } from './concrete-definition';
 
@@ -18,6 +19,26 @@ test('a switch of shape and back restores the typed sizes', async () => {
   await chooseOption('Slab');
 
   expect(screen.getByText('1.2 m³ of concrete')).toBeOnTheScreen();
+});
+
+test('a segment does not inherit the sizes of one that was removed', async () => {
+  await renderApp({ url: URL });
+  await typeText('Slab 1 length', '5000');
+  await chooseOption('Pier');
+  await pressButton('Add segment');
+  await pressButton('Remove Pier 1');
+
+  await chooseOption('Slab');
+
+  expect(screen.getByLabelText('Slab 1 length').props.value).toBe('3600');
+});
+
+test('a slab depth typed in metres gets the offer of metres', async () => {
+  await renderApp({ url: URL });
+
+  await fireEvent.changeText(await screen.findByLabelText('Slab 1 depth'), '0.1');
+
+  expect(await screen.findByRole('button', { name: '0.1 m?' })).toBeOnTheScreen();
 });
 
 test('waste left from a trial locks the result until it is set to none', async () => {

@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { FieldGrid } from '@/components/FieldGrid';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { NumberField } from '@/features/calculator/fields/NumberField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';
@@ -10,23 +10,37 @@ import { useUnits } from '@/features/preferences/use-units';
 import type { ConcreteSegment } from '@/lib/calculators/concrete';
 
 import { SEGMENT_PRESETS, SIZE_PRESET_LABELS } from './concrete-presets';
-import { getSegmentId, getSegmentName, KIND_LABELS } from './segment-text';
+import { getSegmentId, getSegmentName, isSectionSize, KIND_LABELS, type SizeKey } from './segment-text';
 
 type Kind = ConcreteSegment['kind'];
+
+/** Thinner than any topping, so `0.1` was meant in metres. */
+const MIN_PLAUSIBLE_DEPTH_MM = 10;
 
 const KIND_OPTIONS = (['slab', 'footing', 'pier'] as const).map((value) => ({
   value,
   label: KIND_LABELS[value],
 }));
 
+interface Labels {
+  label: string;
+  accessibilityLabel: string;
+}
+
 interface Props {
   segment: ConcreteSegment;
   index: number;
+  isReadOnly: boolean;
   onChange: (index: number, segment: ConcreteSegment) => void;
 }
 
 /** Memoized, so that a keystroke renders only the segment being edited. */
-export const SegmentFields = memo(function SegmentFields({ segment, index, onChange }: Props): ReactElement {
+export const SegmentFields = memo(function SegmentFields({
+  segment,
+  index,
+  isReadOnly,
+  onChange,
+}: Props): ReactElement {
   const { unitSystem } = useUnits();
   const presets = SEGMENT_PRESETS[unitSystem];
   // Restores the sizes after a switch to another shape and back.
@@ -42,32 +56,58 @@ export const SegmentFields = memo(function SegmentFields({ segment, index, onCha
     changeSegment(segmentsByKind[kind] ?? presets[kind].example);
   }
 
-  function createLabels(label: string): { label: string; accessibilityLabel: string } {
+  function createLabels(label: string): Labels {
     return { label, accessibilityLabel: `${name} ${label.toLowerCase()}` };
+  }
+
+  function createSizeProps(label: string, key: SizeKey): Labels & { isInchesOnly: boolean } {
+    return { ...createLabels(label), isInchesOnly: isSectionSize(segment, key) };
   }
 
   function renderPlanFields(): ReactElement | ReactElement[] {
     if (segment.kind === 'pier') {
       return (
         <LengthField
-          {...createLabels('Diameter')}
+          isLong
+          {...createSizeProps('Diameter', 'diameterMm')}
           {...bindFields(segment, changeSegment, pathPrefix)('diameterMm')}
         />
       );
     }
     const bindBoxField = bindFields(segment, changeSegment, pathPrefix);
     return [
-      <LengthField key="length" isLong {...createLabels('Length')} {...bindBoxField('lengthMm')} />,
-      <LengthField key="width" isLong {...createLabels('Width')} {...bindBoxField('widthMm')} />,
+      <LengthField
+        key="length"
+        isLong
+        {...createSizeProps('Length', 'lengthMm')}
+        {...bindBoxField('lengthMm')}
+      />,
+      <LengthField
+        key="width"
+        isLong
+        {...createSizeProps('Width', 'widthMm')}
+        {...bindBoxField('widthMm')}
+      />,
     ];
   }
 
   return (
     <>
-      <ChoiceField label="Shape" options={KIND_OPTIONS} value={segment.kind} onChange={changeKind} />
+      {!isReadOnly && (
+        <SegmentedControl
+          label={`${name} shape`}
+          options={KIND_OPTIONS}
+          value={segment.kind}
+          onChange={changeKind}
+        />
+      )}
       <FieldGrid>
         {renderPlanFields()}
-        <LengthField isLong={segment.kind !== 'slab'} {...createLabels('Depth')} {...bindField('depthMm')} />
+        <LengthField
+          minPlausibleMm={MIN_PLAUSIBLE_DEPTH_MM}
+          {...createSizeProps('Depth', 'depthMm')}
+          {...bindField('depthMm')}
+        />
         <NumberField {...createLabels('Quantity')} {...bindField('quantity')} />
       </FieldGrid>
       <PresetChips<ConcreteSegment>

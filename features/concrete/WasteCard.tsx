@@ -32,12 +32,7 @@ export function WasteCard({
   }
   return (
     <Card>
-      <NumberField
-        label="Waste"
-        suffix="%"
-        hint="For spills, uneven ground and spreading forms."
-        {...waste}
-      />
+      <NumberField label="Waste" suffix="%" hint="For spills and uneven ground." {...waste} />
       <PresetChips<ConcreteInputs>
         label="Common allowances"
         presets={WASTE_PRESETS}

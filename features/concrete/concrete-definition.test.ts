@@ -19,6 +19,20 @@ it('lists each segment, the waste and the total', () => {
   ]);
 });
 
+it('gives imperial sections in inches and plans in feet', () => {
+  const footing = { kind: 'footing', lengthMm: 3048, widthMm: 406.4, depthMm: 304.8, quantity: 1 };
+  const pier = { kind: 'pier', diameterMm: 304.8, depthMm: 1219.2, quantity: 1 };
+  const rows = getOutcome(
+    concreteDefinition,
+    { segments: [footing, pier], wastePercent: 0 },
+    IMPERIAL,
+  ).report.tables[0].listRows();
+  expect(rows.slice(0, 2).map(({ detail }) => detail)).toEqual([
+    '10′ 0″ × 16″ × 12″ deep',
+    'Ø 12″ × 48″ deep',
+  ]);
+});
+
 it('orders a slab of 40 ft³ by truck or in each size of bag', () => {
   const { report } = getOutcome(concreteDefinition, concreteDefinition.createExample('imperial'), IMPERIAL);
   expect(report.tables[1].listRows().map(({ cells }) => cells[1])).toEqual(['1.5 yd³', '134', '89', '67']);

@@ -52,7 +52,7 @@ export function buildConcreteReport(solution: ConcreteSolution, units: UnitPrefe
     headline: concreteModel.formatSummary(inputs, value, units),
     stats: [
       { label: 'By truck', value: formatVolume(truckVolumeM3, unitSystem) },
-      ...bags.slice(-1).map(({ size, count }) => ({ label: `Or ${size} bags`, value: `${count}` })),
+      ...bags.slice(-1).map(({ size, count }) => ({ label: 'Or in bags', value: `${count} × ${size}` })),
     ],
     notices: [],
     tables: [

@@ -5,13 +5,13 @@ import { formatLengthInput } from '@/lib/units/format-length';
 import { formatVolume } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
-import { describeSegment, getSegmentId, getSegmentName } from './segment-text';
+import { describeSegment, getSegmentId, getSegmentName, getSizeUnits, type SizeKey } from './segment-text';
 
 type Pier = Extract<ConcreteSegment, { kind: 'pier' }>;
 type Box = Exclude<ConcreteSegment, Pier>;
 type Solid = Required<Pick<Drawing, 'shapes' | 'dimensions'>>;
 /** Gives a dimension its id and text from the name and value of its input. */
-type LabelBuilder = (key: string, lengthMm: number) => Pick<Dimension, 'id' | 'text'>;
+type LabelBuilder = (key: SizeKey, lengthMm: number) => Pick<Dimension, 'id' | 'text'>;
 
 const COS_30 = Math.sqrt(3) / 2;
 /** The semi-axes of a level circle of radius 1 in isometric view. */
@@ -82,7 +82,7 @@ export function drawSegment(
   const volume = formatVolume(volumeM3, units.unitSystem);
   const createLabel: LabelBuilder = (key, lengthMm) => ({
     id: `${getSegmentId(index)}.${key}`,
-    text: formatLengthInput(lengthMm, units),
+    text: formatLengthInput(lengthMm, getSizeUnits(segment, key, units)),
   });
   return {
     title: name,

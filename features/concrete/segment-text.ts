@@ -24,13 +24,30 @@ export function findSegmentIndex(id: string): number | undefined {
   return match ? Number(match[1]) : undefined;
 }
 
+export type SizeKey = 'lengthMm' | 'widthMm' | 'depthMm' | 'diameterMm';
+
+/** Sections are sold and specified in inches, as a 12″ tube or a 16″ × 8″ footing. Only plans are in feet. */
+export function isSectionSize({ kind }: ConcreteSegment, key: SizeKey): boolean {
+  return key === 'widthMm' ? kind === 'footing' : key !== 'lengthMm';
+}
+
+export function getSizeUnits(
+  segment: ConcreteSegment,
+  key: SizeKey,
+  units: UnitPreferences,
+): UnitPreferences {
+  return isSectionSize(segment, key) ? { ...units, isInchesOnly: true } : units;
+}
+
 /** Such as "4000 × 3000 × 100 mm deep" or "6 of Ø 450 × 900 mm deep". */
 export function describeSegment(segment: ConcreteSegment, units: UnitPreferences): string {
-  const format = (lengthMm: number): string => formatLengthInput(lengthMm, units);
+  const formatSize = (key: SizeKey, lengthMm: number): string =>
+    formatLengthInput(lengthMm, getSizeUnits(segment, key, units));
   const plan =
     segment.kind === 'pier'
-      ? `Ø ${format(segment.diameterMm)}`
-      : `${format(segment.lengthMm)} × ${format(segment.widthMm)}`;
-  const size = `${plan} × ${formatEnteredLength(segment.depthMm, units)} deep`;
+      ? `Ø ${formatSize('diameterMm', segment.diameterMm)}`
+      : `${formatSize('lengthMm', segment.lengthMm)} × ${formatSize('widthMm', segment.widthMm)}`;
+  const depth = formatEnteredLength(segment.depthMm, getSizeUnits(segment, 'depthMm', units));
+  const size = `${plan} × ${depth} deep`;
   return segment.quantity === 1 ? size : `${segment.quantity} of ${size}`;
 }
