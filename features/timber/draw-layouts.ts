@@ -11,8 +11,8 @@ import { formatStockQuantity, getLayoutId, getStockId } from './timber-names';
 export const LAYOUTS_PER_PAGE = 4;
 
 /** Lengths are to scale. Heights are shares of the page's longest stock, so that labels fit in a bar. */
-const BAR_HEIGHT_SHARE = 0.085;
-const ROW_PITCH_SHARE = 0.125;
+const BAR_HEIGHT_SHARE = 0.115;
+const ROW_PITCH_SHARE = 0.15;
 
 function isCutHighlighted({ pieceIndex }: TimberCut, highlightId: string | undefined): boolean {
   return highlightId?.startsWith(`pieces.${pieceIndex}.`) ?? false;

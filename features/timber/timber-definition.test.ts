@@ -1,33 +1,31 @@
 import * as fc from 'fast-check';
 
-import { buildOutcome } from '@/features/calculator/build-outcome';
 import { assertProperty } from '@/test/calculator-assertions';
+import { getOutcome, IMPERIAL, METRIC } from '@/test/calculator-outcome';
 import { listDrawingFaults } from '@/test/diagram/label-faults';
 
 import { timberDefinition } from './timber-definition';
 
-const METRIC = { unitSystem: 'metric', fractionDenominator: 16 };
-const IMPERIAL = { unitSystem: 'imperial', fractionDenominator: 16 };
 const STUDS = { pieces: [{ name: 'Stud', lengthMm: 2310, quantity: 6 }], stockLengthsMm: [4800] };
 
-function getOutcome(changes, units = METRIC) {
+function getOrder(changes, units = METRIC) {
   const inputs = { ...timberDefinition.createExample(units.unitSystem), ...changes };
-  return buildOutcome(timberDefinition, inputs, timberDefinition.model.calculate(inputs), units);
+  return getOutcome(timberDefinition, inputs, units);
 }
 
 it('says what to buy', () => {
-  expect(getOutcome({ ...STUDS, thicknessMm: 45, widthMm: 90 }).report).toMatchObject({
+  expect(getOrder({ ...STUDS, thicknessMm: 45, widthMm: 90 }).report).toMatchObject({
     caption: 'Buy in 90 × 45',
     headline: '3 × 4.8 m',
   });
 });
 
 it('gives imperial stock in whole feet', () => {
-  expect(getOutcome({ ...STUDS, stockLengthsMm: [4876.8] }, IMPERIAL).report.headline).toBe('3 × 16′');
+  expect(getOrder({ ...STUDS, stockLengthsMm: [4876.8] }, IMPERIAL).report.headline).toBe('3 × 16′');
 });
 
 it('says how to cut each length, and what is left after the kerfs', () => {
-  const [, cutsTable] = getOutcome(STUDS).report.tables;
+  const [, cutsTable] = getOrder(STUDS).report.tables;
   expect(cutsTable.listRows()).toMatchObject([
     { cells: ['3 × 4.8 m, each into', '2 × 2310 mm'], detail: 'Leaves 174 mm · Stud' },
   ]);
@@ -40,14 +38,14 @@ it.each([
   [{ pieces: [] }, 'Nothing to cut yet'],
   [{ stockLengthsMm: [] }, 'Choose your stock'],
 ])('explains the error of %j', (changes, expected) => {
-  expect(getOutcome(changes).title).toBe(expected);
+  expect(getOrder(changes).title).toBe(expected);
 });
 
 it('turns to the page that holds a layout', () => {
   expect(
     timberDefinition.findDrawingIndex(
       'layout-4',
-      getOutcome({
+      getOrder({
         pieces: [3100, 3200, 3300, 3400, 3500].map((lengthMm) => ({ lengthMm, quantity: 1 })),
       }).solution,
     ),
@@ -67,7 +65,7 @@ it('draws no overlapping or clipped labels', () => {
   assertProperty(
     samples,
     ([pieces, units, highlightId]) => {
-      const { drawings } = getOutcome({ pieces }, units);
+      const { drawings } = getOrder({ pieces }, units);
       expect(drawings.flatMap((build) => listDrawingFaults(build(highlightId), highlightId))).toEqual([]);
     },
     40,
@@ -76,10 +74,6 @@ it('draws no overlapping or clipped labels', () => {
 
 it('keeps the sixteenths of a piece at a coarser fraction', () => {
   const inputs = { pieces: [{ lengthMm: 92.625 * 25.4, quantity: 1 }], stockLengthsMm: [2438.4], kerfMm: 3 };
-  const units = { unitSystem: 'imperial', fractionDenominator: 2 };
-  const report = timberDefinition.buildReport(
-    { inputs, value: timberDefinition.model.calculate(inputs).value },
-    units,
-  );
+  const { report } = getOrder(inputs, { ...IMPERIAL, fractionDenominator: 2 });
   expect(report.tables[1].listRows()[0].cells[1]).toBe('1 × 7′ 8 5/8″');
 });

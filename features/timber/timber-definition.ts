@@ -50,7 +50,10 @@ function describeTimberError(
   if (error.field === 'stockLengthsMm') {
     return {
       title: 'Choose your stock',
-      message: `Under Stock, pick from 1 to ${MAX_STOCK_LENGTH_COUNT} lengths that you can buy.`,
+      message:
+        inputs.stockLengthsMm.length === 0
+          ? 'Under Stock, pick the lengths that you can buy.'
+          : `Under Stock, keep no more than ${MAX_STOCK_LENGTH_COUNT} lengths.`,
     };
   }
   if (error.field.startsWith('pieces.')) return undefined;

@@ -13,6 +13,8 @@ import type { TimberPiece } from '@/lib/calculators/timber-order';
 import { getPieceName } from '../timber-names';
 import { RemovableRow } from './RemovableRow';
 
+/** Low enough that a block or a short cripple gets no offer of metres. */
+const MIN_PLAUSIBLE_PIECE_MM = 20;
 const NEW_PIECE: TimberPiece = { lengthMm: NaN, quantity: 1 };
 
 interface Props {
@@ -30,17 +32,18 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
   const closeKeypad = useKeypad((state) => state.closeKeypad);
   const bindField = bindFields(piece ?? NEW_PIECE, (changed) => onChange(index, changed), `pieces.${index}.`);
   const title = `Piece ${index + 1}`;
+  const heading = hasNameField ? undefined : piece?.name?.trim();
   return (
-    <View style={styles.piece}>
-      {!hasNameField && piece?.name ? <Text variant="heading">{piece.name}</Text> : null}
+    <View style={hasNameField ? styles.pieceWithNameField : styles.piece}>
+      {heading ? <Text variant="heading">{heading}</Text> : null}
       <RemovableRow name={title} onRemove={piece && (() => onRemove(index, getPieceName(piece, index)))}>
         <View style={styles.row}>
           <View style={styles.length}>
             <LengthField
-              label={title}
+              label={heading ? 'Length' : title}
               accessibilityLabel={`${title} length`}
               placeholder="Length"
-              isLong
+              minPlausibleMm={MIN_PLAUSIBLE_PIECE_MM}
               onNext={piece ? undefined : closeKeypad}
               {...bindField('lengthMm')}
             />
@@ -53,6 +56,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
       {hasNameField && piece && (
         <NameField
           label={`${title} name`}
+          placeholder="Optional"
           value={piece.name ?? ''}
           onChangeText={(name) => onChange(index, { ...piece, name })}
         />
@@ -63,6 +67,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   piece: { gap: SPACING.xs },
+  pieceWithNameField: { gap: SPACING.sm, paddingBottom: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   length: { flex: 2 },
   quantity: { flex: 1 },
