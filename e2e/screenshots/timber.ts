@@ -1,4 +1,13 @@
-import { chooseOption, getField, pressKey } from '../support/calculator';
+import { timberDefinition } from '@/features/timber/timber-definition';
+import { serializeInputs } from '@/lib/calculators/saved-calculation';
+
+import {
+  chooseOption,
+  createSavedCalculationOptions,
+  getField,
+  pressKey,
+  scrollToTop,
+} from '../support/calculator';
 import { expect } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -13,7 +22,16 @@ defineScreenshots('timber', {
     await getField(page, 'Piece 4 length').fill('555');
     await capture('keypad');
     await pressKey(page, 'Hide keypad');
+    await page.getByRole('switch', { name: 'Name the pieces' }).click();
+    await getField(page, 'Piece 4 name').fill('Nogging');
+    await capture('names');
     await chooseOption(page, 'Stock');
+    for (const name of ['2.4 m', '3.6 m', '4.8 m', '6 m']) {
+      await page.getByRole('checkbox', { name, exact: true }).click();
+    }
+    await scrollToTop(page);
+    await capture('no-stock');
+    await page.getByRole('checkbox', { name: '3.6 m' }).click();
     await page.getByRole('button', { name: 'Add another length' }).click();
     await getField(page, 'Other length 1').fill('5100');
     await pressKey(page, 'Hide keypad');
@@ -42,5 +60,18 @@ defineScreenshots('timber', {
       .nth(2)
       .scrollIntoViewIfNeeded();
     await capture('wall-cuts');
+  },
+
+  async saved({ page, openApp, capture }) {
+    const pieces = Array.from({ length: 60 }, (_, index) => ({ lengthMm: 450 + 35 * index, quantity: 4 }));
+    const inputs = serializeInputs(timberDefinition.model, {
+      ...timberDefinition.createExample('metric'),
+      pieces,
+    });
+    await openApp(createSavedCalculationOptions('timber', 'Raked wall', inputs));
+    await getField(page, 'Piece 1 length').waitFor();
+    await capture('saved');
+    await page.getByRole('button', { name: /^Show more/ }).scrollIntoViewIfNeeded();
+    await capture('long-list');
   },
 });
