@@ -82,15 +82,33 @@ test('text over the limit is kept with an error, and not saved', async () => {
   const text = 'x'.repeat(MAX_NOTES_LENGTH + 3);
   autosaver.setText(text);
   await autosaver.flush();
-  expect(autosaver.store.getState()).toMatchObject({ text, error: expect.stringContaining('Too long by 3') });
+  expect(autosaver.store.getState()).toMatchObject({
+    text,
+    lengthError: expect.stringContaining('Too long by 3'),
+  });
   expect(save).not.toHaveBeenCalled();
 });
 
-test('a failed save is reported and retried by the next flush', async () => {
-  save.mockResolvedValueOnce(false);
-  autosaver.setText('Typed');
-  await autosaver.flush();
-  expect(autosaver.store.getState().error).toContain('aren’t saved');
-  await autosaver.flush();
-  expect(autosaver.store.getState()).toEqual({ text: 'Typed', savedText: 'Typed', error: undefined });
+describe('a failed save', () => {
+  beforeEach(async () => {
+    save.mockResolvedValueOnce(false);
+    autosaver.setText('Typed');
+    await autosaver.flush();
+  });
+
+  test('stays reported during further typing', () => {
+    autosaver.setText('Typed more');
+    expect(autosaver.store.getState().hasFailedSave).toBe(true);
+  });
+
+  test('is retried by the next flush', async () => {
+    await autosaver.flush();
+    expect(autosaver.store.getState()).toMatchObject({ savedText: 'Typed', hasFailedSave: false });
+  });
+
+  test('is no longer reported once the text equals the saved text', async () => {
+    autosaver.setText('Old');
+    await autosaver.flush();
+    expect(autosaver.store.getState().hasFailedSave).toBe(false);
+  });
 });

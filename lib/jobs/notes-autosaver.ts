@@ -4,15 +4,20 @@ import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { getLengthError } from '@/lib/text-fields';
 
 export const IDLE_DELAY_MS = 1_500;
-/** Bounds what a crash can lose while the user types without a pause. */
+/**
+ * Bounds what a crash can lose while the user types without a pause. It is not shorter because the
+ * outbox does not coalesce edits: each save is one mutation, and one conflict if it loses a merge.
+ */
 export const MAX_DELAY_MS = 10_000;
 
 export interface NotesState {
   text: string;
   /** The notes as last loaded or saved, which are the base value of the next save. */
   savedText: string;
-  /** Why `text` is not being saved. */
-  error: string | undefined;
+  /** Set while `text` is too long to save. */
+  lengthError: string | undefined;
+  /** True from a failed save until a save succeeds or there is no unsaved text. */
+  hasFailedSave: boolean;
 }
 
 export interface NotesAutosaver {
@@ -20,7 +25,7 @@ export interface NotesAutosaver {
   setText(text: string): void;
   /** Adopts notes that changed in the database, once there is no unsaved text. */
   receiveStoredText(storedText: string): void;
-  /** Saves any unsaved text now. */
+  /** Saves any unsaved text now, which also retries a failed save. */
   flush(): Promise<void>;
 }
 
@@ -32,7 +37,8 @@ export function createNotesAutosaver(
   const store = createStore<NotesState>(() => ({
     text: initialText,
     savedText: initialText,
-    error: undefined,
+    lengthError: undefined,
+    hasFailedSave: false,
   }));
   let idleTimeout: ReturnType<typeof setTimeout> | undefined;
   let maxTimeout: ReturnType<typeof setTimeout> | undefined;
@@ -43,19 +49,19 @@ export function createNotesAutosaver(
   function receiveStoredText(storedText: string): void {
     const { text, savedText } = store.getState();
     deferredText = text === savedText ? undefined : storedText;
-    if (text === savedText) store.setState({ text: storedText, savedText: storedText });
+    if (text === savedText) store.setState({ text: storedText, savedText: storedText, hasFailedSave: false });
   }
 
   async function saveUnsavedText(): Promise<void> {
-    const { text, savedText } = store.getState();
+    const { text, savedText, lengthError } = store.getState();
     if (text === savedText) return receiveStoredText(deferredText ?? savedText);
-    if (getLengthError(text, MAX_NOTES_LENGTH)) return;
+    if (lengthError) return;
     if (await save(savedText, text)) {
       // The save moved the notes that it replaced to `conflicts`.
       deferredText = undefined;
-      store.setState((state) => ({ savedText: text, error: getLengthError(state.text, MAX_NOTES_LENGTH) }));
+      store.setState({ savedText: text, hasFailedSave: false });
     } else {
-      store.setState({ error: 'These notes aren’t saved yet. Keep typing to try again.' });
+      store.setState({ hasFailedSave: true });
     }
   }
 
@@ -73,7 +79,7 @@ export function createNotesAutosaver(
     flush,
     receiveStoredText,
     setText(text) {
-      store.setState({ text, error: getLengthError(text, MAX_NOTES_LENGTH) });
+      store.setState({ text, lengthError: getLengthError(text, MAX_NOTES_LENGTH) });
       clearTimeout(idleTimeout);
       idleTimeout = setTimeout(flush, IDLE_DELAY_MS);
       maxTimeout ??= setTimeout(flush, MAX_DELAY_MS);

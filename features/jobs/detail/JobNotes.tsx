@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProBadge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { useFieldStyles } from '@/components/Field';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -26,7 +27,8 @@ export function JobNotes({ autosaver, onFocus }: Props): ReactElement {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const { isAllowed, requireAccess } = useGate();
-  const { text, savedText, error } = useStore(autosaver.store);
+  const { text, savedText, lengthError, hasFailedSave } = useStore(autosaver.store);
+  const error = lengthError ?? (hasFailedSave ? 'These notes aren’t saved yet.' : undefined);
   const [isFocused, setIsFocused] = useState(false);
   const [wasEdited, setWasEdited] = useState(false);
   // Clearing existing notes in order to rewrite them must not lock the field.
@@ -86,6 +88,9 @@ export function JobNotes({ autosaver, onFocus }: Props): ReactElement {
         />
       </View>
       {error && <Notice tone="error" message={error} />}
+      {hasFailedSave && !lengthError && (
+        <Button label="Try saving again" icon="refresh" variant="tinted" onPress={autosaver.flush} />
+      )}
     </Section>
   );
 }
@@ -94,7 +99,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   status: { textTransform: 'none' },
   box: { borderWidth: 1, borderRadius: RADII.lg, backgroundColor: colors.card },
   input: {
-    minHeight: 92,
+    minHeight: 76,
     // Fits above the keyboard of a small phone; longer notes scroll.
     maxHeight: 220,
     paddingHorizontal: SPACING.lg,

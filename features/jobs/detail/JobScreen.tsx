@@ -31,7 +31,10 @@ export function JobScreen(): ReactElement {
 /** Owns the notes, so that unsaved text outlives a deletion on another device. */
 function LoadedJob({ job, client }: JobWithClient): ReactElement {
   const notesAutosaver = useNotesAutosaver(job);
-  const hasUnsavableNotes = useStore(notesAutosaver.store, ({ error }) => error !== undefined);
+  const hasUnsavableNotes = useStore(
+    notesAutosaver.store,
+    ({ lengthError, hasFailedSave }) => lengthError !== undefined || hasFailedSave,
+  );
   return (
     <>
       {job.deletedAt ? (

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { jobs } from '@/lib/database/schema';
+import { WriteTransaction } from '@/lib/database/write-transaction';
 import { deleteJob } from '@/lib/jobs/job-mutations';
 import { SAMPLE_JOB } from '@/test/database/sample-values';
 import { renderApp } from '@/test/render-app';
@@ -75,4 +76,24 @@ test('leaving with notes over the limit asks first', async () => {
 test('a NUL in pasted notes is saved as a replacement character', async () => {
   await typeText('Notes', 'Gate\0code 🔨');
   await waitForAsync(async () => expect(await readJobs()).toMatchObject([{ notes: 'Gate\uFFFDcode 🔨' }]));
+});
+
+describe('after a failed save', () => {
+  beforeEach(async () => {
+    jest.spyOn(WriteTransaction.prototype, 'update').mockRejectedValueOnce(new Error('disk I/O error'));
+    await typeText('Notes', 'Typed');
+    await screen.findByText('These notes aren’t saved yet.');
+  });
+
+  test('the retry button saves the notes', async () => {
+    await pressButton('Try saving again');
+    await screen.findByText('Saved');
+    expect(await readJobs()).toMatchObject([{ notes: 'Typed' }]);
+  });
+
+  test('leaving right after further typing asks first', async () => {
+    await typeText('Notes', 'Typed more');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
 });
