@@ -63,7 +63,7 @@ test('omits an excluded calculation', () => {
     excludedIds: ['Path'],
   });
 
-  expect(totals).toMatchObject([{ label: 'Boards', value: '11' }]);
+  expect(totals).toMatchObject([{ label: 'Rows', value: '11' }]);
 });
 
 test('sums sheets of one size', () => {
@@ -105,4 +105,23 @@ test('keeps a board’s typed width at a coarse fraction', () => {
   const { groups } = buildList([deck], { units: { ...IMPERIAL, fractionDenominator: 2 } });
 
   expect(groups[0]?.lines[0]?.name).toBe('Decking rows, 5 1/4″');
+});
+
+test('totals rows of decking apart from single boards', () => {
+  const { totals } = buildList([createCalculation('deck', 'Deck'), createCalculation('spacing', 'Rail')]);
+
+  expect(totals.map(({ phrase }) => phrase)).toEqual([
+    '11 rows of boards',
+    expect.stringMatching(/^\d+ boards$/),
+  ]);
+});
+
+test.each([
+  ['rafter', 'Multiply by the number of pairs'],
+  ['stairs', 'one stringer each side'],
+  ['deck', 'A row can take more than one board'],
+  ['flooring', 'A row can take more than one board'],
+  ['spacing', 'Measure their lengths'],
+] as const)('the group of a %s calculation says what is not counted', (kind, expected) => {
+  expect(buildList([createCalculation(kind, 'Saved')]).groups[0]?.note).toContain(expected);
 });

@@ -2,7 +2,7 @@ import { formatStockLength, formatTotalLength } from '@/features/timber/timber-n
 import type { Material } from '@/lib/calculators/calculator-model';
 import { calculateConcreteOrder } from '@/lib/calculators/concrete';
 import { groupBy } from '@/lib/group-by';
-import type { MaterialSource } from '@/lib/materials/material-source';
+import { isCountedInRows, type MaterialSource } from '@/lib/materials/material-source';
 import type { SavedRow } from '@/lib/materials/saved-row';
 import type { LabelledValue } from '@/lib/reports/report';
 import { sumBy } from '@/lib/sum-by';
@@ -33,13 +33,19 @@ interface OrderTotal extends LabelledValue {
 }
 
 export interface OrderList {
-  /** One for each type of material on the list. */
+  /** One for each type of material on the list, most significant first. */
   totals: OrderTotal[];
   groups: OrderGroup[];
 }
 
 type Item<Type extends Material['type']> = Extract<Material, { type: Type }> & { row: SavedRow };
 type CountedItem = Item<'timber' | 'sheet' | 'board'>;
+
+/** By the kind of a calculation that lacks the input to count all of its timber. */
+const PARTIAL_COUNT_NOTES: Partial<Record<string, string>> = {
+  rafter: 'Multiply by the number of pairs in the roof.',
+  stairs: 'That is one stringer each side: add any that go between them.',
+};
 
 const sumQuantities = (items: readonly CountedItem[]): number => sumBy(items, ({ quantity }) => quantity);
 const sumVolumes = (items: readonly Item<'concrete'>[]): number => sumBy(items, ({ volumeM3 }) => volumeM3);
@@ -74,6 +80,17 @@ function formatTimberLength(item: Item<'timber'>, units: UnitPreferences): strin
   return (item.row.kind === 'wall' ? formatLength : formatMinimumLength)(item.lengthMm, units);
 }
 
+function describeTimberGroup(
+  items: readonly [Item<'timber'>, ...Item<'timber'>[]],
+  units: UnitPreferences,
+): string {
+  const total = formatTotalLength(sumLengths(items), units);
+  if (isStockLength(items[0])) return `${total} in all.`;
+  const totalNote = `${total} in all, with nothing added for waste.`;
+  const partialCountNote = PARTIAL_COUNT_NOTES[items[0].row.kind];
+  return partialCountNote ? `${totalNote} ${partialCountNote}` : totalNote;
+}
+
 function listTimberGroups(items: readonly Item<'timber'>[], units: UnitPreferences): OrderGroup[] {
   const getTitle = (item: Item<'timber'>): string =>
     `${formatTimberSize(item, units)} · ${isStockLength(item) ? 'stock lengths' : 'cut lengths'}`;
@@ -82,12 +99,11 @@ function listTimberGroups(items: readonly Item<'timber'>[], units: UnitPreferenc
     isStockLength(item) ? 0 : item.thicknessMm === undefined ? 2 : 1;
   const rankedItems = [...items].sort((first, second) => getRank(first) - getRank(second));
   return groupBy(rankedItems, getTitle).map((groupItems) => {
-    const total = formatTotalLength(sumLengths(groupItems), units);
     const isStock = isStockLength(groupItems[0]);
     const longestFirst = [...groupItems].sort((first, second) => second.lengthMm - first.lengthMm);
     return {
       title: getTitle(groupItems[0]),
-      note: isStock ? `${total} in all.` : `${total} in all, with nothing added for waste.`,
+      note: describeTimberGroup(groupItems, units),
       lines: listLines(
         longestFirst,
         (item) => formatTimberLength(item, units),
@@ -101,14 +117,33 @@ function createSheetGroup(items: readonly Item<'sheet'>[], units: UnitPreference
   const format = { ...units, isInchesOnly: true };
   const formatSize = ({ widthMm, heightMm }: Item<'sheet'>): string =>
     `${formatLengthValue(Math.max(widthMm, heightMm), format)} × ${formatLength(Math.min(widthMm, heightMm), format)}`;
-  return { title: 'Sheets', lines: listLines(items, formatSize) };
+  return {
+    title: 'Sheets',
+    note:
+      items.length > 1
+        ? 'Added up by size only. Check that they are the same material and thickness.'
+        : undefined,
+    lines: listLines(items, formatSize),
+  };
+}
+
+function listBoardLines(items: readonly Item<'board'>[], units: UnitPreferences): OrderLine[] {
+  return listLines(items, ({ use, widthMm }) => `${use}, ${formatEnteredLength(widthMm, units)}`);
+}
+
+function createBoardRowGroup(items: readonly Item<'board'>[], units: UnitPreferences): OrderGroup {
+  return {
+    title: 'Rows of boards · length not included',
+    note: 'A row can take more than one board. Multiply the rows by the length of a row, and add for waste.',
+    lines: listBoardLines(items, units),
+  };
 }
 
 function createBoardGroup(items: readonly Item<'board'>[], units: UnitPreferences): OrderGroup {
   return {
-    title: 'Boards',
-    note: 'Counted by width. Measure their lengths on site.',
-    lines: listLines(items, ({ use, widthMm }) => `${use}, ${formatEnteredLength(widthMm, units)}`),
+    title: 'Boards · length not included',
+    note: 'The size is the width. Measure their lengths on site before you order.',
+    lines: listBoardLines(items, units),
   };
 }
 
@@ -117,16 +152,16 @@ function createConcreteGroup(
   items: readonly Item<'concrete'>[],
   { unitSystem }: UnitPreferences,
 ): OrderGroup {
-  const format = (volumeM3: number): string => formatVolume(volumeM3, unitSystem);
+  const formatAmount = (volumeM3: number): string => formatVolume(volumeM3, unitSystem);
   const { truckVolumeM3, bags } = calculateConcreteOrder(sumVolumes(items), unitSystem);
   const shares = items.map(({ row, volumeM3 }) =>
-    items.length > 1 ? `${row.title} ${format(volumeM3)}` : row.title,
+    items.length > 1 ? `${row.title} ${formatAmount(volumeM3)}` : row.title,
   );
   return {
     title: 'Concrete',
-    note: `${format(sumVolumes(items))} in all, ordered as one pour.`,
+    note: `${formatAmount(sumVolumes(items))} in all, ordered as one pour.`,
     lines: [
-      { name: 'By truck', quantity: format(truckVolumeM3), detail: shares.join(' · ') },
+      { name: 'By truck', quantity: formatAmount(truckVolumeM3), detail: shares.join(' · ') },
       ...bags.map(({ size, count }) => ({ name: `Or ${size} bags`, quantity: `× ${count}` })),
     ],
   };
@@ -144,6 +179,11 @@ function createCountTotal(name: string, count: number): OrderTotal {
   };
 }
 
+function createBoardRowTotal(rowCount: number): OrderTotal {
+  const total = createCountTotal('Row', rowCount);
+  return { ...total, phrase: `${total.phrase} of boards` };
+}
+
 /** Sums the included sources. Sizes that display the same in `units` share a line. */
 export function buildOrderList(sources: readonly MaterialSource[], units: UnitPreferences): OrderList {
   const items = sources
@@ -151,17 +191,21 @@ export function buildOrderList(sources: readonly MaterialSource[], units: UnitPr
     .flatMap(({ row, materials }) => materials.map((material) => ({ ...material, row })));
   const timber = items.filter((item) => item.type === 'timber');
   const sheets = items.filter((item) => item.type === 'sheet');
-  const boards = items.filter((item) => item.type === 'board');
+  const allBoards = items.filter((item) => item.type === 'board');
+  const boardRows = allBoards.filter(({ row }) => isCountedInRows(row));
+  const boards = allBoards.filter(({ row }) => !isCountedInRows(row));
   const concrete = items.filter((item) => item.type === 'concrete');
   const totals = [
     timber.length > 0 && createBulkTotal('Timber', formatTotalLength(sumLengths(timber), units)),
     sheets.length > 0 && createCountTotal('Sheet', sumQuantities(sheets)),
-    boards.length > 0 && createCountTotal('Board', sumQuantities(boards)),
+    boardRows.length > 0 && createBoardRowTotal(sumQuantities(boardRows)),
     concrete.length > 0 && createBulkTotal('Concrete', formatVolume(sumVolumes(concrete), units.unitSystem)),
+    boards.length > 0 && createCountTotal('Board', sumQuantities(boards)),
   ];
   const groups = [
     ...listTimberGroups(timber, units),
     sheets.length > 0 && createSheetGroup(sheets, units),
+    boardRows.length > 0 && createBoardRowGroup(boardRows, units),
     boards.length > 0 && createBoardGroup(boards, units),
     concrete.length > 0 && createConcreteGroup(concrete, units),
   ];

@@ -21,6 +21,11 @@ export interface JobMaterials {
   unreadableRows: UnreadableRow[];
 }
 
+/** True if the calculation counts rows of unknown length, each of which may take several boards. */
+export function isCountedInRows({ kind }: SavedRow): boolean {
+  return kind === 'deck' || kind === 'flooring';
+}
+
 /** Of a wall's timber, only the lintels have no thickness. */
 function isLintel(material: Material): boolean {
   return material.type === 'timber' && material.thicknessMm === undefined;
