@@ -34,7 +34,7 @@ export interface TableBlock {
   note?: string;
   /** Without headings, a row is a label and a value. */
   columns?: string[];
-  /** How many leading columns hold text, which is left-aligned. The default is 1. */
+  /** How many leading columns hold text, which is left-aligned. The default is 1. A table that sets it takes the page's full width. */
   textColumnCount?: number;
   rows: DocumentRow[];
   total?: LabelledValue;

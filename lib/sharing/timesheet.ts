@@ -1,5 +1,6 @@
 import type { TimeEntry } from '@/lib/database/rows';
 import type { LabelledValue } from '@/lib/reports/report';
+import { sumBy } from '@/lib/sum-by';
 import { needsEndTime } from '@/lib/time/worked-time';
 import { formatCount } from '@/lib/units/format-number';
 
@@ -27,7 +28,7 @@ export function listCountedEntries<Entry extends TimeEntry>(entries: readonly En
 }
 
 export function sumCountedMinutes(entries: readonly TimeEntry[]): number {
-  return listCountedEntries(entries).reduce((sum, { minutes }) => sum + minutes, 0);
+  return sumBy(listCountedEntries(entries), ({ minutes }) => minutes);
 }
 
 /** Undefined if every entry counts. */

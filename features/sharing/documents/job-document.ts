@@ -44,7 +44,7 @@ export function createJobDocument(
   const blocks: DocumentBlock[] = materials.unreadableRows.map(describeUnreadableRow).map(createWarning);
   if (hasPart('notes') && job.notes.trim())
     blocks.push({ type: 'paragraph', title: 'Notes', text: job.notes });
-  blocks.push(createValueTable('Calculations', summaries));
+  blocks.push({ ...createValueTable('Calculations', summaries), textColumnCount: 1 });
   if (hasPart('materials') && materials.sources.length > 0) {
     blocks.push(...listMaterialsBlocks(buildMaterialsReport(materials, units)));
   }

@@ -1,4 +1,5 @@
 import { escapeMarkup } from '@/lib/escape-markup';
+import { preventLengthBreaks } from '@/lib/units/prevent-length-breaks';
 
 /** An element around markup that is already escaped. */
 export function renderElement(tagName: string, className: string, children: readonly string[]): string {
@@ -8,5 +9,7 @@ export function renderElement(tagName: string, className: string, children: read
 
 /** An element around plain `text`. Every user's text reaches the page through it. Undefined renders nothing. */
 export function renderTextElement(tagName: string, className: string, text: string | undefined): string {
-  return text === undefined ? '' : renderElement(tagName, className, [escapeMarkup(text)]);
+  return text === undefined
+    ? ''
+    : renderElement(tagName, className, [escapeMarkup(preventLengthBreaks(text))]);
 }

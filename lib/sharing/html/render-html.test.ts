@@ -72,3 +72,18 @@ test('every part of a long table has the column headings', () => {
   expect(tables.length).toBeGreaterThan(3);
   expect(tables.map((table) => table.includes('>Mark</th>'))).toEqual(tables.map(() => true));
 });
+
+test('a line cannot break before a fraction', () => {
+  const notice: DocumentBlock = { type: 'notice', tone: 'muted', message: 'Head at 6′ 10 11/16″' };
+
+  expect(renderHtml(createDocument([notice]), PAPERS.imperial, FONTS)).toContain('10\u00a011/16″');
+});
+
+test('rows of one height fill side-by-side panels equally', () => {
+  const rows = Array.from({ length: 6 }, () => ({ cells: ['2310 mm', '× 2'], detail: 'x'.repeat(80) }));
+
+  const html = renderHtml(createDocument([{ type: 'table', title: 'Timber', rows }]), PAPERS.metric, FONTS);
+
+  const panels = html.split('<table').slice(1);
+  expect(panels.map((panel) => panel.match(/<tbody>/g)?.length)).toEqual([3, 3]);
+});

@@ -1,3 +1,5 @@
+import { sumBy } from '@/lib/sum-by';
+
 import type { DocumentRow, TableBlock } from '../document';
 import { renderElement, renderTextElement } from './element';
 
@@ -28,11 +30,11 @@ function getPanelCount({ rows, columns, textColumnCount }: TableBlock): number {
   return isNarrow && rows.length >= MIN_THREE_PANEL_ROW_COUNT ? 3 : 2;
 }
 
-/** Deals the rows, in order, into parts of equally tall panels. */
+/** Distributes the rows, in order, into parts of equally tall panels. */
 function splitRows(table: TableBlock): DocumentRow[][][] {
   const panelCount = getPanelCount(table);
   const getLineCount = (row: DocumentRow): number => estimateLineCount(row, PAGE_LINE_LENGTH / panelCount);
-  const totalLineCount = table.rows.reduce((sum, row) => sum + getLineCount(row), 0);
+  const totalLineCount = sumBy(table.rows, getLineCount);
   const partCount = Math.ceil(totalLineCount / (panelCount * MAX_PART_LINE_COUNT));
   const parts = Array.from({ length: partCount }, () =>
     Array.from({ length: panelCount }, (): DocumentRow[] => []),
@@ -40,7 +42,9 @@ function splitRows(table: TableBlock): DocumentRow[][][] {
   const panels = parts.flat();
   let lineCount = 0;
   for (const row of table.rows) {
-    panels[Math.floor((lineCount * panels.length) / totalLineCount)]?.push(row);
+    const rowMidpoint = lineCount + getLineCount(row) / 2;
+    // At a boundary, the earlier panel takes the row.
+    panels[Math.ceil((rowMidpoint * panels.length) / totalLineCount) - 1]?.push(row);
     lineCount += getLineCount(row);
   }
   return parts.filter((part) => part.some((panel) => panel.length > 0));

@@ -73,7 +73,7 @@ th, td { padding: 2.5px 0; vertical-align: baseline; }
 .text-columns-1 .value { white-space: nowrap; }
 .text-columns-2 .text:first-child { width: 19%; }
 .text-columns-2 .value { width: 9%; }
-.text-columns-2 .value:nth-child(3) { width: 21%; }
+.text-columns-2 .value:nth-child(3) { width: 23%; }
 .detail { color: ${textMuted}; font-size: 11px; }
 .text .detail { margin-left: 10px; }
 .second-line { padding: 0 0 3px; line-height: 1; overflow-wrap: anywhere; }
