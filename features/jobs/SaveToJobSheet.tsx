@@ -4,7 +4,9 @@ import { FormSheet } from '@/components/editor/FormSheet';
 import { Field } from '@/components/Field';
 import { showSuccess } from '@/components/flash';
 import { playSuccessHaptic } from '@/components/haptics';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useGate } from '@/features/entitlement/use-gate';
 import { useTransaction } from '@/features/session/use-transaction';
@@ -15,7 +17,7 @@ import type { JobReference } from '@/lib/jobs/job-queries';
 
 import { openJob } from './job-routes';
 import { JobOptions } from './JobOptions';
-import { useLatestJob } from './use-job-queries';
+import { useLatestJobQuery } from './use-job-queries';
 
 const DESTINATIONS = [
   { value: 'existing', label: 'Existing job' },
@@ -32,13 +34,21 @@ interface Props {
 export function SaveToJobSheet({ calculation, defaultTitle, onClose }: Props): ReactElement | null {
   const runTransaction = useTransaction();
   const { requireAccess } = useGate();
-  const latestJob = useLatestJob('current');
+  const latestJobQuery = useLatestJobQuery('current');
+  const latestJob = latestJobQuery.data;
   const [title, setTitle] = useState(defaultTitle);
   const [destination, setDestination] = useState<'existing' | 'new'>('existing');
   const [chosenJob, setChosenJob] = useState<JobReference | null>(null);
   const [newJobName, setNewJobName] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  if (latestJob === undefined) return null;
+  if (latestJobQuery.isPending) return null;
+  if (latestJob === undefined) {
+    return (
+      <Sheet title="Save to job" onClose={onClose}>
+        <QueryFallback query={latestJobQuery} subject="your jobs" />
+      </Sheet>
+    );
+  }
 
   const existingJob = destination === 'existing' ? (chosenJob ?? latestJob) : null;
   const parsedTitle = calculationTitleSchema.safeParse(title);

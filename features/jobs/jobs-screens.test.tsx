@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { calculations, clients, jobs } from '@/lib/database/schema';
+import * as jobQueries from '@/lib/jobs/job-queries';
 import {
   SAMPLE_CALCULATION,
   SAMPLE_CLIENT,
@@ -212,4 +213,12 @@ test('Save to job preselects the latest job', async () => {
   await pressButton('Save');
   await screen.findByText('Saved to Sample Job');
   expect((await readRows(app, calculations))[1]).toMatchObject({ title: 'Back steps', jobId: app.seeded.id });
+});
+
+test('Save to job recovers from a failed read of the jobs', async () => {
+  await renderJob({ url: '/tools/stairs' });
+  jest.spyOn(jobQueries, 'getLatestJob').mockRejectedValueOnce(new Error('disk I/O error'));
+  await pressButton('Save to job');
+  await pressButton('Try again');
+  expect(await screen.findByRole('radio', { name: /Sample Job/ })).toBeChecked();
 });

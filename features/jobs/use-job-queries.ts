@@ -43,11 +43,16 @@ export function useJobCount(): number | undefined {
   }).data;
 }
 
-/** Undefined while it loads, and null if no job has `status`. */
-export function useLatestJob(status: StatusFilter): JobReference | null | undefined {
+/** Resolves to null if no job has `status`. */
+export function useLatestJobQuery(status: StatusFilter): UseQueryResult<JobReference | null> {
   return useLocalQuery({
     key: ['latest-job', status],
     tables: ['jobs', 'time_entries'],
     query: (database) => database.read((queries) => getLatestJob(queries, status)),
-  }).data;
+  });
+}
+
+/** Undefined while it loads, and null if no job has `status`. */
+export function useLatestJob(status: StatusFilter): JobReference | null | undefined {
+  return useLatestJobQuery(status).data;
 }

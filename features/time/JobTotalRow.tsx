@@ -12,7 +12,6 @@ export function JobTotalRow({ job }: { job: JobSummary }): ReactElement {
     <ListRow
       title={job.jobName ?? UNSYNCED_JOB_NAME}
       subtitle={job.jobDeletedAt ? 'Deleted on another device. Tap to restore it.' : undefined}
-      icon={job.jobDeletedAt ? 'trash-outline' : 'briefcase-outline'}
       value={formatDuration(job.minutes)}
       onPress={() => openJob(job.jobId)}
     />

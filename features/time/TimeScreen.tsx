@@ -35,7 +35,8 @@ export function TimeScreen(): ReactElement {
   const newJobButton = useNewJobButton();
   const timer = useRunningTimer();
   const startTimer = useStartTimer();
-  const defaultJob = useDefaultJob();
+  const defaultJobQuery = useDefaultJob();
+  const defaultJob = defaultJobQuery.data;
   const [weekOffset, setWeekOffset] = useState(0);
   const [isChoosingJob, setIsChoosingJob] = useState(false);
   const today = getCalendarDate(new Date(useNow(millisecondsInMinute)));
@@ -65,7 +66,8 @@ export function TimeScreen(): ReactElement {
   }
 
   function renderBody(): ReactElement {
-    if (!query.data || defaultJob === undefined) return <QueryFallback query={query} subject="your hours" />;
+    if (!query.data) return <QueryFallback query={query} subject="your hours" />;
+    if (defaultJob === undefined) return <QueryFallback query={defaultJobQuery} subject="your jobs" />;
     const { week, uncountedEntries, hasEntries } = query.data;
     if (!defaultJob && !hasEntries) {
       return (

@@ -12,7 +12,7 @@ interface Props {
   label: string;
   /** The main text. */
   children: ReactNode;
-  /** For a name in place of a figure. */
+  /** Sets the main text smaller, for a name or a long figure. */
   isCompact?: boolean;
   /** Follows the main text. */
   icon?: IconName;

@@ -73,7 +73,9 @@ function resolveSpan(draft: EntryDraft, original: TimeEntry | null, now: Date): 
     return createFailure({ endTime: 'The end is the same as the start.' });
   }
   if (elapsedMinutes > MAX_ENTRY_MINUTES) {
-    return createFailure({ endTime: `${OVER_LIMIT_MESSAGE} Split it into two.` });
+    return createFailure({
+      endTime: `${OVER_LIMIT_MESSAGE} If you finished the same day, turn off “Ends next day”. If not, split it into two.`,
+    });
   }
   return createSuccess({ start, end, elapsedMinutes });
 }

@@ -24,7 +24,7 @@ test('a clock time follows the 12-hour setting', () => {
 });
 
 test.each([
-  ['a range with a break', {}, ['9:00–17:00', '30 m break']],
+  ['a range with a break', {}, ['9:00–17:00', '30\u00a0m\u00a0break']],
   ['a range past midnight', { endAt: '2026-03-02T22:10:00Z', breakMinutes: 0 }, ['9:00–0:10 next day']],
   ['a running timer', { endAt: null, breakMinutes: 0 }, ['From 9:00']],
   ['a duration', { startAt: null, endAt: null, breakMinutes: 0 }, []],

@@ -20,6 +20,11 @@ export interface TimeFormatter {
   describeTimes(entry: EntryTimes): string[];
 }
 
+/** Joined by no-break spaces, so that a line never ends in what reads as worked time. */
+function formatBreak(breakMinutes: number): string {
+  return `${formatDuration(breakMinutes)} break`.replaceAll(' ', '\u00a0');
+}
+
 export function createTimeFormatter(settings: DateTimeSettings, getNow: () => Date): TimeFormatter {
   function createDateFormat(options: Intl.DateTimeFormatOptions): (date: string) => string {
     // UTC on both sides keeps the date the same in every time zone.
@@ -53,7 +58,7 @@ export function createTimeFormatter(settings: DateTimeSettings, getNow: () => Da
       `${formatDayAndMonth(weekStart)} – ${formatDayAndMonth(getWeekEnd(weekStart))}`,
     formatClock,
     describeTimes(entry) {
-      const breakText = entry.breakMinutes > 0 ? `${formatDuration(entry.breakMinutes)} break` : null;
+      const breakText = entry.breakMinutes > 0 ? formatBreak(entry.breakMinutes) : null;
       return [describeRange(entry), breakText].filter((part) => part !== null);
     },
   };

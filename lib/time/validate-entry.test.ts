@@ -159,6 +159,14 @@ describe('an edit', () => {
     expect(error.startTime).toContain('future');
   });
 
+  test('of a timer left on overnight to an end on its first day points to "Ends next day"', () => {
+    const { error } = validateEdit(
+      { ...timerTimes, endAt: '2026-03-03T04:50:00.000Z' },
+      { endTime: '15:30' },
+    );
+    expect(error.endTime).toContain('turn off “Ends next day”');
+  });
+
   test('of a 30-hour timer requires an end', () => {
     const { error } = validateEdit({ endAt: '2026-03-03T13:00:00.000Z', minutes: 0 }, {});
     expect(error).toEqual({ endTime: 'Choose an end time.' });

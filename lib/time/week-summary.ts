@@ -1,3 +1,5 @@
+import { sumBy } from '@/lib/sum-by';
+
 import { listWeekDates } from './calendar-date';
 import type { EntryWithJob } from './entry-queries';
 
@@ -36,5 +38,5 @@ export function summarizeWeek(weekStart: string, entries: readonly EntryWithJob[
 }
 
 function sumMinutes(items: readonly { minutes: number }[]): number {
-  return items.reduce((sum, item) => sum + item.minutes, 0);
+  return sumBy(items, ({ minutes }) => minutes);
 }

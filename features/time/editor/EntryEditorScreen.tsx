@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LoadingState } from '@/components/LoadingState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { RowLoader } from '@/components/RowLoader';
 import { Screen } from '@/components/Screen';
 import { useBaseRow } from '@/features/session/use-base-row';
@@ -14,11 +14,12 @@ import { EntryEditor } from './EntryEditor';
 
 export function NewEntryScreen(): ReactElement {
   const { jobId, date } = useLocalSearchParams<{ jobId?: string; date?: string }>();
-  const defaultJob = useDefaultJob();
+  const defaultJobQuery = useDefaultJob();
+  const defaultJob = defaultJobQuery.data;
   if (defaultJob === undefined) {
     return (
       <Screen title="Add hours" navigation="close">
-        <LoadingState message="Loading your jobs…" />
+        <QueryFallback query={defaultJobQuery} subject="your jobs" />
       </Screen>
     );
   }

@@ -10,14 +10,15 @@ import { DateTimeField } from './DateTimeField';
 import type { EntryFieldProps } from './entry-field-props';
 
 export function JobAndDateFields({ draft, errors, onChange }: EntryFieldProps): ReactElement {
-  const job = useJob(draft.jobId).data?.job;
+  const { data, isPending } = useJob(draft.jobId);
+  const job = data?.job;
   const [isChoosingJob, setIsChoosingJob] = useState(false);
   return (
     <Card>
       <SelectField
         label="Job"
         value={job?.name}
-        placeholder="Choose"
+        placeholder={isPending ? 'Loading…' : 'Choose'}
         error={errors.jobId}
         onPress={() => setIsChoosingJob(true)}
       />
