@@ -87,7 +87,7 @@ function ClientDetail({ client }: { client: Client }): ReactElement {
       {isConfirmingDelete && (
         <ConfirmSheet
           title={`Delete ${name}?`}
-          message="Their jobs and hours are kept, without a client."
+          message="Their jobs and hours are kept."
           confirmLabel="Delete client"
           onConfirm={deleteClient}
           onClose={() => setIsConfirmingDelete(false)}

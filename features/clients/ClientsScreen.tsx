@@ -46,7 +46,7 @@ export function ClientsScreen(): ReactElement {
           <EmptyState
             icon="people-outline"
             title="No clients yet"
-            hint="Add a client once, then call or email them from any of their jobs."
+            hint="Add a client once, then call or email them from any job."
             action={newClientButton}
           />
         </ScreenScrollView>

@@ -48,6 +48,20 @@ export function ContactCard({ title, details, client, address, badge, onPress }:
     links.openUrl(url).catch(() => showError(`There’s no ${appName} app on this device to open it.`));
   }
 
+  const buttons = contactLinks.flatMap(({ icon, label, appName, url }) =>
+    url ? (
+      <IconButton
+        key={icon}
+        icon={icon}
+        label={label}
+        tone="accent"
+        onPress={() => openLink(url, appName)}
+        style={styles.button}
+      />
+    ) : (
+      []
+    ),
+  );
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.summary}>
@@ -59,27 +73,16 @@ export function ContactCard({ title, details, client, address, badge, onPress }:
         ) : null}
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </Touchable>
-      <View style={styles.buttons}>
-        {contactLinks.map(({ icon, label, appName, url }) =>
-          url ? (
-            <IconButton
-              key={icon}
-              icon={icon}
-              label={label}
-              tone="accent"
-              onPress={() => openLink(url, appName)}
-            />
-          ) : null,
-        )}
-      </View>
+      {buttons.length > 0 && <View style={styles.buttons}>{buttons}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // The buttons wrap below a name that does not fit beside them.
+  // The buttons wrap below a name that does not fit beside them, and then fill their line.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
-  summary: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
+  summary: { flexGrow: 1000, maxWidth: '100%', justifyContent: 'center' },
   badge: { alignItems: 'flex-start', paddingTop: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

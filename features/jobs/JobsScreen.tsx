@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ListToolbar } from '@/components/ListToolbar';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -11,19 +9,12 @@ import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
 import { SectionedList } from '@/components/SectionedList';
-import { SPACING } from '@/constants/theme';
-import { useRunningTimer } from '@/features/time/TimerProvider';
 import type { StatusFilter } from '@/lib/jobs/job-queries';
 
-import { STATUS_OPTIONS } from './job-status';
 import { JobRow } from './JobRow';
+import { StatusFilterChips } from './StatusFilterChips';
 import { useJobCount, useJobs } from './use-job-queries';
 import { useNewJobButton } from './use-new-job-button';
-
-const FILTERS: { value: StatusFilter; label: string }[] = [
-  { value: 'current', label: 'Current' },
-  ...STATUS_OPTIONS,
-];
 
 export function JobsScreen(): ReactElement {
   const jobCount = useJobCount();
@@ -63,12 +54,9 @@ function JobList(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<StatusFilter>('current');
   const jobs = useJobs({ status, searchText });
-  const timer = useRunningTimer();
   if (!jobs.rows) return <QueryFallback query={jobs} subject="your jobs" />;
 
-  const rows = jobs.rows.map((job) => (
-    <JobRow key={job.id} job={job} isTimerRunning={job.id === timer?.jobId} />
-  ));
+  const rows = jobs.rows.map((job) => <JobRow key={job.id} job={job} />);
   const emptyState =
     searchText.trim() === '' ? (
       <EmptyState
@@ -80,7 +68,7 @@ function JobList(): ReactElement {
       <EmptyState
         icon="search-outline"
         title="No matching jobs"
-        hint="Search by job, client or address. Try fewer words."
+        hint="Check the spelling, or try fewer words."
         action={{
           label: 'Clear search and filter',
           onPress() {
@@ -98,19 +86,7 @@ function JobList(): ReactElement {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label="Status"
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.filters}
-          contentContainerStyle={styles.filtersContent}
-        >
-          {FILTERS.map(({ value, label }) => (
-            <Chip key={value} label={label} isSelected={value === status} onPress={() => setStatus(value)} />
-          ))}
-        </ScrollView>
+        <StatusFilterChips status={status} onChange={setStatus} />
       </ListToolbar>
       <SectionedList
         // A new filter starts at the top of its list.
@@ -122,8 +98,3 @@ function JobList(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { marginHorizontal: -SPACING.lg },
-  filtersContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ToolIcon } from '@/components/ToolIcon';
+import { SPACING } from '@/constants/theme';
 import { TOOLS } from '@/constants/tools';
 import { openCalculation } from '@/features/jobs/job-routes';
 import { useUnits } from '@/features/preferences/use-units';
@@ -34,8 +36,12 @@ export function CalculationRow({ calculation, onOpenMenu }: Props): ReactElement
           variant="plain"
           tone="muted"
           onPress={onOpenMenu}
+          style={styles.menuButton}
         />
       }
     />
   );
 }
+
+// The button's touch target extends into the card's padding, which leaves the summary more width.
+const styles = StyleSheet.create({ menuButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md } });

@@ -15,7 +15,7 @@ export function DeletedJob({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon="trash-outline"
           title="This job was deleted"
-          hint="Restoring it also brings back its notes, hours and saved calculations."
+          hint="Restoring it brings back its notes, hours and calculations."
           action={{
             label: 'Restore job',
             icon: 'arrow-undo-outline',

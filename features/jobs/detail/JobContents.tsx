@@ -74,7 +74,7 @@ export function JobContents({ job, client, minutes, notesAutosaver }: Props): Re
       <ListRow
         key="empty"
         title="None saved yet"
-        subtitle="Open a tool, then tap Save to job."
+        subtitle="Tap Save to job in any tool."
         icon="calculator-outline"
         onPress={() => router.dismissTo('/')}
       />,
