@@ -102,6 +102,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
   const drawingPanel = (
     <DrawingPanel
       drawings={solved?.drawings ?? []}
+      isLocked={outcome.status === 'locked'}
       index={focus.drawingIndex}
       height={
         focus.isKeypadOpen ? getPinnedDrawingHeight(windowHeight, bodyHeight) : getDrawingHeight(windowHeight)

@@ -22,6 +22,7 @@ function PageNumber({ text }: { text: string }): ReactElement {
 interface Props {
   /** Empty while there is no result. */
   drawings: readonly DrawingBuilder[];
+  isLocked: boolean;
   index: number;
   height: number;
   highlightId: string | undefined;
@@ -49,7 +50,9 @@ export function DrawingPanel(props: Props): ReactElement {
         drawing={drawing}
         height={height}
         highlightId={highlightId}
-        placeholder="The drawing appears when the measurements add up."
+        placeholder={
+          props.isLocked ? 'This drawing needs Pro.' : 'The drawing appears when the measurements add up.'
+        }
         onSelect={onSelect}
         onFullScreenChange={setRotationAllowed}
       />
