@@ -48,11 +48,14 @@ func NewSender(smtpURL, fromAddress string) (*Sender, error) {
 
 func buildClientOptions(server *url.URL) []gomail.Option {
 	options := []gomail.Option{gomail.WithTimeout(sendTimeout)}
+	authType := gomail.SMTPAuthAutoDiscover
 	switch {
 	case server.Scheme == "smtps":
 		options = append(options, gomail.WithSSL(), gomail.WithPort(gomail.DefaultPortSSL))
 	case server.Hostname() == "localhost" || net.ParseIP(server.Hostname()).IsLoopback():
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// Without TLS, discovery refuses PLAIN, the one mechanism that nearly every server offers.
+		authType = gomail.SMTPAuthPlainNoEnc
 	default:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory), gomail.WithPort(gomail.DefaultPortTLS))
 	}
@@ -60,7 +63,7 @@ func buildClientOptions(server *url.URL) []gomail.Option {
 		options = append(options, gomail.WithPort(port))
 	}
 	if password, hasPassword := server.User.Password(); hasPassword {
-		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+		options = append(options, gomail.WithSMTPAuth(authType),
 			gomail.WithUsername(server.User.Username()), gomail.WithPassword(password))
 	}
 	return options
@@ -76,9 +79,17 @@ func (s *Sender) Send(ctx context.Context, recipient, subject, body string) erro
 
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
-	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		// The error is logged, and both go-mail and the SMTP reply name a refused recipient.
-		return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), recipient, "recipient"))
+	// Once connected, go-mail ignores ctx and applies its timeout to each stage separately.
+	result := make(chan error, 1)
+	go func() { result <- s.client.DialAndSendWithContext(ctx, message) }()
+	select {
+	case <-ctx.Done():
+		return fmt.Errorf("send mail: %w", ctx.Err())
+	case err := <-result:
+		if err != nil {
+			// The error is logged, and both go-mail and the SMTP reply name a refused recipient.
+			return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), recipient, "recipient"))
+		}
+		return nil
 	}
-	return nil
 }
