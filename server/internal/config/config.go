@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -59,6 +60,9 @@ func Load(environment []string) (Config, error) {
 	}
 	if config.MailFrom == "" {
 		config.MailFrom = "no-reply@" + config.PublicURL.Hostname()
+	}
+	for index, proxy := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return config, nil
 }

@@ -60,3 +60,10 @@ func TestLoadReadsAKeyFile(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "key content", settings.Play.ServiceAccountKey)
 }
+
+func TestTrustedProxiesMayHaveSpacesAfterCommas(t *testing.T) {
+	settings, err := loadWith("TRUSTED_PROXIES=127.0.0.1, 10.0.0.0/8")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"127.0.0.1", "10.0.0.0/8"}, settings.TrustedProxies)
+}
