@@ -311,8 +311,9 @@ paths:
               schema: { $ref: '#/components/schemas/PushResponse' }
         default:
           description: >-
-            409 `unknown_sync_version` (nothing was applied); 413 `too_many_mutations` or
-            `body_too_large` (halve the batch).
+            Nothing was applied. 409 `unknown_sync_version`; 413 (halve the batch) `body_too_large`,
+            or `too_many_mutations` for more than 500, or for mutations that together read and
+            write more than 32 MiB of `inputs`, `results` and `losingValues`.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Error' }
@@ -356,8 +357,8 @@ paths:
         any device; events may be coalesced. It pings every 30 s.
 
         Close codes: 4401 when the token is missing or refused, the session is revoked or the
-        account is deleted; 1001 on shutdown; 1013 when the server cannot check the token.
-        Reconnect with backoff after anything but 4401.
+        account is deleted; 1001 on shutdown; 1013 when the token does not arrive in time or the
+        server cannot check it. Reconnect with backoff after anything but 4401.
       security: []
       responses:
         '101': { description: Upgraded. }
@@ -769,8 +770,8 @@ components:
     ConflictRow:
       type: object
       description: >-
-        Values that a merge replaced or hid, written by the server. Dismiss is a soft delete of this
-        row. Restore is an ordinary edit that saves `losingValues` onto the row, then a Dismiss.
+        Values that a merge replaced or hid. Dismiss is a soft delete of this row. Restore is an
+        ordinary edit that saves `losingValues` onto the row, then a Dismiss.
         `jobId` is the row's own id for a job, its `jobId` for a calculation or time entry, and null
         for a client.
       required: [id, table, rowId, jobId, reason, losingValues, updatedAt, deletedAt]

@@ -82,7 +82,8 @@ func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, 
 	if err != nil {
 		return 0, err
 	}
-	rows, err := readAffectedRows(tx, userID, mutations)
+	budget := &jsonBudget{}
+	rows, err := readAffectedRows(tx, userID, mutations, budget)
 	if err != nil {
 		return 0, err
 	}
@@ -100,7 +101,7 @@ func (s *Service) applyMutations(tx *gorm.DB, userID string, headVersion int64, 
 		return headVersion, nil
 	}
 
-	if err := writeRows(tx, userID, changes); err != nil {
+	if err := writeRows(tx, userID, changes, budget); err != nil {
 		return 0, err
 	}
 	if err := writeHeadVersion(tx, userID, changes.headVersion); err != nil {

@@ -14,7 +14,7 @@ const readRowsSQL = `
 	) AS stored`
 
 // readAffectedRows returns the rows that mutations name, and the timers that they could stop.
-func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[rowKey]row, error) {
+func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation, budget *jsonBudget) (map[rowKey]row, error) {
 	idsByTable := map[*table][]string{}
 	for _, change := range mutations {
 		idsByTable[change.table] = append(idsByTable[change.table], change.payload.getText("id"))
@@ -31,7 +31,7 @@ func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[row
 
 	rowsByKey := make(map[rowKey]row, len(mutations))
 	for source, ids := range idsByTable {
-		rows, err := readRows(tx, userID, source, ids)
+		rows, err := readRows(tx, userID, source, ids, budget)
 		if err != nil {
 			return nil, fmt.Errorf("read %s: %w", source.name, err)
 		}
@@ -42,7 +42,7 @@ func readAffectedRows(tx *gorm.DB, userID string, mutations []mutation) (map[row
 	return rowsByKey, nil
 }
 
-func readRows(tx *gorm.DB, userID string, source *table, ids []string) ([]row, error) {
+func readRows(tx *gorm.DB, userID string, source *table, ids []string, budget *jsonBudget) ([]row, error) {
 	columns := make([]string, len(source.fields))
 	values, destinations := make([]any, len(columns)), make([]any, len(columns))
 	for index, field := range source.fields {
@@ -62,6 +62,11 @@ func readRows(tx *gorm.DB, userID string, source *table, ids []string) ([]row, e
 		}
 		stored := make(row, len(columns))
 		for index, field := range source.fields {
+			if encoded, isJSON := values[index].([]byte); isJSON {
+				if err := budget.addBytes(len(encoded)); err != nil {
+					return nil, err
+				}
+			}
 			if stored[field.name], err = field.valueType.convertFromSQL(values[index]); err != nil {
 				return nil, err
 			}

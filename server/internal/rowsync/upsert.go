@@ -8,7 +8,7 @@ import (
 )
 
 // writeRows upserts the batch's changed rows with one statement per table.
-func writeRows(tx *gorm.DB, userID string, changes *batch) error {
+func writeRows(tx *gorm.DB, userID string, changes *batch, budget *jsonBudget) error {
 	for _, target := range tables {
 		var rows []row
 		var versions []int64
@@ -20,20 +20,25 @@ func writeRows(tx *gorm.DB, userID string, changes *batch) error {
 		if len(rows) == 0 {
 			continue
 		}
-		if err := upsertRows(tx, userID, target, rows, versions); err != nil {
+		if err := upsertRows(tx, userID, target, rows, versions, budget); err != nil {
 			return fmt.Errorf("upsert %s: %w", target.name, err)
 		}
 	}
 	return nil
 }
 
-func upsertRows(tx *gorm.DB, userID string, target *table, rows []row, versions []int64) (err error) {
+func upsertRows(tx *gorm.DB, userID string, target *table, rows []row, versions []int64, budget *jsonBudget) (err error) {
 	arguments := []any{userID, newSQLArray(versions)}
 	for _, field := range target.fields {
 		column := make([]any, len(rows))
 		for index, content := range rows {
 			if column[index], err = field.valueType.convertToSQL(content[field.name]); err != nil {
 				return fmt.Errorf("convert %s: %w", field.name, err)
+			}
+			if encoded, isText := column[index].(string); isText && field.valueType.sqlType == "json" {
+				if err := budget.addBytes(len(encoded)); err != nil {
+					return err
+				}
 			}
 		}
 		arguments = append(arguments, newSQLArray(column))
