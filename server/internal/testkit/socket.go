@@ -45,6 +45,12 @@ func (c *Client) OpenSocket() *Socket {
 	return socket
 }
 
+// Close drops the connection.
+func (s *Socket) Close() {
+	s.tb.Helper()
+	require.NoError(s.tb, s.connection.Close())
+}
+
 // RequirePullEvent waits for the next event.
 func (s *Socket) RequirePullEvent() {
 	s.tb.Helper()

@@ -143,8 +143,14 @@ func TestOlderFetchDoesNotReplaceANewerOne(t *testing.T) {
 }
 
 func BenchmarkAppStore(b *testing.B) {
+	testkit.BenchmarkAtScales(b, benchmarkRoutes)
+}
+
+func benchmarkRoutes(b *testing.B, scale int) {
+	b.Helper()
 	mock := startMockAppStore(b)
 	client, transaction := mock.signUpSubscriber()
+	mock.SeedDatabase(b, client, scale)
 	token := mock.chain.signPayload(b, transaction)
 	notification := object{"signedPayload": mock.chain.signPayload(b, mock.buildNotification(transaction, nil))}
 

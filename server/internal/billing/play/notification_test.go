@@ -112,8 +112,14 @@ func TestNotificationRequiresGooglesTokenForThePushAccount(t *testing.T) {
 }
 
 func BenchmarkPlay(b *testing.B) {
+	testkit.BenchmarkAtScales(b, benchmarkRoutes)
+}
+
+func benchmarkRoutes(b *testing.B, scale int) {
+	b.Helper()
 	mock := startMockPlay(b)
 	client, token := mock.signUpSubscriber()
+	mock.SeedDatabase(b, client, scale)
 	pushClient := mock.newPushClient(mock.key, nil)
 
 	testkit.BenchmarkRequest(b, "POST /billing/purchases", func() testkit.Response { return client.SubmitPurchase("play", token) })
