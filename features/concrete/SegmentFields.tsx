@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { FieldGrid } from '@/components/FieldGrid';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -34,13 +34,7 @@ interface Props {
   onChange: (index: number, segment: ConcreteSegment) => void;
 }
 
-/** Memoized, so that a keystroke renders only the segment being edited. */
-export const SegmentFields = memo(function SegmentFields({
-  segment,
-  index,
-  isReadOnly,
-  onChange,
-}: Props): ReactElement {
+export function SegmentFields({ segment, index, isReadOnly, onChange }: Props): ReactElement {
   const { unitSystem } = useUnits();
   const presets = SEGMENT_PRESETS[unitSystem];
   // Restores the sizes after a switch to another shape and back.
@@ -118,4 +112,4 @@ export const SegmentFields = memo(function SegmentFields({
       />
     </>
   );
-});
+}

@@ -6,8 +6,9 @@ import { useKeypad } from '@/components/keypad/keypad-store';
 import { ListCard } from '@/components/ListCard';
 import { AddItemButton } from '@/features/calculator/fields/AddItemButton';
 import { FormContext } from '@/features/calculator/fields/form-context';
-import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
+import { ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
 import { useListEditor } from '@/features/calculator/fields/use-list-editor';
+import { useListPaging } from '@/features/calculator/fields/use-list-paging';
 import type { CutListPart } from '@/lib/calculators/cut-list';
 
 import { getPartId, parsePartId } from '../cut-list-ids';
@@ -30,7 +31,7 @@ export function PartsForm({
   const { parts } = inputs;
   const focusField = useKeypad((state) => state.focusField);
   const closeKeypad = useKeypad((state) => state.closeKeypad);
-  const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
+  const { listedCount, setListedCount, isListed, keepListed } = useListPaging('parts');
   const [isImporting, setIsImporting] = useState(false);
   const invalidIndex = parsePartId(use(FormContext).error?.field);
   const openIndexes = isReadOnly ? [] : [parsePartId(selectedId), invalidIndex];
@@ -58,7 +59,7 @@ export function PartsForm({
 
   function renderPart(part: CutListPart | undefined, index: number): ReactElement | null {
     if (!openIndexes.includes(index)) {
-      if (!part || index >= listedCount) return null;
+      if (!part || !isListed(index)) return null;
       return <PartRow key={index} part={part} index={index} onPress={() => select(getPartId(index))} />;
     }
     return (
@@ -69,8 +70,7 @@ export function PartsForm({
         onChange={(changedPart) => {
           // A part that opened for its error stays open once the error is corrected.
           select(getPartId(index));
-          // A part that directly follows the listed ones stays listed.
-          if (index === listedCount) setListedCount(index + 1);
+          keepListed(index);
           listEditor.replace(index, changedPart);
         }}
         onNextPart={() => (part ? editPart(index + 1) : closeEditor())}

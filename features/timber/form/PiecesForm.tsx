@@ -1,12 +1,12 @@
-import { use, useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { SwitchRow } from '@/components/SwitchRow';
-import { FormContext } from '@/features/calculator/fields/form-context';
-import { LIST_PAGE_SIZE, ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
+import { ShowMoreButton } from '@/features/calculator/fields/ShowMoreButton';
 import { useListEditor } from '@/features/calculator/fields/use-list-editor';
+import { useListPaging } from '@/features/calculator/fields/use-list-paging';
 import type { TimberPiece } from '@/lib/calculators/timber-order';
 
 import { PieceRow } from './PieceRow';
@@ -15,18 +15,16 @@ import type { TimberPartProps } from './timber-part-props';
 /** The lengths to cut. A blank row always follows the last, so the keypad's Next runs on into it. */
 export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: TimberPartProps): ReactElement {
   const [hasNameFields, setHasNameFields] = useState(false);
-  const [listedCount, setListedCount] = useState(LIST_PAGE_SIZE);
-  const invalidField = use(FormContext).error?.field;
+  const { listedCount, setListedCount, isListed, keepListed } = useListPaging('pieces');
   const focusField = useKeypad((state) => state.focusField);
   const editor = useListEditor(setInputs, 'pieces');
 
   const changePiece = useCallback(
     (index: number, piece: TimberPiece) => {
-      // A new piece, or one that was listed for its error, stays listed.
-      setListedCount((count) => Math.max(count, index + 1));
+      keepListed(index);
       editor.replace(index, piece);
     },
-    [editor],
+    [editor, keepListed],
   );
 
   function clearPieces(): void {
@@ -35,14 +33,12 @@ export function PiecesForm({ inputs: { pieces }, setInputs, isReadOnly }: Timber
   }
 
   const rows = isReadOnly || pieces.length > listedCount ? pieces : [...pieces, undefined];
-  const isListed = (index: number): boolean =>
-    index < listedCount || index === pieces.length || Boolean(invalidField?.startsWith(`pieces.${index}.`));
   return (
     <>
       <Card>
         {rows.map(
           (piece, index) =>
-            isListed(index) && (
+            (!piece || isListed(index)) && (
               <PieceRow
                 key={index}
                 index={index}
