@@ -43,6 +43,8 @@ defineScreenshots('cut-list', {
     await page.getByRole('button', { name: 'Next cut' }).click();
     await capture('cut-order');
     await chooseOption(page, 'ft-in');
+    await page.getByRole('button', { name: 'Previous cut' }).click({ clickCount: 2 });
+    await capture('cut-order-imperial');
     await page.getByRole('button', { name: /^Cut 1\.4,/ }).scrollIntoViewIfNeeded();
     await capture('cut-order-table');
     await chooseOption(page, 'Offcuts');

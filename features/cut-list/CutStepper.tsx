@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { SCREEN_STYLES } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/use-announcement';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
 
@@ -16,6 +17,8 @@ import { listCutSteps } from './cut-steps';
 /** Walks through the cuts one at a time. The drawing follows the selection. */
 export function CutStepper({ inputs, value, selectedId, select }: CutListPartProps): ReactElement | null {
   const units = useUnits();
+  // Between the buttons, a large number would break over two lines.
+  const isTextLarge = useIsTextLarge();
   const steps = useMemo(() => (value ? listCutSteps({ inputs, value }, units) : []), [inputs, value, units]);
   const index = steps.findIndex(({ id }) => id === selectedId);
   const step = steps[index];
@@ -26,8 +29,15 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
       <Button label="Start cutting" icon="play" variant="tinted" onPress={() => select(nextStep.id)} />
     ) : null;
   }
+  const measurement = (
+    <>
+      <Text variant="label" tone="muted">{`Cut ${step.number}`}</Text>
+      <Text variant="title">{step.distance}</Text>
+    </>
+  );
   return (
     <Card style={styles.card}>
+      {isTextLarge && <View>{measurement}</View>}
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"
@@ -35,11 +45,13 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
           isDisabled={index === 0}
           onPress={() => select(steps[index - 1]?.id)}
         />
-        <View style={SCREEN_STYLES.fill}>
-          <Text variant="label" tone="muted">{`Cut ${step.number}`}</Text>
-          <Text variant="title">{step.distance}</Text>
-        </View>
-        <Button label={nextStep ? 'Next cut' : 'Finish'} onPress={() => select(nextStep?.id)} />
+        {!isTextLarge && <View style={SCREEN_STYLES.fill}>{measurement}</View>}
+        <Button
+          label={nextStep ? 'Next' : 'Finish'}
+          accessibilityLabel={nextStep ? 'Next cut' : 'Finish'}
+          onPress={() => select(nextStep?.id)}
+          style={isTextLarge && SCREEN_STYLES.fill}
+        />
       </View>
       <Text variant="caption" tone="secondary">
         {step.instruction}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldGrid } from '@/components/FieldGrid';
 import { Notice } from '@/components/Notice';
-import { SCREEN_STYLES } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
@@ -79,23 +78,21 @@ export function PartEditor({ index, part, onChange, onNextPart, onRemove, onClos
         hint="Off keeps its width along the sheet’s grain"
         {...bindField('canRotate')}
       />
-      <View style={styles.buttons}>
+      <FieldGrid>
         {part && (
           <Button
             label="Remove"
             accessibilityLabel={`Remove ${title}`}
             variant="secondary"
             onPress={onRemove}
-            style={SCREEN_STYLES.fill}
           />
         )}
-        <Button label="Done" variant="tinted" onPress={onClose} style={SCREEN_STYLES.fill} />
-      </View>
+        <Button label="Done" variant="tinted" onPress={onClose} />
+      </FieldGrid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.md, paddingVertical: SPACING.md },
-  buttons: { flexDirection: 'row', gap: SPACING.md },
 });
