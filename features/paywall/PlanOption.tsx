@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
+import { useInstrumentScale } from '@/components/use-instrument-scale';
 import { useIsTextLarge } from '@/components/use-is-text-large';
 import { RADII, SPACING } from '@/constants/theme';
 
@@ -30,6 +31,7 @@ export function PlanOption({
 }: Props): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
+  const scale = useInstrumentScale();
   return (
     <Touchable
       role="radio"
@@ -41,18 +43,20 @@ export function PlanOption({
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
+        size={26 * scale}
         tone={isSelected ? 'accent' : 'muted'}
       />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="heading">{name}</Text>
+          <Text variant="heading" scale={scale}>
+            {name}
+          </Text>
           {badge !== undefined && <Badge label={badge} tone="success" />}
-          <Text variant="title" style={isTextLarge ? styles.stackedPrice : styles.price}>
+          <Text variant="title" scale={scale} style={isTextLarge ? styles.stackedPrice : styles.price}>
             {price}
           </Text>
         </View>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" scale={scale} tone="muted">
           {detail}
         </Text>
       </View>
