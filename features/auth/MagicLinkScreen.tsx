@@ -57,7 +57,7 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
           <Button label="Try again" onPress={onRetry} />
         </>
       )}
-      {isSignedIn && <Notice tone="success" message={`You’re still signed in as ${account.user.email}.`} />}
+      {isSignedIn && <Notice tone="success" message="You’re still signed in." />}
       <Button
         label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
         variant={refusal ? 'primary' : 'secondary'}

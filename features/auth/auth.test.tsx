@@ -155,7 +155,7 @@ describe('magic link', () => {
     await launchApp(device, linkPath);
     await screen.findByText('You’re signed in');
     await launchApp(device, linkPath);
-    expect(await screen.findByText('You’re still signed in as name@example.com.')).toBeVisible();
+    expect(await screen.findByText('You’re still signed in.')).toBeVisible();
   });
 
   test('a link opened without signal works on a retry', async () => {
