@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_JOB } from '@/test/database/sample-values';
 
 import { signIn } from '../support/account-steps';
+import { injectDatabaseFault } from '../support/database-faults';
 import { expect, launchApp, openTab } from '../support/fixtures';
 import { getButton, getVisibleText } from '../support/jobs';
 import { defineScreenshots } from '../support/screenshots';
@@ -12,16 +13,7 @@ import { createServerAccount } from '../support/server-account';
 async function signInWithRewrittenSql(page: Page, pattern: RegExp, replacement: string): Promise<void> {
   const { credentials } = await createServerAccount();
   await launchApp(page);
-  await page.evaluate(
-    ([searchValue, replaceValue]) => {
-      const { postMessage } = Worker.prototype;
-      Worker.prototype.postMessage = function (message) {
-        message.data.source &&= message.data.source.replace(searchValue, replaceValue);
-        postMessage.call(this, message);
-      };
-    },
-    [pattern, replacement],
-  );
+  await injectDatabaseFault(page, { pattern, effect: { replacement } });
   await signIn(page, credentials);
 }
 
