@@ -125,7 +125,7 @@ test('hours logged offline to a job that another device deleted can restore it',
   await expect.poll(() => account.listRows('jobs')).toMatchObject([{ deletedAt: expect.any(String) }]);
 
   await context.setOffline(false);
-  await getButton(page, /Deleted on another device.*2 h 00 m/).click();
+  await getButton(page, /2 h 00 m.*Deleted on another device/).click();
   await getButton(page, 'Restore job').click();
   await expect(getVisibleText(page, '23 h 30 m')).toBeVisible();
   await openTab(secondPage, 'Jobs');

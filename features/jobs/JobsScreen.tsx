@@ -30,6 +30,7 @@ export function JobsScreen(): ReactElement {
           icon="people-outline"
           variant="tinted"
           onPress={() => router.navigate('/clients')}
+          style={SCREEN_STYLES.headerButton}
         />
       }
       footer={jobCount ? <Button {...newJobButton} style={SCREEN_STYLES.fill} /> : null}

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
 import { openTimeEntry } from '@/features/jobs/job-routes';
 import type { TimeEntry } from '@/lib/database/rows';
 import { formatDuration } from '@/lib/time/duration';
 import { needsEndTime } from '@/lib/time/worked-time';
 
+import { HoursRow } from './HoursRow';
 import { useTimeFormatter } from './use-time-formatter';
 
 interface Props {
@@ -23,24 +22,21 @@ interface Props {
 
 export function EntryRow({ entry, jobName, showsDate = true }: Props): ReactElement {
   const formatter = useTimeFormatter();
-  const isTextLarge = useIsTextLarge();
   const date = formatter.formatDate(entry.date);
   const title = entry.task || jobName || date;
   const details = [showsDate && title !== date && date, ...formatter.describeTimes(entry)]
     .filter(Boolean)
     .join(' · ');
   const isUncounted = needsEndTime(entry);
+  const hours = entry.running ? (
+    <Badge label="Running" icon="play" tone="success" />
+  ) : (
+    !isUncounted && <Text variant="heading">{formatDuration(entry.minutes)}</Text>
+  );
   return (
-    <Touchable onPress={() => openTimeEntry(entry.id)} style={styles.row}>
-      <View style={isTextLarge ? styles.stackedHeader : styles.header}>
-        <Text variant="heading" numberOfLines={isTextLarge ? 4 : 2} style={!isTextLarge && styles.title}>
-          {title}
-        </Text>
-        {entry.running && <Badge label="Running" icon="play" tone="success" />}
-        {!entry.running && !isUncounted && <Text variant="heading">{formatDuration(entry.minutes)}</Text>}
-      </View>
+    <HoursRow title={title} hours={hours} onPress={() => openTimeEntry(entry.id)}>
       {jobName !== undefined && entry.task !== '' && (
-        <Text variant="caption" tone="secondary" numberOfLines={isTextLarge ? 2 : 1}>
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
           {jobName}
         </Text>
       )}
@@ -54,18 +50,8 @@ export function EntryRow({ entry, jobName, showsDate = true }: Props): ReactElem
           <Badge label="Needs an end time" icon="warning" tone="warning" />
         </View>
       )}
-    </Touchable>
+    </HoursRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: 60, justifyContent: 'center', gap: 2, paddingVertical: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-  },
-  stackedHeader: { alignItems: 'flex-start' },
-  title: { flex: 1 },
-  warning: { alignItems: 'flex-start', paddingTop: SPACING.xs },
-});
+const styles = StyleSheet.create({ warning: { alignItems: 'flex-start', paddingTop: SPACING.xs } });

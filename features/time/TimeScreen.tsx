@@ -104,6 +104,7 @@ export function TimeScreen(): ReactElement {
             variant="tinted"
             isLocked={!isAllowed({ type: 'share' })}
             onPress={shareTimesheet}
+            style={SCREEN_STYLES.headerButton}
           />
         )
       }

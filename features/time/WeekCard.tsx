@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
+import { COMPACT_FONT_SCALE, CompactText, Text } from '@/components/Text';
 import { applyOpacity, createStylesHook } from '@/components/theme';
 import { useAnnouncement } from '@/components/use-announcement';
 import { RADII, SPACING } from '@/constants/theme';
@@ -45,12 +45,14 @@ export function WeekCard({ week, today, weekOffset, onChangeWeekOffset }: Props)
           onPress={() => onChangeWeekOffset(weekOffset - 1)}
         />
         <View style={styles.total}>
-          <Text variant="label" tone="muted" align="center">
-            {formatter.formatWeek(week.weekStart)}
-          </Text>
-          <Text variant="display" align="center">
-            {formatTotalDuration(week.minutes)}
-          </Text>
+          <CompactText>
+            <Text variant="label" tone="muted" align="center">
+              {formatter.formatWeek(week.weekStart)}
+            </Text>
+            <Text variant="display" align="center">
+              {formatTotalDuration(week.minutes)}
+            </Text>
+          </CompactText>
         </View>
         <IconButton
           icon="chevron-forward"
