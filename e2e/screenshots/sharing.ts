@@ -1,8 +1,12 @@
+import type { Route } from '@playwright/test';
+
 import { SAMPLE_JOB } from '@/test/database/sample-values';
+import { createCalculation } from '@/test/sample-calculations';
 
 import { chooseOption } from '../support/calculator';
-import { expect } from '../support/fixtures';
-import { chooseJobOption, getButton } from '../support/jobs';
+import { injectDatabaseFault } from '../support/database-faults';
+import { expect, launchApp } from '../support/fixtures';
+import { chooseJobOption, getButton, insertDeckJob } from '../support/jobs';
 import { defineScreenshots } from '../support/screenshots';
 import { insertFullJob } from '../support/sharing';
 
@@ -35,6 +39,52 @@ defineScreenshots('sharing', {
     await capture('timesheet');
   },
 
+  async 'partial counts'({ page, openApp, capture }) {
+    await openApp({
+      units: 'imperial',
+      url: (job) => `/jobs/${job.id}/materials`,
+      async seed(account) {
+        const job = await insertDeckJob(account);
+        await account.insertRow('calculations', {
+          ...createCalculation('rafter', 'Porch roof'),
+          jobId: job.id,
+        });
+        return job;
+      },
+    });
+    await expect(page.getByText('Only one pair of rafters')).toBeVisible();
+    await capture('materials-warnings');
+  },
+
+  async week({ page, openApp, capture }) {
+    await openApp({ seed: insertFullJob, url: '/share/timesheet?weekStart=2026-03-02' });
+    await expect(page.getByText('Posts and bearers')).toBeVisible();
+    await capture('timesheet-week');
+
+    const fontRoute = new Promise<Route>((resolve) => void page.route(/Regular.*\.ttf/, resolve));
+    await getButton(page, 'Share PDF').click();
+    await capture('preparing');
+    await (await fontRoute).abort();
+    await expect(page.getByText('That couldn’t be shared')).toBeVisible();
+    await capture('failed');
+  },
+
+  async 'slow and failed reads'({ page, openApp, capture }) {
+    await openApp({ seed: insertDeckJob, url: (job) => `/jobs/${job.id}` });
+    await expect(page.getByText('Main deck')).toBeVisible();
+    const removeStall = await injectDatabaseFault(page, { pattern: /from "calculations"/, effect: 'stall' });
+    await chooseJobOption(page, 'Materials');
+    await expect(page.getByText('Loading the materials')).toBeVisible();
+    await capture('materials-loading');
+    await removeStall();
+    await getButton(page, 'Back').click();
+
+    await injectDatabaseFault(page, { pattern: /from "time_entries"/, effect: 'fail' });
+    await chooseJobOption(page, 'Share timesheet');
+    await expect(page.getByText('Couldn’t load the hours')).toBeVisible();
+    await capture('timesheet-error');
+  },
+
   async 'empty job'({ page, openApp, capture }) {
     await openApp({
       seed: (account) => account.insertRow('jobs', SAMPLE_JOB),
@@ -56,5 +106,8 @@ defineScreenshots('sharing', {
     await openApp({ tier: 'free', seed: insertFullJob, url: (job) => `/jobs/${job.id}/materials` });
     await expect(page.getByText('The order list needs Pro')).toBeVisible();
     await capture('materials-locked');
+    await launchApp(page, '/share/timesheet');
+    await expect(page.getByText('Sharing needs Pro')).toBeVisible();
+    await capture('timesheet-locked');
   },
 });

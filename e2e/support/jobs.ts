@@ -6,12 +6,22 @@ import { SAMPLE_DECK_CALCULATION } from '@/test/sample-deck';
 
 import type { ServerAccount } from './fixtures';
 
+export const LONG_JOB_NAME = 'Heritage verandah restoration and rear extension, stage two, including stairs';
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
 export function getVisibleText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true });
+}
+
+/** Scrolls the heading `name` to the top of its list. */
+export async function scrollToHeading(page: Page, name: string | RegExp) {
+  await page
+    .getByRole('heading', { name })
+    .first()
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 /** `value` is `yyyy-MM-dd` or `HH:mm`. */
