@@ -8,6 +8,7 @@ import { Card } from '../Card';
 import { CornerButton } from './CornerButton';
 import { DrawingViewport, type DrawingProps } from './DrawingViewport';
 import { FullScreenDiagram } from './FullScreenDiagram';
+import { useLabelScale } from './use-label-scale';
 
 interface Props extends DrawingProps {
   height: number;
@@ -22,7 +23,7 @@ const MIN_DETAILED_HEIGHT = 140;
 export function Diagram({ height, onFullScreenChange, ...drawingProps }: Props): ReactElement {
   const [isFullScreen, setIsFullScreen] = useState(false);
   const { drawing, highlightId } = drawingProps;
-  const isDetailed = height >= MIN_DETAILED_HEIGHT;
+  const isDetailed = height >= MIN_DETAILED_HEIGHT * useLabelScale();
   const cardDrawing = useMemo(
     () => (drawing && !isDetailed ? simplifyDrawing(drawing, highlightId) : drawing),
     [drawing, isDetailed, highlightId],

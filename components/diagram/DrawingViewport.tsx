@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import type { Drawing } from '@/lib/diagram/drawing';
-import { clamp } from '@/lib/diagram/geometry';
 
 import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { DotGrid } from './DotGrid';
+import { useLabelScale } from './use-label-scale';
 import type { Size } from './view-transform';
 import { ZoomableDrawing, type SelectionProps } from './ZoomableDrawing';
 
@@ -24,7 +24,7 @@ export function DrawingViewport({
   ...props
 }: DrawingProps & { fontSize: number; hasCornerButton: boolean }): ReactElement {
   const [size, setSize] = useState<Size>();
-  const fontScale = clamp(useWindowDimensions().fontScale, 1, COMPACT_FONT_SCALE);
+  const fontScale = useLabelScale();
 
   return (
     <View

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAndroidBack } from '@/components/use-android-back';
+import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import { ShareCalculationButton } from '@/features/sharing/ShareCalculationButton';
@@ -49,7 +50,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
 ): ReactElement {
   const { definition, forms, Status, title, inputs, outcome, editing } = props;
   const { isAllowed } = useGate();
-  const windowHeight = useWindowDimensions().height;
+  const drawingHeight = getDrawingHeight(useWindowDimensions().height, useIsTextLarge());
   const [bodyHeight, setBodyHeight] = useState(0);
   const solved = outcome.status === 'solved' ? outcome : undefined;
   const focus = useCalculatorFocus(
@@ -104,9 +105,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
       drawings={solved?.drawings ?? []}
       isLocked={outcome.status === 'locked'}
       index={focus.drawingIndex}
-      height={
-        focus.isKeypadOpen ? getPinnedDrawingHeight(windowHeight, bodyHeight) : getDrawingHeight(windowHeight)
-      }
+      height={focus.isKeypadOpen ? getPinnedDrawingHeight(drawingHeight, bodyHeight) : drawingHeight}
       highlightId={focus.highlightId}
       pageName={focus.isKeypadOpen ? undefined : definition.drawingPageName}
       onChangeIndex={focus.setDrawingIndex}

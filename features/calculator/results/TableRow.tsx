@@ -60,12 +60,12 @@ export const TableRow = memo(function TableRow({
               </Text>
             ))}
           </View>
+          {row.detail ? (
+            <Text variant="caption" tone="muted">
+              {row.detail}
+            </Text>
+          ) : null}
         </CompactText>
-        {row.detail ? (
-          <Text variant="caption" tone="muted">
-            {row.detail}
-          </Text>
-        ) : null}
       </Touchable>
     </View>
   );
