@@ -10,7 +10,7 @@ import { getMagicLinkPath } from '../support/server-account';
 defineScreenshots('settings', {
   async 'settings and account'({ page, openApp, capture }) {
     await openApp({ url: '/settings', units: 'imperial' });
-    await expect(page.getByText('Everything is backed up.')).toBeVisible();
+    await expect(page.getByText('Your jobs and hours are backed up.')).toBeVisible();
     await capture('top');
 
     await page.getByText('Version').scrollIntoViewIfNeeded();

@@ -54,7 +54,7 @@ describe('preferences', () => {
 
   test('units changed on another device arrive with the next sync', async () => {
     const app = await renderApp({ url: '/settings' });
-    await screen.findByText('Everything is backed up.');
+    await screen.findByText('Your jobs and hours are backed up.');
     await app.account.api.updatePreferences({ units: 'imperial', fractionDenominator: 4 });
     jest.setSystemTime(Date.now() + 1_000);
     await pressButton('Sync now');
@@ -81,7 +81,7 @@ describe('sync', () => {
     const app = await launchWithUnsyncedJob();
     await screen.findByText('Offline · 1');
     await app.setOnline(true);
-    await screen.findByText('Everything is backed up.');
+    await screen.findByText('Your jobs and hours are backed up.');
     expect(await listServerJobs(app)).toHaveLength(1);
   });
 
@@ -93,7 +93,7 @@ describe('sync', () => {
     await screen.findByText(/The server refused its address/);
     await pressButton('Discard');
     await pressButton('Discard change');
-    expect(await screen.findByText('Everything is backed up.')).toBeVisible();
+    expect(await screen.findByText('Your jobs and hours are backed up.')).toBeVisible();
   });
 
   test('Retry pushes a rejected row again', async () => {
@@ -119,7 +119,7 @@ describe('conflicts', () => {
       url: '/settings',
       seed: (database) => insertJob(database, { notes: 'Mine' }),
     });
-    await screen.findByText('Everything is backed up.');
+    await screen.findByText('Your jobs and hours are backed up.');
     const payload = { ...app.seeded, notes: '', ...changes, updatedAt: new Date().toISOString() };
     const baseValues = changes.deletedAt ? { deletedAt: null } : { notes: '' };
     const mutation = {
@@ -153,6 +153,28 @@ describe('conflicts', () => {
     await pressButton('Dismiss');
     await waitFor(() => expect(screen.queryByText('Mine')).toBeNull());
     await expectServerJob(app, { notes: 'Theirs' });
+  });
+
+  test('one Dismiss clears every autosave of the replaced notes', async () => {
+    await renderApp({
+      url: '/settings',
+      async seed(database) {
+        const { id } = await insertJob(database, { notes: 'Theirs' });
+        for (const notes of ['Gate', 'Gate code', 'Gate code 4417']) {
+          const conflict = {
+            table: 'jobs',
+            rowId: id,
+            jobId: id,
+            reason: 'overwritten',
+            losingValues: { notes },
+          };
+          await database.write((transaction) => transaction.insert('conflicts', conflict));
+        }
+      },
+    });
+    await screen.findByText('Gate code 4417');
+    await pressButton('Dismiss');
+    await waitFor(() => expect(screen.queryAllByText('Replaced on another device')).toEqual([]));
   });
 
   test('Restore brings back a job that was deleted with unseen notes', async () => {
@@ -198,7 +220,7 @@ describe('leaving', () => {
       url: '/settings',
       seed: (database) => database.write((transaction) => transaction.insert('calculations', calculation)),
     });
-    await screen.findByText('Everything is backed up.');
+    await screen.findByText('Your jobs and hours are backed up.');
     await app.setOnline(false);
     await app.services.openClipStore(app.account.user.id).writeClip(audioId, new Uint8Array(8));
     await pressButton(/Sign out/);
@@ -207,7 +229,7 @@ describe('leaving', () => {
 
   test('erasing the copy of an account that the server lost warns that it may be the only one', async () => {
     const app = await renderApp({ url: '/settings', seed: insertJob });
-    await screen.findByText('Everything is backed up.');
+    await screen.findByText('Your jobs and hours are backed up.');
     await act(() => app.server.restoreBackup(createTestDevice().server.createBackup()));
     await pressButton('Continue offline');
     await pressButton(/Sign out/);

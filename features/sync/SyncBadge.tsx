@@ -14,7 +14,7 @@ export function SyncBadge(): ReactElement {
     <Touchable
       aria-label={`Sync status: ${label}`}
       accessibilityHint={detail}
-      onPress={() => router.navigate('/settings')}
+      onPress={() => router.navigate({ pathname: '/settings', params: { section: 'sync' } })}
       style={styles.target}
     >
       <Badge label={label} tone={tone} icon="ellipse" />

@@ -26,7 +26,7 @@ export function summarizeSync(status: SyncStatus, hasSession: boolean): SyncSumm
     case 'synced':
       return {
         label: 'Synced',
-        detail: 'Everything is backed up.',
+        detail: 'Your jobs and hours are backed up.',
         tone: 'success',
         icon: 'cloud-done-outline',
       };

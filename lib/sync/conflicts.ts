@@ -53,6 +53,8 @@ export function restoreConflict(database: LocalDatabase, conflictId: string): Pr
   });
 }
 
-export async function dismissConflict(database: LocalDatabase, conflictId: string): Promise<void> {
-  await database.write((transaction) => transaction.softDelete('conflicts', conflictId));
+export function dismissConflicts(database: LocalDatabase, conflictIds: readonly string[]): Promise<void> {
+  return database.write(async (transaction) => {
+    for (const conflictId of conflictIds) await transaction.softDelete('conflicts', conflictId);
+  });
 }
