@@ -61,6 +61,12 @@ describe('the report', () => {
     );
   });
 
+  it('says how much to pack where a king stud does not fit', () => {
+    expect(getWallOutcome({ openings: [{ ...DOOR, positionMm: 110 }] }).report.notices).toEqual([
+      { tone: 'warning', message: 'Door 1 has no room for a king stud. Pack 20 mm beside its jack.' },
+    ]);
+  });
+
   it('lists a window’s members in the cut list', () => {
     const rows = getTable({ openings: [WINDOW] }, 'Cut list').listRows();
     expect(rows.map(({ cells }) => cells.join(': '))).toEqual([

@@ -48,7 +48,7 @@ export function IntersectionsSection({ inputs, setInputs }: WallPartProps): Reac
               <LengthField
                 label="Thickness"
                 accessibilityLabel={`${name} thickness`}
-                hint="The gap between its studs; 0 to touch"
+                hint="Between its two studs. 0 to touch"
                 {...bindField('widthMm')}
               />
             </FieldGrid>

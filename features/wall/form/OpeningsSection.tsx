@@ -41,12 +41,7 @@ export function OpeningsSection({ inputs, setInputs, isReadOnly }: WallPartProps
           />
         );
       })}
-      {openings.length > 0 && (
-        <Notice
-          tone="muted"
-          message="Storypole does not size lintels. Use the depth from your plans or span tables."
-        />
-      )}
+      {openings.length > 0 && <Notice tone="muted" message="Storypole does not size lintels." />}
       {!isReadOnly && (
         <FieldGrid>
           <AddItemButton

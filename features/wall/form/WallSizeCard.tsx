@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { FieldGrid } from '@/components/FieldGrid';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { bindFields } from '@/features/calculator/fields/bind-fields';
-import { ChoiceField } from '@/features/calculator/fields/ChoiceField';
 import { LengthField } from '@/features/calculator/fields/LengthField';
 import { PresetChips } from '@/features/calculator/fields/PresetChips';
 import { useGate } from '@/features/entitlement/use-gate';
@@ -17,7 +17,7 @@ import type { WallPartProps } from './wall-part-props';
 const RAKED_ACTION = { type: 'useRakedWall' } as const;
 const HEIGHT_HINT = 'Plates included';
 
-export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement {
+export function WallSizeCard({ inputs, setInputs, isReadOnly }: WallPartProps): ReactElement {
   const { isAllowed, requireAccess } = useGate();
   const presets = WALL_PRESETS[useUnits().unitSystem];
   // Restores the right height after a switch to Straight and back.
@@ -54,15 +54,17 @@ export function WallSizeCard({ inputs, setInputs }: WallPartProps): ReactElement
   );
   return (
     <Card>
-      <ChoiceField
-        label={WALL_LABELS.wallType}
-        options={[
-          { value: 'straight', label: 'Straight' },
-          { value: 'raked', label: 'Raked', isLocked: !isAllowed(RAKED_ACTION) },
-        ]}
-        value={inputs.wallType}
-        onChange={changeWallType}
-      />
+      {!isReadOnly && (
+        <SegmentedControl
+          label={WALL_LABELS.wallType}
+          options={[
+            { value: 'straight', label: 'Straight' },
+            { value: 'raked', label: 'Raked', isLocked: !isAllowed(RAKED_ACTION) },
+          ]}
+          value={inputs.wallType}
+          onChange={changeWallType}
+        />
+      )}
       <FieldGrid>
         <LengthField isLong label={WALL_LABELS.lengthMm} {...bindField('lengthMm')} />
         {inputs.wallType === 'raked' && spacingField}

@@ -30,7 +30,7 @@ function listStats(inputs: WallInputs, wall: WallValue, units: UnitPreferences):
 function listNotices(inputs: WallInputs, wall: WallValue, units: UnitPreferences): ReportNotice[] {
   const messages = wall.warnings.map(({ openingIndex, gapMm }) => {
     const gap = formatLength(gapMm, { ...units, precision: 'fine' });
-    return `${getOpeningName(inputs.openings, openingIndex)} has no room for its own king stud. Pack the ${gap} gap beside its jack, or move it.`;
+    return `${getOpeningName(inputs.openings, openingIndex)} has no room for a king stud. Pack ${gap} beside its jack.`;
   });
   // Both jacks of one opening can have the same gap.
   return [...new Set(messages)].map((message) => ({ tone: 'warning', message }));
