@@ -82,9 +82,9 @@ export function RafterForm({
         <FieldGrid>
           {renderField('overhangMm', { minPlausibleMm: MIN_PLAUSIBLE_OVERHANG_MM })}
           {renderField('ridgeThicknessMm')}
-          {renderField('rafterDepthMm')}
           {renderField('seatLengthMm')}
           {renderField('rafterSpacingMm', { isLong: true, isInchesOnly: true })}
+          {renderField('rafterDepthMm')}
         </FieldGrid>
         <PresetChips
           label="Common depths"

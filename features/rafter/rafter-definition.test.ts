@@ -19,9 +19,9 @@ it('shows a notch that rounds to its limit as a decimal', () => {
   );
 });
 
-it('says why a seat is too long for the rafter', () => {
+it('says how to fix a notch that cuts the rafter through', () => {
   expect(getRafterOutcome({ seatLengthMm: 400 }).message).toBe(
-    'It would cut the rafter through. Use a seat under 380 mm, or a deeper rafter.',
+    'Use a seat under 380 mm, or a deeper rafter.',
   );
 });
 

@@ -68,8 +68,8 @@ function describeRafterError(
   // Only the rafter's depth lowers the seat's maximum.
   if (field !== 'seatLengthMm' || maximum === MAX_LENGTH_MM) return undefined;
   return {
-    title: 'The notch is too deep',
-    message: `It would cut the rafter through. Use a seat under ${formatMaximumLength(maximum, units)}, or a deeper rafter.`,
+    title: 'The notch cuts through',
+    message: `Use a seat under ${formatMaximumLength(maximum, units)}, or a deeper rafter.`,
   };
 }
 
@@ -81,8 +81,11 @@ export const rafterDefinition: CalculatorDefinition<RafterInputs, RafterValue, R
     { label: 'Pitch', value: formatPitch(inputs) },
     ...listLengthInputs(RAFTER_LABELS, inputs, units),
   ],
-  listDrawings: ({ inputs, value }, units) =>
-    [drawRoof, drawBirdsmouth, drawHip].map((draw) => () => draw(inputs, value, units)),
+  listDrawings: ({ inputs, value }, units) => [
+    (highlightId) => drawRoof(inputs, value, units, highlightId),
+    () => drawBirdsmouth(inputs, value, units),
+    () => drawHip(inputs, value, units),
+  ],
   describeError: describeRafterError,
   findDrawingIndex: (focusId) => {
     if (BIRDSMOUTH_FOCUS_IDS.includes(focusId)) return 1;

@@ -37,10 +37,14 @@ function listCutRows(inputs: RafterInputs, rafter: RafterValue, units: UnitPrefe
 function listNotices(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): ReportNotice[] {
   if (inputs.seatLengthMm === 0) return [];
   const [depth, limit] = formatComparedLengths(rafter.notchDepthMm, [inputs.rafterDepthMm / 3], units);
-  const notch = `The ${depth} notch`;
   return rafter.warnings.includes('notch_too_deep')
-    ? [{ tone: 'warning', message: `${notch} is over ${limit}, a third of the depth. Shorten the seat.` }]
-    : [{ tone: 'success', message: `${notch} is within a third` }];
+    ? [
+        {
+          tone: 'warning',
+          message: `The ${depth} notch is over ${limit}, a third of the depth. Shorten the seat.`,
+        },
+      ]
+    : [{ tone: 'success', message: `${depth} notch: within 1/3 of the depth` }];
 }
 
 export function buildRafterReport(
@@ -48,7 +52,7 @@ export function buildRafterReport(
   units: UnitPreferences,
 ): Report {
   return {
-    caption: `Common rafter · ${formatDecimal(rafter.risePer12, 2)} in 12`,
+    caption: `Common rafter · ${formatDecimal(rafter.risePer12, 2)}/12`,
     headline: `${formatLength(rafter.totalLengthMm, units)} overall`,
     stats: [
       { label: 'To heel', value: formatLengthValue(rafter.rafterLengthMm, units) },
@@ -63,11 +67,7 @@ export function buildRafterReport(
         note: 'Hook the tape on the ridge cut’s long point, and measure down the top edge.',
         listRows: () =>
           listLengthRows({ ...rafter, boardLengthMm: ceilLength(rafter.boardLengthMm, units) }, units, [
-            [
-              'rafterLengthMm',
-              'Ridge to heel',
-              'To the birdsmouth’s plumb line, with half the ridge deducted',
-            ],
+            ['rafterLengthMm', 'Ridge to heel', 'From the ridge face to the birdsmouth'],
             ['totalLengthMm', 'Overall', 'To the tail’s plumb line'],
             ['tailLengthMm', 'Tail', 'From the heel, along the rafter'],
             ['boardLengthMm', 'Board to buy', 'Allows for the slant of the plumb cuts'],

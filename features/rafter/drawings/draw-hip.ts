@@ -1,6 +1,6 @@
 import type { RafterInputs } from '@/lib/calculators/models/rafter';
 import type { RafterValue } from '@/lib/calculators/rafter';
-import type { Drawing, Shape } from '@/lib/diagram/drawing';
+import type { Dimension, Drawing, Shape } from '@/lib/diagram/drawing';
 import { formatLength, formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -11,6 +11,10 @@ const MAX_DRAWN_JACK_COUNT = 200;
 export function drawHip(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
   const { runMm, rafterLengthMm, hipLengthMm, jackDifferenceMm } = rafter;
   const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, units);
+  const createTexts = (name: string, lengthMm: number): Pick<Dimension, 'text' | 'shortText'> => ({
+    text: `${name} ${formatValue(lengthMm)}`,
+    shortText: formatValue(lengthMm),
+  });
   const [corner, commonFoot, peak] = [
     { x: 0, y: 0 },
     { x: runMm, y: 0 },
@@ -41,10 +45,10 @@ export function drawHip(inputs: RafterInputs, rafter: RafterValue, units: UnitPr
         to: peak,
         side: 'above',
         isAligned: true,
-        text: formatValue(hipLengthMm),
+        ...createTexts('Hip', hipLengthMm),
       },
-      { from: commonFoot, to: peak, side: 'right', text: formatValue(rafterLengthMm) },
-      { from: corner, to: commonFoot, side: 'below', text: formatValue(runMm) },
+      { from: commonFoot, to: peak, side: 'right', ...createTexts('Common', rafterLengthMm) },
+      { from: corner, to: commonFoot, side: 'below', ...createTexts('Run', runMm) },
     ],
     callouts: [
       { id: 'jackDifferenceMm', at: firstJackTop, text: `${formatValue(jackDifferenceMm)} shorter` },

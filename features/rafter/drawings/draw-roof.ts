@@ -13,7 +13,12 @@ const WALL_WIDTH_MM = 90;
 const WALL_HEIGHT_RATIO = 0.1;
 
 /** A pair of common rafters on their walls. */
-export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitPreferences): Drawing {
+export function drawRoof(
+  inputs: RafterInputs,
+  rafter: RafterValue,
+  units: UnitPreferences,
+  highlightId?: string,
+): Drawing {
   const { spanMm, overhangMm, ridgeThicknessMm } = inputs;
   const { getTopPoint, getBottomPoint, traceOutline } = createRafterGeometry(inputs, rafter);
   const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, units);
@@ -32,6 +37,8 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
   }));
   const mirrorPoint = ({ x, y }: Point): Point => ({ x: spanMm - x, y });
   const seat = getBottomPoint(inputs.seatLengthMm);
+  // There is space for one dimension along the rafter.
+  const lengthId = highlightId === 'rafterLengthMm' ? highlightId : 'totalLengthMm';
 
   return {
     title: 'Common rafters',
@@ -53,12 +60,12 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
     ],
     dimensions: [
       {
-        id: 'totalLengthMm',
-        from: tail,
+        id: lengthId,
+        from: lengthId === 'totalLengthMm' ? tail : heel,
         to: peak,
         side: 'above',
         isAligned: true,
-        text: formatValue(rafter.totalLengthMm),
+        text: formatValue(rafter[lengthId]),
       },
       {
         id: 'spanMm',
@@ -94,7 +101,6 @@ export function drawRoof(inputs: RafterInputs, rafter: RafterValue, units: UnitP
         at: tail,
         text: `Buy ${formatLengthValue(ceilLength(rafter.boardLengthMm, units), units)}`,
       },
-      { id: 'rafterLengthMm', at: heel, text: `${formatValue(rafter.rafterLengthMm)} from the ridge` },
     ],
   };
 }

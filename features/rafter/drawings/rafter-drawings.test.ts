@@ -38,12 +38,15 @@ test.each([
 
 test.each([
   ['totalLengthMm', drawRoof],
+  ['rafterLengthMm', drawRoof],
   ['hipLengthMm', drawHip],
 ])('%s is drawn to scale', (id, draw) => {
   fc.assert(
     fc.property(inputsArbitrary, (inputs) => {
       const rafter = rafterModel.calculate(inputs).value;
-      const { from, to } = draw(inputs, rafter, METRIC).dimensions.find((dimension) => dimension.id === id);
+      const { from, to } = draw(inputs, rafter, METRIC, id).dimensions.find(
+        (dimension) => dimension.id === id,
+      );
       expect(getDistance(from, to)).toBeCloseTo(rafter[id], 6);
     }),
     PROPERTY_OPTIONS,
