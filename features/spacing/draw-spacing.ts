@@ -18,7 +18,6 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
   const postWidth = spanMm * POST_WIDTH_RATIO;
   const railHeight = spanMm * RAIL_HEIGHT_RATIO;
   const gapFormat = getFormatWithinLimit(spacing.gapMm, inputs.maxGapMm, units);
-  const gapText = `Gap ${formatLengthValue(spacing.gapMm, gapFormat)}`;
   const markTexts = spacing.marksMm.map((markMm) => formatLengthValue(markMm, units));
   const top = height + railHeight;
 
@@ -51,7 +50,6 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
   return {
     title: 'Equal spacing',
     summary: `${formatCount(spacing.itemCount, 'piece')} across ${formatLength(spanMm, units)}, with gaps of ${formatLength(spacing.gapMm, gapFormat)}.`,
-    caption: gapText,
     shapes: [...posts, ...rails, ...items],
     dimensions: [
       {
@@ -68,7 +66,11 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
       text: markTexts[index] ?? '',
     })),
     callouts: [
-      { id: 'maxGapMm', at: { x: spacing.gapMm / 2, y: height / 2 }, text: gapText },
+      {
+        id: 'maxGapMm',
+        at: { x: spacing.gapMm / 2, y: height / 2 },
+        text: `Gap ${formatLengthValue(spacing.gapMm, gapFormat)}`,
+      },
       {
         id: 'itemWidthMm',
         at: { x: spacing.gapMm + itemWidthMm / 2, y: height / 2 },

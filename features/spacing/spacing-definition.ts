@@ -28,20 +28,18 @@ function buildSpacingReport(
   units: UnitPreferences,
 ): Report {
   const gapFormat = getFormatWithinLimit(value.gapMm, inputs.maxGapMm, units);
-  const formatValue = (lengthMm: number): string => formatLengthValue(lengthMm, gapFormat);
-  const gapStat = { label: 'Gap', value: formatValue(value.gapMm) };
   const caption = 'Equal gaps, ends included';
   if (value.itemCount === 0) {
-    const notices = [{ tone: 'success', message: 'The opening is already within the max gap' } as const];
-    return { caption, headline: 'No pieces needed', stats: [gapStat], notices, tables: [] };
+    const notices = [{ tone: 'success', message: 'Already within the max gap' } as const];
+    return { caption, headline: 'No pieces needed', stats: [], notices, tables: [] };
   }
   return {
     caption,
     headline: spacingModel.formatSummary(inputs, value, units),
     stats: [
-      gapStat,
-      { label: 'Centres', value: formatValue(value.centreSpacingMm) },
+      { label: 'Centres', value: formatLengthValue(value.centreSpacingMm, gapFormat) },
       { label: 'Gaps', value: `${value.itemCount + 1}` },
+      { label: 'Last mark', value: formatLengthValue(value.marksMm.at(-1) ?? NaN, units) },
     ],
     notices: listDriftNotices(
       { name: 'gap', gaugeName: 'spacers', lengthMm: value.gapMm, repeatCount: value.itemCount },

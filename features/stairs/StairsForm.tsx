@@ -52,7 +52,7 @@ export function StairsForm({
         </FieldGrid>
         <PresetChips
           label="Region"
-          hint="Fills in the max riser and adds checks. Guidance only: confirm with your local code."
+          hint="Sets the max riser and adds checks. Guidance only: check your local code."
           presets={REGION_PRESETS}
           values={inputs}
           onChange={applyRegion}
@@ -60,7 +60,7 @@ export function StairsForm({
       </Card>
       <Notice
         tone="muted"
-        message="Measure the rise between the unfinished floors, and the run from the trimmer face to the tip of the first nosing. Flooring is what is still to be laid."
+        message="Measure the rise between the unfinished floors, and the run from the trimmer face to the tip of the first nosing. Flooring is still to be laid."
       />
     </>
   );

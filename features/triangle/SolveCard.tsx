@@ -56,7 +56,7 @@ export function SolveCard({ inputs, triangle, onChange }: Props): ReactElement {
       </FormContext>
       {!isReadOnly && (
         <Text variant="caption" tone="muted">
-          Type in any two. The last two you changed give the others.
+          The last two you type give the others.
         </Text>
       )}
       <PresetChips

@@ -29,7 +29,7 @@ export function SquareCard({ inputs, onChange }: Props): ReactElement {
           isLong
           label={SQUARE_LABELS.measuredDiagonalMm}
           placeholder="Optional"
-          hint="Type what your tape reads, to see which way to move."
+          hint="Shows which way to move side B"
           fieldId={measurement.fieldId}
           value={measurement.value ?? NaN}
           onChange={(lengthMm) => measurement.onChange(Number.isNaN(lengthMm) ? undefined : lengthMm)}

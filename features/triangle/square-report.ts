@@ -7,8 +7,8 @@ import type { UnitPreferences } from '@/lib/units/unit-preferences';
 import { findSquareCorrection } from './square-correction';
 
 const ADVICE = {
-  in: 'Too open. Pull the far end of side B in.',
-  out: 'Too tight. Push the far end of side B out.',
+  in: 'Too open. Pull the far end of B in.',
+  out: 'Too tight. Push the far end of B out.',
 };
 
 export function buildSquareReport(
@@ -24,7 +24,7 @@ export function buildSquareReport(
       ...report,
       headline: `Diagonal ${formatLength(diagonalMm, units)}`,
       stats: [],
-      notices: [{ tone: 'muted', message: 'Measure from the end of A to the end of B.' }],
+      notices: [{ tone: 'muted', message: 'Measure between the two far ends.' }],
     };
   }
 

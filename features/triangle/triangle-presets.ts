@@ -42,7 +42,7 @@ export const TRIANGLE_PRESETS: Record<UnitSystem, TrianglePresets> = {
   imperial: {
     examples: createExamples(6 * MM_PER_FOOT, 8 * MM_PER_FOOT),
     pitches: [4, 6, 8, 12].map((risePer12) => ({
-      label: `${risePer12} in 12`,
+      label: `${risePer12}/12`,
       changes: { angleDegrees: convertPitchToDegrees(risePer12) },
     })),
     squareSides: [1, 2, 4].map((feet) => ({
