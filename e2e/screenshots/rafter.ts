@@ -16,6 +16,7 @@ defineScreenshots('rafter', {
     await scrollToTop(page);
     await capture('deep-notch');
     await fillFields(page, { 'Seat length': '400' });
+    await page.getByText(/does not size timber/).scrollIntoViewIfNeeded();
     await capture('error');
   },
 

@@ -7,6 +7,7 @@ defineScreenshots('spacing', {
     await capture('inputs');
     await chooseOption(page, 'Marks');
     await page.getByRole('button', { name: /^Piece 2,/ }).click();
+    await scrollToTop(page);
     await capture('marks');
   },
 

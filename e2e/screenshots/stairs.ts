@@ -17,7 +17,7 @@ import {
 import { injectDatabaseFault } from '../support/database-faults';
 import { expect, launchApp } from '../support/fixtures';
 import { insertDeckJob } from '../support/jobs';
-import { defineScreenshots } from '../support/screenshots';
+import { defineScreenshots, type ScenarioTools } from '../support/screenshots';
 
 // Stairs also stands for every calculator in the states that the shared frame supplies.
 
@@ -30,6 +30,18 @@ function createSavedStairsOptions(changes = {}) {
     availableRunMm: 1125,
   });
   return createSavedCalculationOptions('stairs', 'Garden steps', { ...inputs, ...changes });
+}
+
+/** Opens a calculation from its job, since a fault can only be injected into a loaded page. */
+async function openCalculationWithFault(
+  { page, openApp }: Pick<ScenarioTools, 'page' | 'openApp'>,
+  effect: 'stall' | 'fail',
+) {
+  await openApp({ seed: insertDeckJob, url: (job) => `/jobs/${job.id}` });
+  const calculationRow = page.getByRole('button', { name: new RegExp(`^${SAMPLE_DECK_CALCULATION.title}`) });
+  await expect(calculationRow).toBeVisible();
+  await injectDatabaseFault(page, { pattern: /from "calculations"/, effect });
+  await calculationRow.click();
 }
 
 defineScreenshots('stairs', {
@@ -64,6 +76,7 @@ defineScreenshots('stairs', {
     await getField(page, 'Job name').fill('Miller St deck');
     await capture('save');
     await page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }).click();
+    await expect(page.getByText('Saved to Miller St deck')).toBeVisible();
     await capture('saved-message');
     await page.getByRole('button', { name: 'Expand drawing' }).click();
     await capture('full-screen');
@@ -111,15 +124,15 @@ defineScreenshots('stairs', {
   },
 
   async loading({ page, openApp, capture }) {
-    await openApp({ seed: insertDeckJob, url: (job) => `/jobs/${job.id}` });
-    const calculationRow = page.getByRole('button', {
-      name: new RegExp(`^${SAMPLE_DECK_CALCULATION.title}`),
-    });
-    await expect(calculationRow).toBeVisible();
-    await injectDatabaseFault(page, { pattern: /from "calculations"/, effect: 'stall' });
-    await calculationRow.click();
-    await expect(page.getByText('Opening the calculation')).toBeVisible();
+    await openCalculationWithFault({ page, openApp }, 'stall');
+    await expect(page.getByText('Loading the calculation…')).toBeVisible();
     await capture('saved-loading');
+  },
+
+  async failed({ page, openApp, capture }) {
+    await openCalculationWithFault({ page, openApp }, 'fail');
+    await expect(page.getByText('Couldn’t load the calculation')).toBeVisible();
+    await capture('saved-load-failed');
   },
 
   async newer({ page, openApp, capture }) {
