@@ -12,7 +12,6 @@ import {
   insertEntry,
   insertTimer,
   LONG_JOB_NAME,
-  scrollToHeading,
 } from '../support/jobs';
 import { defineScreenshots } from '../support/screenshots';
 
@@ -108,8 +107,6 @@ defineScreenshots('jobs', {
   async 'job options'({ page, openApp, capture }) {
     await openApp({ seed: insertDeckJob, url: (job) => `/jobs/${job.id}` });
     await expect(page.getByText('Main deck')).toBeVisible();
-    await scrollToHeading(page, 'Saved calculations');
-    await capture('detail-entries');
     await getButton(page, 'Options for Main deck').click();
     await capture('calculation-menu');
     await getButton(page, 'Rename').click();
