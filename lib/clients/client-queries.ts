@@ -1,7 +1,8 @@
 import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Queries } from '@/lib/database/local-database';
-import { matchEveryWord, PAGE_SIZE } from '@/lib/database/page';
+import { matchEveryWord } from '@/lib/database/match-every-word';
+import { PAGE_SIZE } from '@/lib/database/page';
 import type { Client } from '@/lib/database/rows';
 import { clients } from '@/lib/database/schema';
 
