@@ -8,7 +8,7 @@ export const IDLE_DELAY_MS = 1_500;
  * Bounds what a crash can lose while the user types without a pause. It is not shorter because the
  * outbox does not coalesce edits: each save is one mutation, and one conflict if it loses a merge.
  */
-export const MAX_DELAY_MS = 10_000;
+export const MAX_DELAY_MS = 3_000;
 
 export interface NotesState {
   text: string;
