@@ -50,7 +50,7 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
           label={nextStep ? 'Next' : 'Finish'}
           accessibilityLabel={nextStep ? 'Next cut' : 'Finish'}
           onPress={() => select(nextStep?.id)}
-          style={isTextLarge && SCREEN_STYLES.fill}
+          style={isTextLarge ? SCREEN_STYLES.fill : styles.nextButton}
         />
       </View>
       <Text variant="caption" tone="secondary">
@@ -62,5 +62,6 @@ export function CutStepper({ inputs, value, selectedId, select }: CutListPartPro
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
+  nextButton: { minWidth: '30%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });
