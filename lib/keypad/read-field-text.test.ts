@@ -8,6 +8,10 @@ describe('readLengthText', () => {
     expect(readLengthText('2.4', METRIC, 100)).toEqual({ value: 2.4, suggestion: '2.4 m' });
   });
 
+  test('offers feet for an implausibly small bare number in imperial', () => {
+    expect(readLengthText('8', IMPERIAL, 600)).toEqual({ value: 203.2, suggestion: '8′' });
+  });
+
   test('trusts a small number with a typed unit', () => {
     expect(readLengthText('2.4 mm', METRIC, 100)).toEqual({ value: 2.4 });
   });

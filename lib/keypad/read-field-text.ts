@@ -15,8 +15,9 @@ export interface FieldReading {
 }
 
 const LENGTH_EXAMPLES = { metric: '2400 or 2.4 m', imperial: '8′ 6 1/2″' };
+const LARGE_UNITS = { metric: ' m', imperial: '′' };
 
-/** A bare metric number under `minPlausibleMm` was probably meant in metres. */
+/** A bare number under `minPlausibleMm` was probably meant in metres or feet. */
 export function readLengthText(text: string, units: UnitPreferences, minPlausibleMm = 0): FieldReading {
   const trimmedText = text.trim();
   if (trimmedText === '') return { value: NaN };
@@ -27,9 +28,9 @@ export function readLengthText(text: string, units: UnitPreferences, minPlausibl
       : { value: NaN, error: `Type a length such as ${LENGTH_EXAMPLES[units.unitSystem]}.` };
   }
   const { value } = result;
-  const isBareMetricNumber = units.unitSystem === 'metric' && /^[\d.,]+$/.test(trimmedText);
-  if (isBareMetricNumber && value > 0 && value < minPlausibleMm)
-    return { value, suggestion: `${trimmedText} m` };
+  const isBareNumber = /^[\d.,]+$/.test(trimmedText);
+  if (isBareNumber && value > 0 && value < minPlausibleMm)
+    return { value, suggestion: trimmedText + LARGE_UNITS[units.unitSystem] };
   // A hyphen can join or subtract, so its reading is shown too.
   const hasOperator = /.[+−-]/.test(trimmedText);
   return hasOperator ? { value, hint: `= ${formatEnteredLength(value, units)}` } : { value };

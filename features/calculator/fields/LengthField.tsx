@@ -8,11 +8,13 @@ import { MeasurementField, type MeasurementFieldProps } from './MeasurementField
 
 /** No rise, span or wall is this few millimetres. */
 const MIN_PLAUSIBLE_LONG_LENGTH_MM = 100;
+/** Nor under two feet. */
+const MIN_PLAUSIBLE_IMPERIAL_LENGTH_MM = 600;
 
 interface Props extends MeasurementFieldProps {
-  /** The length is usually metres long, so `2.4` gets the offer "2.4 m?". */
+  /** The length is usually metres long, so `2.4` gets the offer "2.4 m?", and `8` "8′?". */
   isLong?: boolean;
-  /** Makes the same offer for a bare number under this, in a field that can hold short lengths. */
+  /** Offers metres for a bare number under this, in a field that can hold short lengths. */
   minPlausibleMm?: number;
   /** Shows `96″` rather than `8′ 0″`, whatever the user's setting. */
   isInchesOnly?: boolean;
@@ -26,12 +28,15 @@ export function LengthField({
   ...props
 }: Props): ReactElement {
   const units = useUnits();
+  const minPlausibleImperialMm = isLong && !isInchesOnly ? MIN_PLAUSIBLE_IMPERIAL_LENGTH_MM : 0;
   return (
     <MeasurementField
       {...props}
       layoutName={units.unitSystem}
       formattedText={formatLengthInput(props.value, isInchesOnly ? { ...units, isInchesOnly } : units)}
-      readText={(text) => readLengthText(text, units, minPlausibleMm)}
+      readText={(text) =>
+        readLengthText(text, units, units.unitSystem === 'metric' ? minPlausibleMm : minPlausibleImperialMm)
+      }
       suffix={units.unitSystem === 'metric' ? 'mm' : 'in'}
     />
   );
