@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Diagram } from '@/components/diagram/Diagram';
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/use-announcement';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/features/services/services-context';
@@ -13,7 +13,12 @@ import type { DrawingBuilder } from './calculator-definition';
 function PageNumber({ text }: { text: string }): ReactElement {
   useAnnouncement(text);
   return (
-    <Text variant="heading" align="center" style={styles.pageNumber}>
+    <Text
+      variant="heading"
+      align="center"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.pageNumber}
+    >
       {text}
     </Text>
   );

@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 
 import { RemoveItemButton } from './RemoveItemButton';
@@ -21,11 +21,16 @@ export function ItemCard({ title, value, onRemove, children }: Props): ReactElem
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="heading" role="heading" style={styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {value !== undefined && (
-          <Text variant="value" tone="accent">
+          <Text variant="value" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {value}
           </Text>
         )}
