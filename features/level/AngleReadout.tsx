@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import type { DisplayedReading } from '@/lib/level/describe-reading';
 
 const FONT_SHARE_OF_SHORTER_SIDE = 0.22;
@@ -18,7 +18,7 @@ interface Props {
 /** The angle, and the high side under it. */
 export function AngleReadout({ reading, isHeld, isBesideStats }: Props): ReactElement {
   const { pose, slopeDegrees, isLevel, directionText } = reading;
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const { width, height } = useWindowDimensions();
   const fontSize = Math.round(Math.min(width, height) * FONT_SHARE_OF_SHORTER_SIDE);
   const poseText = pose === 'flat' ? 'Lying flat' : 'On edge';

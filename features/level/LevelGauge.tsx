@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompactText, Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { SPACING } from '@/constants/theme';
 import type { DisplayedReading } from '@/lib/level/describe-reading';
 import type { Pose } from '@/lib/level/tilt';
@@ -25,7 +25,7 @@ interface Props {
 
 /** The vial and its figures. It does not scroll: the vial takes the space that the figures leave. */
 export function LevelGauge({ reading, bubbleOffset, isHeld, isCalibrated }: Props): ReactElement {
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const gap = SPACING.md * scale;
   const isSideways = reading.pose === 'left' || reading.pose === 'right';
   return (

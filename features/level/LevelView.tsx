@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { SPACING } from '@/constants/theme';
 import { TOOLS } from '@/constants/tools';
 import { useIsScreenActive } from '@/features/services/use-is-screen-active';
@@ -25,7 +25,7 @@ interface Props {
 export function LevelView({ calibration, onChangeCalibration }: Props): ReactElement {
   const [isHeld, setIsHeld] = useState(false);
   const [isCalibrating, setIsCalibrating] = useState(false);
-  const padding = SPACING.md * useInstrumentScale();
+  const padding = SPACING.md * useTabletScale();
   const isScreenActive = useIsScreenActive();
   // It also pauses during calibration, whose readings its haptic would disturb.
   const { reading, bubbleOffset, hasTimedOut } = useLevel(

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { SPACING } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
 import { listSlopeStats } from '@/lib/level/describe-reading';
@@ -13,7 +13,7 @@ const WIDTH_WEIGHTS = { metric: [1, 1, 1], imperial: [1, 1.3, 1] };
 
 export function SlopeStats({ slopeDegrees }: { slopeDegrees: number }): ReactElement {
   const { unitSystem } = useUnits();
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   return (
     <View style={[styles.row, { gap: SPACING.sm * scale }]}>
       {listSlopeStats(slopeDegrees, unitSystem).map(({ label, value }, index) => (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
 import { FONTS, SPACING } from '@/constants/theme';
 
@@ -19,7 +19,7 @@ const BENEFITS: { icon: IconName; text: string }[] = [
 
 export function BenefitList(): ReactElement {
   const textVariant = useIsWindowNarrow() ? 'control' : 'body';
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   return (
     <Card style={{ gap: SPACING.md * scale, padding: SPACING.lg * scale }}>
       {BENEFITS.map(({ icon, text }) => (

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { GradientCard } from '@/components/GradientCard';
 import { CompactText, Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { RADII, SPACING } from '@/constants/theme';
 
 import type { Headline } from './paywall-text';
 
 export function PaywallHero({ title, subtitle }: Headline): ReactElement {
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   return (
     <GradientCard style={[styles.card, scale > 1 && styles.tabletCard]}>
       <CompactText>

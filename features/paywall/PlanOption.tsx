@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { useIsTextLarge } from '@/components/use-is-text-large';
 import { RADII, SPACING } from '@/constants/theme';
 
@@ -31,7 +31,7 @@ export function PlanOption({
 }: Props): ReactElement {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   return (
     <Touchable
       role="radio"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { COMPACT_FONT_SCALE, Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { SPACING } from '@/constants/theme';
 
 import { fitFontSize } from './fit-mark';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The marks before and after the current one, at the largest size that fits both. */
 export function AdjacentMarks({ previousText = 'Start', nextText = 'End', width }: Props): ReactElement {
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const spacing = SPACING.md * scale;
   const textWidth = (width - spacing) / 2 - 2 * spacing;
   const cards = [

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ProgressBar';
 import { CompactText, Text } from '@/components/Text';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
 import { formatLengthValue } from '@/lib/units/format-length';
@@ -24,7 +24,7 @@ interface Props {
 /** One mark: its number, its position on the tape, the progress and its two neighbours. */
 export function MarkView({ setOut: { title, origin, marks }, mark, markIndex }: Props): ReactElement {
   const units = useUnits();
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const windowSize = useWindowDimensions();
   const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
   const formatMark = (index: number): string | undefined =>

@@ -8,7 +8,7 @@ import { navigateBack } from '@/components/navigate-back';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { RADII, SPACING } from '@/constants/theme';
 
 import { moveMarkIndex } from './set-out-store';
@@ -37,7 +37,7 @@ export function SetOutFooter({
   markCount: number;
 }): ReactElement {
   const styles = useStyles();
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const height = Math.round(useWindowDimensions().height * BUTTON_SHARE_OF_WINDOW_HEIGHT);
   const remainingCount = markCount - markIndex;
   const { label, onPress } = getNextAction(remainingCount);

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { AccentContext } from '@/components/theme';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { SPACING } from '@/constants/theme';
 import { useKeepAwake } from '@/features/services/use-keep-awake';
 import { formatCount } from '@/lib/units/format-number';
@@ -30,7 +30,7 @@ const INTERVALS = [
 function SetOutView({ setOut }: { setOut: SetOut }): ReactElement {
   const markIndex = useSetOutStore((state) => state.markIndex);
   const voice = useMarkVoice(setOut, markIndex);
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const mark = setOut.marks[markIndex];
   useKeepAwake(mark !== undefined);
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { createStylesHook } from '@/components/theme';
-import { useInstrumentScale } from '@/components/use-instrument-scale';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { TAPE_COLORS } from '@/constants/instrument-colors';
 import { FONTS, RADII } from '@/constants/theme';
 import { useUnits } from '@/features/preferences/use-units';
@@ -18,7 +18,7 @@ const HOOK_WIDTH = 5;
 /** A short length of tape measure, with a pointer on the mark. */
 export function Tape({ positionMm, width }: { positionMm: number; width: number }): ReactElement {
   const styles = useStyles();
-  const scale = useInstrumentScale();
+  const scale = useTabletScale();
   const viewBoxWidth = width / scale;
   const { startX, ticks, labels } = layoutTape(positionMm, useUnits(), viewBoxWidth);
   const centerX = viewBoxWidth / 2;
