@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useTabletScale } from '@/components/use-tablet-scale';
 import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { FONTS, SPACING } from '@/constants/theme';
 
 const ICON_SIZE = 22;

@@ -6,8 +6,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStylesHook } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
-import { useTabletScale } from '@/components/use-tablet-scale';
 import { useIsTextLarge } from '@/components/use-is-text-large';
+import { useTabletScale } from '@/components/use-tablet-scale';
 import { RADII, SPACING } from '@/constants/theme';
 
 interface Props {
