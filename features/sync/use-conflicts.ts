@@ -6,15 +6,13 @@ import { isInList } from '@/lib/database/outbox-store';
 import { clients, jobs, SYNC_TABLE_NAMES } from '@/lib/database/schema';
 import { listConflicts, type ConflictWithRow } from '@/lib/sync/conflicts';
 
-import { foldNoteDrafts, type WithDraftIds } from './fold-note-drafts';
-
-export interface ListedConflict extends ConflictWithRow, WithDraftIds {
+export interface ListedConflict extends ConflictWithRow {
   /** The names of the jobs and clients that the conflict references. */
   namesById: Record<string, string>;
 }
 
 async function listNamedConflicts(database: LocalDatabase, jobId?: string): Promise<ListedConflict[]> {
-  const conflicts = foldNoteDrafts(await listConflicts(database, jobId));
+  const conflicts = await listConflicts(database, jobId);
   if (conflicts.length === 0) return [];
   const ids = conflicts
     .flatMap(({ losingValues, currentRow }) => [losingValues, currentRow])

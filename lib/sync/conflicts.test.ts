@@ -2,7 +2,7 @@ import type { Job } from '@/lib/database/rows';
 import { SAMPLE_CLIENT } from '@/test/database/sample-values';
 import { createMemoryAccount, createTestDevice, type TestDevice } from '@/test/sync/test-device';
 
-import { dismissConflicts, listConflicts, restoreConflict } from './conflicts';
+import { dismissConflict, listConflicts, restoreConflict } from './conflicts';
 
 let first: TestDevice;
 let second: TestDevice;
@@ -41,19 +41,18 @@ describe('after both devices edit the notes', () => {
   });
 
   test.each([
-    { action: 'restore', resolveConflict: restoreConflict, notes: 'Earlier' },
-    {
-      action: 'dismiss',
-      resolveConflict: (database, id) => dismissConflicts(database, [id]),
-      notes: 'Later',
-    },
-  ])('$action leaves $notes and no conflict on the other device', async ({ resolveConflict, notes }) => {
-    await resolveConflict(first.database, await getConflictId());
-    await syncBoth();
+    { resolveConflict: restoreConflict, notes: 'Earlier' },
+    { resolveConflict: dismissConflict, notes: 'Later' },
+  ])(
+    '$resolveConflict.name leaves $notes and no conflict on the other device',
+    async ({ resolveConflict, notes }) => {
+      await resolveConflict(first.database, await getConflictId());
+      await syncBoth();
 
-    expect(await second.listJobs()).toMatchObject([{ notes }]);
-    expect(await listConflicts(second.database)).toEqual([]);
-  });
+      expect(await second.listJobs()).toMatchObject([{ notes }]);
+      expect(await listConflicts(second.database)).toEqual([]);
+    },
+  );
 });
 
 test('restoring an edit that a delete never saw undeletes the row', async () => {

@@ -53,8 +53,6 @@ export function restoreConflict(database: LocalDatabase, conflictId: string): Pr
   });
 }
 
-export function dismissConflicts(database: LocalDatabase, conflictIds: readonly string[]): Promise<void> {
-  return database.write(async (transaction) => {
-    for (const conflictId of conflictIds) await transaction.softDelete('conflicts', conflictId);
-  });
+export async function dismissConflict(database: LocalDatabase, conflictId: string): Promise<void> {
+  await database.write((transaction) => transaction.softDelete('conflicts', conflictId));
 }

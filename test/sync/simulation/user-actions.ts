@@ -2,7 +2,7 @@ import { pickFields } from '@/lib/database/field-groups';
 import { selectRows } from '@/lib/database/row-store';
 import type { ContentTableName, RowByTable, RowValues, SyncRow } from '@/lib/database/rows';
 import { CONTENT_TABLE_NAMES, type JsonObject } from '@/lib/database/schema';
-import { dismissConflicts, listConflicts, restoreConflict } from '@/lib/sync/conflicts';
+import { dismissConflict, listConflicts, restoreConflict } from '@/lib/sync/conflicts';
 import {
   discardFailedEntry,
   listFailedEntries,
@@ -114,7 +114,7 @@ async function resolveConflict(device: Device): Promise<void> {
   if (!conflict) return;
   const { id, rowId, losingValues, currentRow } = conflict;
   const isRestored = device.world.isChosen(0.5);
-  await (isRestored ? restoreConflict(device.database, id) : dismissConflicts(device.database, [id]));
+  await (isRestored ? restoreConflict : dismissConflict)(device.database, id);
   const values = isRestored ? pickFields(currentRow, Object.keys(losingValues)) : losingValues;
   device.account.ledger.recordRelease({ rowId, values });
 }
