@@ -64,6 +64,14 @@ describe('quantities', () => {
     },
   );
 
+  it('does not take a count of something else as the quantity', () => {
+    expect(parseMetric('Width,Height,Edge qty\n600,300,4').value[0].quantity).toBe(1);
+  });
+
+  it('prefers Grain to Grain match', () => {
+    expect(parseMetric('Width,Height,Grain match,Grain\n600,300,no,yes').value[0].canRotate).toBe(false);
+  });
+
   it('prefers a plain title to one that only mentions a quantity', () => {
     expect(parseMetric('Width,Height,Qty in stock,Qty\n600,300,9,4').value[0].quantity).toBe(4);
   });

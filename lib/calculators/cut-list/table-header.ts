@@ -38,10 +38,11 @@ const MAX_TITLE_LENGTH = 40;
 const NAME_PATTERNS = [/^(part )?name$/, /^label$/, /^parts?$/, /^description$/, /^item$/];
 const QUANTITY_PATTERNS = [
   /^(quantity|qty|count|pcs|pieces|copies|no off)$/,
-  /\b(quantity|qty)\b|^(no|number) (off|of (parts|pieces))$/,
+  /^(total |part )?(quantity|qty)( (pcs|pieces|no|required|reqd|needed|to cut))?$/,
+  /^(no|number) (off|of (parts|pieces))$/,
 ];
 const ROTATE_PATTERN = /^(can |allow )?rotat(e|ion|able)( allowed)?( y n| yes no)?$/;
-const GRAIN_PATTERN = /^grain( direction| locked| match)?( y n| yes no)?$/;
+const GRAIN_PATTERNS = [/^grain( direction| locked)?( y n| yes no)?$/, /^grain match( y n| yes no)?$/];
 
 /** Splits a title such as `Length (mm)`, `length_mm` or `lengthMm` into its label and unit. */
 function readTitle(title: string): { label: string; unit?: LengthUnit } {
@@ -88,7 +89,7 @@ export function readHeader(cells: readonly string[]): TableHeader | undefined {
     name: findPreferredColumn(NAME_PATTERNS),
     quantity: findPreferredColumn(QUANTITY_PATTERNS),
     rotate: findColumn(ROTATE_PATTERN),
-    grain: findColumn(GRAIN_PATTERN),
+    grain: findPreferredColumn(GRAIN_PATTERNS),
     duplicate,
     columnCount: columns[columns.length - 1]!.index + 1,
   };
