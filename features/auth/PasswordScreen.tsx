@@ -29,8 +29,10 @@ export function PasswordScreen(): ReactElement {
   const { errors, isPending, submit, clearError } = useAccountRequest();
   const linkRequest = useAccountRequest();
   const requestMagicLink = useRequestMagicLink(linkRequest);
-  const needsCurrentPassword =
-    (user.hasPassword && !isReset) || errors.currentPassword !== undefined || currentPassword !== '';
+  // The server can ask for it when `user.hasPassword` is stale, or the link's session is too old.
+  const [wasCurrentPasswordRefused, setWasCurrentPasswordRefused] = useState(false);
+  if (errors.currentPassword !== undefined && !wasCurrentPasswordRefused) setWasCurrentPasswordRefused(true);
+  const needsCurrentPassword = (user.hasPassword && !isReset) || wasCurrentPasswordRefused;
   const formError = errors.form ?? linkRequest.errors.form;
 
   function savePassword(): void {
