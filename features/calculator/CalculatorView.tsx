@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useLabelScale } from '@/components/diagram/use-label-scale';
 import { Keypad } from '@/components/keypad/Keypad';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { Notice } from '@/components/Notice';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAndroidBack } from '@/components/use-android-back';
-import { useIsTextLarge } from '@/components/use-is-text-large';
 import { SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import { ShareCalculationButton } from '@/features/sharing/ShareCalculationButton';
@@ -50,7 +50,7 @@ export function CalculatorView<Inputs, Value, Failure extends CalculationError>(
 ): ReactElement {
   const { definition, forms, Status, title, inputs, outcome, editing } = props;
   const { isAllowed } = useGate();
-  const drawingHeight = getDrawingHeight(useWindowDimensions().height, useIsTextLarge());
+  const drawingHeight = getDrawingHeight(useWindowDimensions().height, useLabelScale());
   const [bodyHeight, setBodyHeight] = useState(0);
   const solved = outcome.status === 'solved' ? outcome : undefined;
   const focus = useCalculatorFocus(
