@@ -16,6 +16,8 @@ interface Props extends MeasurementFieldProps {
   isLong?: boolean;
   /** Offers metres for a bare number under this, in a field that can hold short lengths. */
   minPlausibleMm?: number;
+  /** Offers feet for a small bare number, in a field that can hold short lengths. */
+  isOftenFeet?: boolean;
   /** Shows `96″` rather than `8′ 0″`, whatever the user's setting. */
   isInchesOnly?: boolean;
 }
@@ -25,10 +27,11 @@ export function LengthField({
   isLong = false,
   minPlausibleMm = isLong ? MIN_PLAUSIBLE_LONG_LENGTH_MM : 0,
   isInchesOnly = false,
+  isOftenFeet = isLong && !isInchesOnly,
   ...props
 }: Props): ReactElement {
   const units = useUnits();
-  const minPlausibleImperialMm = isLong && !isInchesOnly ? MIN_PLAUSIBLE_IMPERIAL_LENGTH_MM : 0;
+  const minPlausibleImperialMm = isOftenFeet ? MIN_PLAUSIBLE_IMPERIAL_LENGTH_MM : 0;
   return (
     <MeasurementField
       {...props}

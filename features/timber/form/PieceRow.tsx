@@ -44,6 +44,7 @@ export const PieceRow = memo(function PieceRow(props: Props): ReactElement {
               accessibilityLabel={`${title} length`}
               placeholder="Length"
               minPlausibleMm={MIN_PLAUSIBLE_PIECE_MM}
+              isOftenFeet
               onNext={piece ? undefined : closeKeypad}
               {...bindField('lengthMm')}
             />
