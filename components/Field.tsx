@@ -7,6 +7,9 @@ import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { useAnnouncement } from './use-announcement';
 
+/** At the regular text size. For lining a button up with a field's box. */
+export const FIELD_METRICS = { labelHeight: 16, labelGap: 6, boxHeight: 52 };
+
 interface Props {
   label: string;
   /** Replaces `hint`. */
@@ -38,9 +41,9 @@ export function Field({ label, error, hint, children, style }: Props): ReactElem
 
 /** The look that text, number and picker inputs share. */
 export const useFieldStyles = createStylesHook(({ colors, accent }) => ({
-  field: { gap: 6 },
+  field: { gap: FIELD_METRICS.labelGap },
   box: {
-    minHeight: 52,
+    minHeight: FIELD_METRICS.boxHeight,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.md,

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_TABLET_WIDTH = 600;
+import { MIN_TABLET_WIDTH } from '@/constants/theme';
+
 const MIN_TABLET_HEIGHT = 900;
 const TABLET_SCALE = 1.6;
 

@@ -74,3 +74,5 @@ export const RADII = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 /** The smallest side of anything that can be tapped with a glove. */
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 860;
+export const MIN_REGULAR_PHONE_WIDTH = 360;
+export const MIN_TABLET_WIDTH = 600;

@@ -15,7 +15,7 @@ import { TAP_SLOP, useZoomGesture } from './use-zoom-gesture';
 import { getTransformStyle, invertView, type Size } from './view-transform';
 
 export interface SelectionProps {
-  /** The id of the dimension, shape or callout to light up. */
+  /** The id of the dimension, shape or callout to highlight. */
   highlightId?: string;
   /** Receives the id nearest to a tap, or undefined for a tap on empty space. */
   onSelect?: (id: string | undefined) => void;

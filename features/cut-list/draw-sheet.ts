@@ -65,7 +65,7 @@ export function drawSheet(
     const isSetAside = cut !== undefined && !isOnPiece(placement, cut.piece);
     return {
       ...drawRectangle(placement, isSetAside ? 'guide' : getPartStyle(partIndex)),
-      // Editing any field of a part lights all its copies.
+      // Editing any field of a part highlights all its copies.
       id: partIndex === activePartIndex ? highlightId : getPartId(partIndex),
       layer: 1,
       labels: isSetAside ? [] : [`${label}\n${size}`, `${letter}\n${size}`, label, letter],

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MIN_REGULAR_PHONE_WIDTH, MIN_TABLET_WIDTH, SPACING } from '@/constants/theme';
 import type { Tool } from '@/constants/tools';
 
 import { ToolCard, type ToolCardSize } from './ToolCard';
 
-const MIN_TABLET_WIDTH = 600;
-/** Below this width at normal text size, two cards no longer hold a badge beside their icons. */
-const MIN_REGULAR_WIDTH = 360;
 /** Below this width at normal text size, two cards no longer hold their names. */
 const MIN_TWO_COLUMN_WIDTH = 250;
 const CELL_PADDING = SPACING.md / 2;
 
 function getGridLayout(effectiveWidth: number): { columnCount: number; cardSize: ToolCardSize } {
   if (effectiveWidth >= MIN_TABLET_WIDTH) return { columnCount: 3, cardSize: 'large' };
-  if (effectiveWidth >= MIN_REGULAR_WIDTH) return { columnCount: 2, cardSize: 'regular' };
+  if (effectiveWidth >= MIN_REGULAR_PHONE_WIDTH) return { columnCount: 2, cardSize: 'regular' };
   if (effectiveWidth >= MIN_TWO_COLUMN_WIDTH) return { columnCount: 2, cardSize: 'small' };
   return { columnCount: 1, cardSize: 'regular' };
 }

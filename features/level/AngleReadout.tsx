@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { useTabletScale } from '@/components/use-tablet-scale';
 import type { DisplayedReading } from '@/lib/level/describe-reading';
 
-const FONT_SHARE_OF_SHORTER_SIDE = 0.22;
+const FONT_FRACTION_OF_SHORTER_SIDE = 0.22;
 /** Fits the widest angle, so that the stats beside it do not move as the digits change. */
 const WIDTH_EMS = 2.7;
 
@@ -20,7 +20,7 @@ export function AngleReadout({ reading, isHeld, isBesideStats }: Props): ReactEl
   const { pose, slopeDegrees, isLevel, directionText } = reading;
   const scale = useTabletScale();
   const { width, height } = useWindowDimensions();
-  const fontSize = Math.round(Math.min(width, height) * FONT_SHARE_OF_SHORTER_SIDE);
+  const fontSize = Math.round(Math.min(width, height) * FONT_FRACTION_OF_SHORTER_SIDE);
   const poseText = pose === 'flat' ? 'Lying flat' : 'On edge';
   return (
     <View accessible style={isBesideStats && { width: fontSize * WIDTH_EMS }}>

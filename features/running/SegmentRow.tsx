@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FIELD_METRICS } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { useKeypad } from '@/components/keypad/keypad-store';
 import { Text } from '@/components/Text';
@@ -14,10 +15,8 @@ import { formatLengthValue } from '@/lib/units/format-length';
 import { useRunningState, type OpenSheet } from './running-context';
 import { appendQuantity, getSegmentFieldId, getSegmentLabel, getSegmentTitle } from './segment-text';
 
-// These match `Field`, so that the total lines up with its label and the buttons with its box.
-const LABEL_HEIGHT = 16;
-const LABEL_GAP = 6;
-const BUTTON_SIZE = 52;
+// The total lines up with the field's label, and the buttons with its box.
+const { labelHeight, labelGap, boxHeight } = FIELD_METRICS;
 
 /** A bare number under this, such as `2.4`, was probably meant in metres. */
 const MIN_PLAUSIBLE_LENGTH_MM = 10;
@@ -106,7 +105,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   column: { gap: SPACING.sm },
   field: { flex: 1 },
-  sideColumn: { minWidth: 2 * BUTTON_SIZE + SPACING.sm, gap: LABEL_GAP },
+  sideColumn: { minWidth: 2 * boxHeight + SPACING.sm, gap: labelGap },
   sideRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -114,8 +113,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  total: { lineHeight: LABEL_HEIGHT },
-  totalBesideBox: { marginTop: LABEL_GAP + (LABEL_HEIGHT + BUTTON_SIZE) / 2 },
+  total: { lineHeight: labelHeight },
+  totalBesideBox: { marginTop: labelGap + (labelHeight + boxHeight) / 2 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
-  button: { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: RADII.md },
+  button: { width: boxHeight, height: boxHeight, borderRadius: RADII.md },
 });

@@ -13,7 +13,7 @@ import { removeSegment, upsertSegment } from './segment-edits';
 import { getSegmentFieldId } from './segment-text';
 import { SegmentRow } from './SegmentRow';
 
-/** Every mounted field renders on each keystroke, so a long list shows only its end at first. */
+/** A keystroke can change every row's running total, so a long list shows only its end at first. */
 const PAGE_SIZE = 20;
 
 function hasDetails({ label, audioId, quantity = 1 }: RunningSegment): boolean {

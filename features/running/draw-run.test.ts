@@ -35,7 +35,7 @@ it('has no overlapping, clipped or missing label', () => {
   );
 });
 
-it('lights every repeat of the segment being edited', () => {
+it('highlights every repeat of the segment being edited', () => {
   const { shapes } = drawSegments(
     [{ lengthMm: 45 }, { lengthMm: 450, quantity: 2 }],
     'metric',

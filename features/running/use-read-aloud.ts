@@ -24,7 +24,7 @@ interface ReadAloud {
   stopReading(): void;
 }
 
-/** Speaks each segment, lighting it on the drawing, then the total. A change or `isBlocked` stops it. */
+/** Speaks each segment, highlighting it on the drawing, then the total. A change or `isBlocked` stops it. */
 export function useReadAloud({ inputs, value, select }: RunningPartProps, isBlocked: boolean): ReadAloud {
   const { speech } = useServices();
   const units = useUnits();

@@ -13,7 +13,7 @@ import { MarkReadout } from './MarkReadout';
 import type { SetOut } from './set-out-store';
 import { Tape } from './Tape';
 
-const FONT_SHARE_OF_WINDOW_HEIGHT = 0.14;
+const FONT_FRACTION_OF_WINDOW_HEIGHT = 0.14;
 
 interface Props {
   setOut: SetOut;
@@ -46,7 +46,7 @@ export function MarkView({ setOut: { title, origin, marks }, mark, markIndex }: 
         <MarkReadout
           text={formatLengthValue(mark.positionMm, units)}
           width={width}
-          maxFontSize={Math.round(windowSize.height * FONT_SHARE_OF_WINDOW_HEIGHT * scale)}
+          maxFontSize={Math.round(windowSize.height * FONT_FRACTION_OF_WINDOW_HEIGHT * scale)}
         />
         <Text tone="muted" align="center" scale={scale}>
           {units.unitSystem === 'metric' ? `mm ${origin}` : origin}

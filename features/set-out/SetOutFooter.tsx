@@ -13,7 +13,7 @@ import { RADII, SPACING } from '@/constants/theme';
 
 import { moveMarkIndex } from './set-out-store';
 
-const BUTTON_SHARE_OF_WINDOW_HEIGHT = 0.1;
+const BUTTON_FRACTION_OF_WINDOW_HEIGHT = 0.1;
 
 function getNextAction(remainingCount: number): { label: string; onPress: () => void } {
   if (remainingCount === 0) return { label: 'Done', onPress: navigateBack };
@@ -38,7 +38,7 @@ export function SetOutFooter({
 }): ReactElement {
   const styles = useStyles();
   const scale = useTabletScale();
-  const height = Math.round(useWindowDimensions().height * BUTTON_SHARE_OF_WINDOW_HEIGHT);
+  const height = Math.round(useWindowDimensions().height * BUTTON_FRACTION_OF_WINDOW_HEIGHT);
   const remainingCount = markCount - markIndex;
   const { label, onPress } = getNextAction(remainingCount);
   return (

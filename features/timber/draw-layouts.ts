@@ -11,8 +11,8 @@ import { formatStockQuantity, getLayoutId, getStockId } from './timber-names';
 export const LAYOUTS_PER_PAGE = 4;
 
 /** Lengths are to scale. Heights are shares of the page's longest stock, so that labels fit in a bar. */
-const BAR_HEIGHT_SHARE = 0.115;
-const ROW_PITCH_SHARE = 0.15;
+const BAR_HEIGHT_FRACTION = 0.115;
+const ROW_PITCH_FRACTION = 0.15;
 
 function isCutHighlighted({ pieceIndex }: TimberCut, highlightId: string | undefined): boolean {
   return highlightId?.startsWith(`pieces.${pieceIndex}.`) ?? false;
@@ -68,11 +68,11 @@ export function drawLayouts(
   const firstIndex = pageIndex * LAYOUTS_PER_PAGE;
   const layouts = value.layouts.slice(firstIndex, firstIndex + LAYOUTS_PER_PAGE);
   const longestMm = Math.max(...layouts.map(({ stockLengthMm }) => stockLengthMm));
-  const height = longestMm * BAR_HEIGHT_SHARE;
+  const height = longestMm * BAR_HEIGHT_FRACTION;
   const rows = layouts.map((layout, index) => ({
     layout,
     id: getLayoutId(firstIndex + index),
-    y: -index * longestMm * ROW_PITCH_SHARE,
+    y: -index * longestMm * ROW_PITCH_FRACTION,
   }));
   const descriptions = layouts.map(
     (layout) => `${formatStockQuantity(layout, units)}, cut into ${formatCount(layout.cuts.length, 'piece')}`,

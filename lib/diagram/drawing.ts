@@ -69,7 +69,7 @@ export interface Dimension {
   text: string;
   /** Replaces `text` when `text` does not fit between the ticks. */
   shortText?: string;
-  /** Usually the name of an input field. The dimension lights up when its id is highlighted. */
+  /** Usually the name of an input field. The dimension is highlighted with that field. */
   id?: string;
   /** The line runs parallel to `from`–`to`, offset towards `side`: for slopes and isometric edges. */
   isAligned?: boolean;

@@ -8,7 +8,7 @@ import type { LevelReading } from './level-tracker';
 import type { Pose } from './tilt';
 
 /** An axis is named if it has this share of the slope: sin 22.5°, which gives eight equal sectors. */
-const NAMED_AXIS_SHARE = 0.38;
+const NAMED_AXIS_FRACTION = 0.38;
 
 /** A reading at the precision that the screen shows. Samples that display alike give equal fields. */
 export interface DisplayedReading {
@@ -20,7 +20,7 @@ export interface DisplayedReading {
 }
 
 function describeHighSide({ rightDegrees, topDegrees, slopeDegrees }: LevelReading): string {
-  const isNamed = (degrees: number): boolean => Math.abs(degrees) >= slopeDegrees * NAMED_AXIS_SHARE;
+  const isNamed = (degrees: number): boolean => Math.abs(degrees) >= slopeDegrees * NAMED_AXIS_FRACTION;
   const horizontal = rightDegrees > 0 ? 'right' : 'left';
   const vertical = topDegrees > 0 ? 'top' : 'bottom';
   if (!isNamed(topDegrees)) return `High on the ${horizontal}`;

@@ -16,7 +16,7 @@ interface Props {
   onSelect: (id: string) => void;
 }
 
-/** Tapping a row lights its part of the drawing and copies its values. */
+/** Tapping a row highlights its part of the drawing and copies its values. */
 export const TableRow = memo(function TableRow({
   row,
   columns,

@@ -1,12 +1,10 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FIELD_METRICS } from '@/components/Field';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { FormContext } from '@/features/calculator/fields/form-context';
 import { RemoveItemButton } from '@/features/calculator/fields/RemoveItemButton';
-
-/** At the regular text size. */
-const LABEL_LINE_HEIGHT = 16;
 
 interface Props {
   name: string;
@@ -19,7 +17,7 @@ interface Props {
 export function RemovableRow({ name, onRemove, children }: Props): ReactElement {
   const { isReadOnly } = use(FormContext);
   // Lines the button up with the fields' boxes, under their labels.
-  const marginTop = LABEL_LINE_HEIGHT * useWindowDimensions().fontScale + SPACING.sm;
+  const marginTop = FIELD_METRICS.labelHeight * useWindowDimensions().fontScale + FIELD_METRICS.labelGap;
   return (
     <View style={styles.row}>
       <View style={styles.fields}>{children}</View>
@@ -35,5 +33,10 @@ export function RemovableRow({ name, onRemove, children }: Props): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fields: { flex: 1 },
-  button: { width: TOUCH_TARGET, marginRight: -SPACING.md },
+  button: {
+    width: TOUCH_TARGET,
+    height: FIELD_METRICS.boxHeight,
+    justifyContent: 'center',
+    marginRight: -SPACING.md,
+  },
 });

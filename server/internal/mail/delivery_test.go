@@ -66,7 +66,7 @@ func (s *sink) newSender(t *testing.T, smtpURL string) *Sender {
 // newRemoteSender returns a sender for an smtp:// host that is not loopback, and connects it to the sink.
 func (s *sink) newRemoteSender(t *testing.T) *Sender {
 	t.Helper()
-	sender, address := s.newSender(t, "smtp://"+userInfo+"mail.storypole.test"), s.serve(listen(t))
+	sender, address := s.newSender(t, "smtp://"+userInfo+"mail.storypole.test"), s.serve(openListener(t))
 	dialSink := func(ctx context.Context, network, _ string) (net.Conn, error) {
 		return new(net.Dialer).DialContext(ctx, network, address)
 	}
@@ -97,7 +97,7 @@ func (s *sinkSession) Data(io.Reader) error {
 	return nil
 }
 
-func listen(t *testing.T) net.Listener {
+func openListener(t *testing.T) net.Listener {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
@@ -126,7 +126,7 @@ func TestRemoteServerWithoutSTARTTLSIsRefused(t *testing.T) {
 
 func TestSMTPSUsesImplicitTLS(t *testing.T) {
 	sink := newSink(t)
-	sender := sink.newSender(t, "smtps://"+userInfo+sink.serve(tls.NewListener(listen(t), sink.server.TLSConfig)))
+	sender := sink.newSender(t, "smtps://"+userInfo+sink.serve(tls.NewListener(openListener(t), sink.server.TLSConfig)))
 
 	require.NoError(t, sendMessage(t.Context(), sender))
 
@@ -135,7 +135,7 @@ func TestSMTPSUsesImplicitTLS(t *testing.T) {
 
 func TestLoopbackServerIsAuthenticatedWithoutTLS(t *testing.T) {
 	sink := newSink(t)
-	sender := sink.newSender(t, "smtp://"+userInfo+sink.serve(listen(t)))
+	sender := sink.newSender(t, "smtp://"+userInfo+sink.serve(openListener(t)))
 
 	require.NoError(t, sendMessage(t.Context(), sender))
 
@@ -143,7 +143,7 @@ func TestLoopbackServerIsAuthenticatedWithoutTLS(t *testing.T) {
 }
 
 func TestSendReturnsAtItsDeadlineWhileTheServerIsSilent(t *testing.T) {
-	sender, err := NewSender("smtp://"+listen(t).Addr().String(), "no-reply@storypole.test")
+	sender, err := NewSender("smtp://"+openListener(t).Addr().String(), "no-reply@storypole.test")
 	require.NoError(t, err)
 	ctx, cancel := context.WithTimeout(t.Context(), 100*time.Millisecond)
 	defer cancel()
