@@ -51,6 +51,7 @@ defineScreenshots('stairs', {
     await chooseOption(page, 'Cuts');
     await capture('cuts');
     await chooseOption(page, 'Marks');
+    await page.getByRole('button', { name: /^Step 3,/ }).scrollIntoViewIfNeeded();
     await capture('marks');
     await chooseOption(page, 'Inputs');
     await typeOnKeypad(page, 'Total rise', '2.7');

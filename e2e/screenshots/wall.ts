@@ -65,6 +65,8 @@ defineScreenshots('wall', {
     await page.getByRole('button', { name: /^Stud 3,/ }).click();
     await scrollToTop(page);
     await capture('raked');
+    await page.getByRole('button', { name: /^Stud 3,/ }).scrollIntoViewIfNeeded();
+    await capture('raked-marks');
     await chooseOption(page, 'Top plate');
     await page.getByRole('button', { name: /^Stud 3,/ }).scrollIntoViewIfNeeded();
     await capture('top-plate');

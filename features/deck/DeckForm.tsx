@@ -54,7 +54,7 @@ export function DeckForm(props: CalculatorPartProps<DeckInputs, DeckValue>): Rea
       ) : (
         <LengthField
           label={DECK_LABELS.targetGapMm}
-          hint="Or the nearest that needs no rip."
+          hint="You get the nearest gap with no rip."
           {...bindFields(inputs, setInputs)('targetGapMm')}
         />
       )}

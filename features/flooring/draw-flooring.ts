@@ -4,6 +4,7 @@ import { isRowRipped, type FlooringInputs, type FlooringValue } from '@/lib/calc
 import { flooringModel } from '@/lib/calculators/models/flooring';
 import type { Callout, Drawing, Note, Shape } from '@/lib/diagram/drawing';
 import { getMarkId } from '@/lib/reports/marks-table';
+import { formatEnteredLength } from '@/lib/units/format-entered-length';
 import { formatLengthInput, formatLengthValue } from '@/lib/units/format-length';
 import { formatCount } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
@@ -64,7 +65,7 @@ function listUpperNotes(
     const x = (floor.marksMm[index] ?? 0) + widthMm / 2;
     return { at: { x, y }, side: 'above', text: `Rip ${formatLengthValue(widthMm, units)}` };
   });
-  const text = `Gap ${formatLengthInput(inputs.expansionGapMm, units)}`;
+  const text = `${formatEnteredLength(inputs.expansionGapMm, units)} gap`;
   const gapNotes = floor.expansionGapMarksMm.map((markMm): Note => ({
     id: 'expansionGapMm',
     at: { x: markMm + inputs.expansionGapMm / 2, y },

@@ -78,7 +78,7 @@ export function drawSpacing(inputs: SpacingInputs, spacing: SpacingValue, units:
       },
       ...spacing.marksMm.map((x, index) => ({
         id: getMarkId(index),
-        at: { x, y: top },
+        at: { x, y: height / 2 },
         text: `Mark ${markTexts[index]}`,
       })),
     ],

@@ -32,7 +32,7 @@ export function OrderTimberButton({ inputs, value: wall }: WallPartProps): React
         isLocked={!isAllowed(OPEN_TIMBER_ACTION)}
         onPress={orderTimber}
       />
-      {inputs.openings.length > 0 && <Notice tone="muted" message="Lintels are not in the order." />}
+      {inputs.openings.length > 0 && <Notice tone="muted" message="The timber order leaves out lintels." />}
     </>
   );
 }

@@ -62,7 +62,7 @@ export function drawBirdsmouth(inputs: RafterInputs, rafter: RafterValue, units:
         from: PLATE_CORNER,
         to: getTopPoint(0),
         side: 'right',
-        text: formatValue(rafter.heightAbovePlateMm),
+        text: `${formatValue(rafter.heightAbovePlateMm)} above plate`,
       },
     ],
     callouts: [

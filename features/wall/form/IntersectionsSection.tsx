@@ -48,7 +48,7 @@ export function IntersectionsSection({ inputs, setInputs }: WallPartProps): Reac
               <LengthField
                 label="Thickness"
                 accessibilityLabel={`${name} thickness`}
-                hint="Between its two studs. 0 to touch"
+                hint="Gap between its two studs, or 0"
                 {...bindField('widthMm')}
               />
             </FieldGrid>
