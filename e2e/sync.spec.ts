@@ -95,3 +95,15 @@ test('a job lost in a server restore is uploaded again', async ({ page, openApp 
   await getButton(page, 'Sync now').click();
   await expect.poll(() => account.listRows('jobs')).toMatchObject([{ name: 'Sample Job' }]);
 });
+
+test('the sync badge opens a scrolled Settings at its top', async ({ page, openApp }) => {
+  await openApp({ url: '/settings' });
+  const syncHeading = page.getByRole('heading', { name: 'Sync', exact: true });
+  await page.getByRole('heading', { name: 'About' }).scrollIntoViewIfNeeded();
+  await expect(syncHeading).not.toBeInViewport();
+
+  await openTab(page, 'Tools');
+  await getButton(page, /^Sync status/).click();
+
+  await expect(syncHeading).toBeInViewport();
+});

@@ -1,3 +1,4 @@
+import { CURRENT_USER_ID_KEY } from '@/lib/session/storage-keys';
 import { createCredentials } from '@/test/api/test-account';
 
 import { fillCredentials, requestMagicLink, signIn } from '../support/account-steps';
@@ -67,6 +68,38 @@ defineScreenshots('auth', {
     await page.route('**/auth/magic/verify', () => {});
     await getButton(page, 'Try again').click();
     await capture('magic-link-loading');
+  },
+
+  async 'refused magic link'({ page, capture }) {
+    await launchApp(page, '/magic?token=unknown');
+    await expect(page.getByText('This link doesn’t work')).toBeVisible();
+    await capture('magic-link-invalid');
+
+    const failure = { code: 'magic_link_expired', message: 'token has expired' };
+    await page.route('**/auth/magic/verify', (route) => route.fulfill({ status: 410, json: failure }));
+    await launchApp(page, '/magic?token=expired');
+    await expect(page.getByText('This link has expired')).toBeVisible();
+    await capture('magic-link-expired');
+  },
+
+  async 'session that cannot be stored'({ page, capture }) {
+    await page.addInitScript((failingKey) => {
+      const { setItem } = Storage.prototype;
+      Storage.prototype.setItem = function (key, value) {
+        if (key === failingKey) throw new Error(`Write of key "${key}" failed`);
+        setItem.call(this, key, value);
+      };
+    }, CURRENT_USER_ID_KEY);
+    const { credentials } = await createServerAccount();
+    await launchApp(page);
+    await signIn(page, credentials);
+    await expect(page.getByText('could not be saved on this phone')).toBeVisible();
+    await capture('sign-in-unsaved');
+
+    await anonymousApi.requestMagicLink(credentials.email);
+    await launchApp(page, await getMagicLinkPath(credentials.email));
+    await expect(page.getByText('Couldn’t sign you in')).toBeVisible();
+    await capture('magic-link-unsaved');
   },
 
   async 'magic link of another account'({ page, openApp, capture }) {

@@ -2,6 +2,17 @@ import { runBillingCommand, START_TRIAL, SUBSCRIBE_YEARLY } from '../support/bil
 import { expect } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 
+const PURCHASE_REFUSALS = [
+  { state: 'purchase-invalid', status: 422, code: 'purchase_invalid', text: 'couldn’t verify that purchase' },
+  { state: 'purchase-expired', status: 422, code: 'purchase_expired', text: 'That subscription has ended' },
+  {
+    state: 'purchase-other-account',
+    status: 409,
+    code: 'purchase_owned_by_another_account',
+    text: 'belongs to another Storypole account',
+  },
+];
+
 defineScreenshots('paywall', {
   async checkout({ page, openApp, capture }) {
     await openApp({ tier: 'free', url: '/paywall?feature=stairs' });
@@ -40,6 +51,41 @@ defineScreenshots('paywall', {
     await page.getByRole('button', { name: SUBSCRIBE_YEARLY }).click();
     await expect(page.getByText('No need to buy again')).toBeVisible();
     await capture('unconfirmed');
+  },
+
+  async 'refused purchase'({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/paywall?feature=stairs' });
+    for (const { state, status, code, text } of PURCHASE_REFUSALS) {
+      await page.route('**/billing/purchases', (route) =>
+        route.fulfill({ status, json: { code, message: code } }),
+      );
+      await page.getByRole('button', { name: SUBSCRIBE_YEARLY }).click();
+      await expect(page.getByText(text)).toBeVisible();
+      await capture(state);
+    }
+  },
+
+  async 'unanswered requests'({ page, openApp, capture }) {
+    await openApp({ tier: 'free', url: '/paywall?feature=stairs' });
+    const trialButton = page.getByRole('button', { name: START_TRIAL });
+    await page.route('**/trial', (route) => route.abort());
+    await trialButton.click();
+    await expect(page.getByText('Can’t reach Storypole')).toBeVisible();
+    await capture('server-unreachable');
+
+    await runBillingCommand(page, 'Slow');
+    await page.getByRole('button', { name: SUBSCRIBE_YEARLY }).click();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await expect(page.getByText('Stopped waiting')).toBeVisible();
+    await capture('stopped-waiting');
+  },
+
+  async 'trial used on another device'({ page, openApp, capture }) {
+    const { api } = await openApp({ tier: 'free', url: '/paywall?feature=stairs' });
+    await api.startTrial();
+    await page.getByRole('button', { name: START_TRIAL }).click();
+    await expect(page.getByText('already had its free trial')).toBeVisible();
+    await capture('trial-unavailable');
   },
 
   async 'expired trial'({ page, openApp, capture }) {
