@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
-import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { useSessionManager, useSessionState } from '@/features/session/use-session';
 import type { ApiFailure } from '@/lib/api/api-failure';
 import type { ErrorCode, Session } from '@/lib/api/api-types';
@@ -29,11 +29,11 @@ const LINK_REFUSALS: Partial<Record<ErrorCode, { title: string; hint: string }>>
   },
 };
 
-function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () => void }): ReactElement {
+/** Leads to the app if a session exists, and to Sign-in otherwise. */
+function ExitButton({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
   const returnToApp = useReturnToApp();
   const { account } = useSessionState();
   const isSignedIn = !!account?.token;
-  const refusal = failure.kind === 'server' ? LINK_REFUSALS[failure.code] : undefined;
 
   function openSignIn(): void {
     if (!account) return router.dismissTo('/sign-in');
@@ -42,6 +42,24 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
     router.navigate('/sign-in');
   }
 
+  return (
+    <>
+      {isSignedIn && (
+        <Text variant="control" tone="success" align="center">
+          You’re still signed in.
+        </Text>
+      )}
+      <Button
+        label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
+        variant={variant}
+        onPress={isSignedIn ? returnToApp : openSignIn}
+      />
+    </>
+  );
+}
+
+function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () => void }): ReactElement {
+  const refusal = failure.kind === 'server' ? LINK_REFUSALS[failure.code] : undefined;
   return (
     <>
       {refusal ? (
@@ -57,12 +75,7 @@ function LinkFailure({ failure, onRetry }: { failure: ApiFailure; onRetry: () =>
           <Button label="Try again" onPress={onRetry} />
         </>
       )}
-      {isSignedIn && <Notice tone="success" message="You’re still signed in." />}
-      <Button
-        label={isSignedIn ? 'Open Storypole' : 'Back to sign-in'}
-        variant={refusal ? 'primary' : 'secondary'}
-        onPress={isSignedIn ? returnToApp : openSignIn}
-      />
+      <ExitButton variant={refusal ? 'primary' : 'secondary'} />
     </>
   );
 }
@@ -97,6 +110,7 @@ function LinkProgress({ token }: { token: string }): ReactElement {
             hint={describeWriteError(state.error)}
           />
           <Button label="Try again" onPress={() => acceptSession(state.session)} />
+          <ExitButton variant="secondary" />
         </>
       );
     case 'confirming':

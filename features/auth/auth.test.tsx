@@ -149,6 +149,16 @@ describe('magic link', () => {
     expect(app.getPathname()).toBe('/sign-in');
   });
 
+  test('a link whose session cannot be stored leads back to Sign-in', async () => {
+    const device = createTestDevice();
+    const linkPath = await requestLinkPath(device, 'name@example.com');
+    jest.spyOn(device.services.secrets, 'set').mockRejectedValue(new Error('Keychain is unavailable'));
+    const app = await launchApp(device, linkPath);
+    await screen.findByText('Couldn’t sign you in');
+    await pressButton('Back to sign-in');
+    expect(app.getPathname()).toBe('/sign-in');
+  });
+
   test('a link opened a second time says that the user is still signed in', async () => {
     const device = createTestDevice();
     const linkPath = await requestLinkPath(device, 'name@example.com');
