@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { showError } from '@/components/flash';
@@ -11,6 +11,7 @@ import { OverlayHost } from '@/components/Overlay';
 import { Screen, SCREEN_STYLES } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Wordmark } from '@/components/Wordmark';
+import { SPACING } from '@/constants/theme';
 import { useSessionManager } from '@/features/session/use-session';
 import { DatabaseError, type DatabaseErrorReason } from '@/lib/database/database-error';
 import { describeWriteError } from '@/lib/session/describe-failure';
@@ -69,20 +70,25 @@ export function StorageFailureScreen({ error }: { error: unknown }): ReactElemen
         title={<Wordmark />}
         navigation="none"
         footer={
-          <>
-            <Button label="Sign out" variant="secondary" onPress={() => setIsConfirmingSignOut(true)} />
-            <Button label="Try again" isLoading={isRetrying} onPress={retryOpen} style={SCREEN_STYLES.fill} />
-          </>
-        }
-      >
-        <ScreenScrollView>
-          <EmptyState {...explanation} />
-          <Card>
+          <View style={styles.footer}>
             <Notice
               tone="warning"
               message="Don’t uninstall Storypole. That would erase anything not yet synced."
             />
-          </Card>
+            <View style={styles.buttons}>
+              <Button label="Sign out" variant="secondary" onPress={() => setIsConfirmingSignOut(true)} />
+              <Button
+                label="Try again"
+                isLoading={isRetrying}
+                onPress={retryOpen}
+                style={SCREEN_STYLES.fill}
+              />
+            </View>
+          </View>
+        }
+      >
+        <ScreenScrollView>
+          <EmptyState {...explanation} />
         </ScreenScrollView>
       </Screen>
       {isConfirmingSignOut && (
@@ -98,3 +104,8 @@ export function StorageFailureScreen({ error }: { error: unknown }): ReactElemen
     </OverlayHost>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flex: 1, gap: SPACING.md },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+});
