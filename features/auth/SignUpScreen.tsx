@@ -57,6 +57,9 @@ export function SignUpScreen(): ReactElement {
         </Text>
         <View style={styles.legalLinks}>
           <Button label="Terms" variant="plain" onPress={() => openLegalPage('terms')} />
+          <Text variant="caption" tone="muted">
+            and
+          </Text>
           <Button label="Privacy policy" variant="plain" onPress={() => openLegalPage('privacy')} />
         </View>
       </View>
@@ -65,5 +68,5 @@ export function SignUpScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legalLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  legalLinks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

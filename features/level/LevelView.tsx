@@ -38,7 +38,7 @@ export function LevelView({ calibration, onChangeCalibration }: Props): ReactEle
   if (!reading) {
     return (
       <Screen title={TOOLS.level.name}>
-        <LoadingState message="Starting the level" />
+        <LoadingState message="Starting the level…" />
       </Screen>
     );
   }

@@ -49,7 +49,8 @@ function buildRunningReport(solution: RunningSolution, units: UnitPreferences): 
   const { marksMm, totalMm } = solution.value;
   const isEmpty = marksMm.length === 0;
   return {
-    caption: isEmpty ? 'Running total' : `Total of ${formatCount(marksMm.length, 'segment')}`,
+    // The count includes repeats, so it can exceed the number of segments.
+    caption: isEmpty ? 'Running total' : `Total of ${formatCount(marksMm.length, 'length')}`,
     headline: formatLength(totalMm, units),
     stats: [],
     notices: [],

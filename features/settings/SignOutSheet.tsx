@@ -43,7 +43,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
             isDisabled={removesData && unsyncedCount === undefined}
             onPress={signOut}
           />
-          <Button label="Stay signed in" variant="secondary" onPress={onClose} />
+          <Button label={hasSession ? 'Stay signed in' : 'Cancel'} variant="secondary" onPress={onClose} />
         </>
       }
     >
