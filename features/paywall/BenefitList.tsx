@@ -23,7 +23,7 @@ export function BenefitList(): ReactElement {
   return (
     <Card style={{ gap: SPACING.md * scale, padding: SPACING.lg * scale }}>
       {BENEFITS.map(({ icon, text }) => (
-        <View key={icon} style={styles.row}>
+        <View key={icon} style={[styles.row, { gap: SPACING.md * scale }]}>
           <Icon name={icon} size={ICON_SIZE * scale} tone="accent" />
           <Text variant={textVariant} scale={scale} style={styles.text}>
             {text}
@@ -35,6 +35,6 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, fontFamily: FONTS.medium },
 });

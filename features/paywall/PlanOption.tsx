@@ -32,6 +32,11 @@ export function PlanOption({
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const scale = useTabletScale();
+  const spacing = {
+    gap: SPACING.md * scale,
+    paddingHorizontal: SPACING.lg * scale,
+    paddingVertical: 10 * scale,
+  };
   return (
     <Touchable
       role="radio"
@@ -39,7 +44,7 @@ export function PlanOption({
       aria-label={[name, price, detail, badge].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={() => onSelect()}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, spacing, isSelected && styles.selected]}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -68,9 +73,6 @@ const useStyles = createStylesHook(({ colors, accent }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 10,
     borderRadius: RADII.lg,
     borderWidth: 2,
     borderColor: colors.border,

@@ -49,7 +49,7 @@ export function SetOutFooter({
         variant="secondary"
         isDisabled={markIndex === 0}
         onPress={() => moveMarkIndex(-1)}
-        style={{ width: height, height }}
+        style={{ width: height, maxWidth: '25%', height }}
       />
       <Touchable aria-label={label} onPress={onPress} style={styles.nextButton}>
         <Text variant="title" tone="onAccent" scale={scale}>
