@@ -34,7 +34,7 @@ test('a job, its client and its notes are saved offline and sync on reconnection
   await expect(getButton(page, 'Call client')).toBeVisible();
   await getField(page, 'Notes').pressSequentially('Key is with the barista');
   await getButton(page, 'Back').click();
-  await page.getByLabel('Search job, client or address').fill('CAFE sample');
+  await page.getByLabel('Search jobs').fill('CAFE sample');
   await expect(getButton(page, /Café fit-out.*Sample Client/)).toBeVisible();
 
   await context.setOffline(false);

@@ -93,6 +93,7 @@ defineScreenshots('cut-list', {
     await capture('import-long');
     await page.getByRole('button', { name: 'Replace my list' }).click();
     await page.getByRole('button', { name: 'Parts: 210' }).waitFor();
+    await page.getByRole('progressbar', { name: /^Searching/ }).waitFor({ state: 'detached' });
     await scrollToTop(page);
     await capture('long-list');
     await page.addInitScript(stallLayoutRead);

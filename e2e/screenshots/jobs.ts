@@ -61,6 +61,7 @@ defineScreenshots('jobs', {
     await getField(page, 'Email').fill('client@');
     await getButton(page, 'Save job').click();
     await capture('editor-errors');
+    await page.getByText(/^Not saved yet/).click();
     await getButton(page, 'Close').click();
     await capture('editor-discard');
 
@@ -82,7 +83,7 @@ defineScreenshots('jobs', {
     await openApp({ seed: insertJobs, url: '/jobs' });
     await expect(page.getByText('Sample St deck')).toBeVisible();
     await capture('list');
-    await page.getByLabel('Search job, client or address').fill('gazebo');
+    await page.getByLabel('Search jobs').fill('gazebo');
     await capture('list-no-match');
     await getButton(page, 'Clear search and filter').click();
     await chooseOption(page, 'Archived');

@@ -46,7 +46,7 @@ test('pasted parts are added only after the preview', async () => {
 test('the preview warns when no quantity was read', async () => {
   await pasteTable('Width,Height,How many\n400,400,2\n600,300,8');
 
-  expect(await screen.findByText(/^This is one of each/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Every quantity is 1/)).toBeOnTheScreen();
 });
 
 test('a part that is added to a full page stays listed', async () => {

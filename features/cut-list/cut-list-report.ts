@@ -45,7 +45,7 @@ export function buildCutListReport(solution: CutListSolution, units: UnitPrefere
         id: CUT_ORDER_TABLE_ID,
         title: 'Cut order',
         columns: ['Cut', 'Measure'],
-        note: 'Cut 2.5 is the fifth on sheet 2. Keep each piece the way up that it is drawn.',
+        note: 'Cuts are numbered by sheet: 1.3 is the third on sheet 1. Keep each piece the way up that it is drawn.',
         listRows: () =>
           listCutSteps(solution, units).map(({ id, number, distance, instruction }) => ({
             id,

@@ -59,7 +59,7 @@ function JobEditor({ baseJob, initialDraft }: { baseJob: Job | null; initialDraf
       <Card>
         <TextField
           label="Job name"
-          placeholder="Back deck, kitchen fit-out…"
+          placeholder="e.g. Back deck"
           autoFocus={!baseJob}
           value={draft.name}
           onChangeText={(name) => updateDraft({ name })}

@@ -82,11 +82,7 @@ function JobList(): ReactElement {
   return (
     <>
       <ListToolbar>
-        <SearchField
-          placeholder="Search job, client or address"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField placeholder="Search jobs" value={searchText} onChangeText={setSearchText} />
         <StatusFilterChips status={status} onChange={setStatus} />
       </ListToolbar>
       <SectionedList

@@ -45,7 +45,7 @@ describe('the jobs list', () => {
   test('hides an archived job until it is searched for', async () => {
     await renderJob({ url: '/jobs', seed: seedJob({ status: 'archived' }) });
     await screen.findByText('No current jobs');
-    await typeText('Search job, client or address', 'sample');
+    await typeText('Search jobs', 'sample');
     expect(await screen.findByText('Sample Job')).toBeVisible();
   });
 

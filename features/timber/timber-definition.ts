@@ -41,7 +41,7 @@ function describeTimberError(
   if (error.code === 'piece_too_long') {
     return {
       title: `${getPieceName(inputs.pieces[error.pieceIndex], error.pieceIndex)} is too long`,
-      message: `Your longest stock is ${formatStockLength(error.longestStockMm, units)}. Add a longer one under Stock, or split the piece.`,
+      message: `Over ${formatStockLength(error.longestStockMm, units)}. Split it, or add longer stock.`,
     };
   }
   if (error.code !== 'out_of_range') return undefined;

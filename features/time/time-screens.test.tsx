@@ -36,7 +36,7 @@ async function pickTime(label, clockTime) {
 describe('the Time tab', () => {
   test('shows one week at a time', async () => {
     await renderTime();
-    await screen.findByText('No hours this week');
+    await screen.findByText('No hours on these days');
     await pressButton('Previous week');
     expect(await screen.findByRole('img', { name: /: 7 h 30 m$/ })).toBeVisible();
   });

@@ -42,7 +42,7 @@ export function createWeekSections(
       key="empty"
       isCompact
       icon="time-outline"
-      title="No hours this week"
+      title="No hours on these days"
       hint="Start the timer, or add hours you’ve already worked."
     />
   );

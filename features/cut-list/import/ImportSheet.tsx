@@ -114,7 +114,7 @@ export function ImportSheet({ currentParts, onImport, onClose }: Props): ReactEl
         message="All go on the same stock, so import one material and thickness at a time."
       />
       {isOneOfEach && (
-        <Notice tone="warning" message="This is one of each. Is there a column titled Quantity?" />
+        <Notice tone="warning" message="Every quantity is 1. Is there a column titled Quantity?" />
       )}
       <View>
         {parts.slice(0, MAX_PREVIEW_ROW_COUNT).map((part, index) => (

@@ -15,7 +15,7 @@ import { FONTS, RADII, SPACING } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
 import type { NotesAutosaver } from '@/lib/jobs/notes-autosaver';
 
-const PLACEHOLDER = 'Materials, access, things to remember';
+const PLACEHOLDER = 'Materials, access, reminders';
 
 interface Props {
   autosaver: NotesAutosaver;

@@ -20,7 +20,7 @@ export function TaskField({ draft: { jobId, task }, errors, onChange }: EntryFie
     <Card>
       <TextField
         label="Task"
-        placeholder="What did you work on?"
+        placeholder="e.g. Framing"
         value={task}
         onChangeText={(text) => onChange({ task: text })}
         error={errors.task}

@@ -36,7 +36,7 @@ export function TimeFields({ draft, errors, onChange }: EntryFieldProps): ReactE
       {draft.mode === 'duration' ? (
         <TextField
           label="Duration"
-          placeholder="7:30, 7.5 or 7h 30m"
+          placeholder="7:30 or 7.5"
           hint="Include the break. It’s taken off below."
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
