@@ -31,6 +31,10 @@ const FEATURE_NAMES = new Map<string | undefined, string>([
   ...Object.values(TOOLS).map(({ id, featureName }) => [id, featureName] as const),
 ]);
 
+export function getFeatureName(action: GatedAction): string {
+  return action.type === 'openTool' ? TOOLS[action.toolId].featureName : ACTION_FEATURE_NAMES[action.type];
+}
+
 export interface Headline {
   title: string;
   subtitle: string;

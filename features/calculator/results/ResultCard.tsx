@@ -11,6 +11,7 @@ import { useIsWindowNarrow } from '@/components/use-is-window-narrow';
 import { useIsWindowShort } from '@/components/use-is-window-short';
 import { COLOR_ON_GRADIENT, COLORS, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/use-gate';
+import { getFeatureName } from '@/features/paywall/paywall-text';
 import type { GatedAction } from '@/lib/entitlement/gates';
 import type { Report } from '@/lib/reports/report';
 
@@ -64,24 +65,26 @@ export function SolvedCard({ report }: { report: Omit<Report, 'tables'> }): Reac
         <Touchable accessibilityHint="Copies the result" onPress={() => copyResult(report.headline)}>
           <Heading {...report} />
         </Touchable>
-        <View style={[styles.stats, isShort && styles.tightStats]}>
-          {report.stats.map(({ label, value }) => (
-            <Touchable
-              key={label}
-              aria-label={`${label}: ${value}`}
-              accessibilityHint="Copies the result"
-              onPress={() => copyResult(value)}
-              style={[styles.stat, isCompact && styles.compactStat, isShort && styles.tightStat]}
-            >
-              <Text variant={isCompact ? 'heading' : 'value'} tone="onGradient">
-                {value}
-              </Text>
-              <Text variant="label" tone="onGradient" style={isCompact && styles.compactLabel}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        {report.stats.length > 0 && (
+          <View style={[styles.stats, isShort && styles.tightStats]}>
+            {report.stats.map(({ label, value }) => (
+              <Touchable
+                key={label}
+                aria-label={`${label}: ${value}`}
+                accessibilityHint="Copies the result"
+                onPress={() => copyResult(value)}
+                style={[styles.stat, isCompact && styles.compactStat, isShort && styles.tightStat]}
+              >
+                <Text variant={isCompact ? 'heading' : 'value'} tone="onGradient">
+                  {value}
+                </Text>
+                <Text variant="label" tone="onGradient" style={isCompact && styles.compactLabel}>
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        )}
       </GradientCard>
       {report.notices.map((notice) => (
         <Notice key={notice.message} {...notice} />
@@ -111,7 +114,7 @@ function LockedCard({ gatedAction }: { gatedAction: GatedAction }): ReactElement
     <GradientCard>
       <Heading caption="Storypole Pro" headline="This needs Pro" />
       <Text tone="onGradient">
-        These inputs use a Pro feature. Change them, or Reset, to carry on for free.
+        {`Pro unlocks ${getFeatureName(gatedAction)}. Change the inputs, or Reset, to carry on for free.`}
       </Text>
       <Button
         label="See Pro"
