@@ -66,6 +66,6 @@ const useStyles = createStylesHook(({ accent }) => ({
     backgroundColor: applyOpacity(accent, 0.1),
   },
   compactRing: { width: 48, height: 48 },
-  hint: { maxWidth: 320 },
+  hint: { width: '100%', maxWidth: 320 },
   action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
 }));

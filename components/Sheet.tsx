@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { use, useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -47,6 +47,7 @@ export function Sheet(props: Props): ReactElement {
 function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
   const offset = useSharedValue(ENTER_DISTANCE);
   const enterStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: ENTER_DURATION_MS })), [offset]);
@@ -77,7 +78,14 @@ function SheetPanel({ title, onClose, children, footer }: Props): ReactElement {
           </Text>
           <IconButton icon="close" label="Close" variant="plain" tone="muted" onPress={onClose} />
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          persistentScrollbar
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer ? (
@@ -103,6 +111,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.lg },
   title: { flex: 1, paddingVertical: SPACING.sm },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  // The vertical padding leaves space for a field's focus ring.
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 2 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 }));
