@@ -23,7 +23,9 @@ export function listDriftNotices(
   if (roundLength(driftMm, units) === 0) return [];
   const drift = `${formatLength(gaugeMm, units)} ${gaugeName} drift ${formatLength(driftMm, units)}`;
   const advice = gaugeMm === 0 ? 'Use the marks.' : `Use the marks: ${drift}.`;
-  const exactLength =
-    units.unitSystem === 'imperial' ? `The exact ${name} is ${formatExactLength(lengthMm, units)}. ` : '';
+  // Where the headline shows the gauge's own length, the drift needs explaining.
+  const isShownAsGauge =
+    formatLength(lengthMm, { ...units, precision: 'fine' }) === formatLength(gaugeMm, units);
+  const exactLength = isShownAsGauge ? `The exact ${name} is ${formatExactLength(lengthMm, units)}. ` : '';
   return [{ tone: 'muted', message: exactLength + advice }];
 }
