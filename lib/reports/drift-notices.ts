@@ -23,9 +23,10 @@ export function listDriftNotices(
   if (roundLength(driftMm, units) === 0) return [];
   const drift = `${formatLength(gaugeMm, units)} ${gaugeName} drift ${formatLength(driftMm, units)}`;
   const advice = gaugeMm === 0 ? 'Use the marks.' : `Use the marks: ${drift}.`;
-  // Where the headline shows the gauge's own length, the drift needs explaining.
-  const isShownAsGauge =
+  // A metric headline has one decimal, which usually shows why the gauge drifts.
+  const hidesRounding =
+    units.unitSystem === 'imperial' ||
     formatLength(lengthMm, { ...units, precision: 'fine' }) === formatLength(gaugeMm, units);
-  const exactLength = isShownAsGauge ? `The exact ${name} is ${formatExactLength(lengthMm, units)}. ` : '';
+  const exactLength = hidesRounding ? `The exact ${name} is ${formatExactLength(lengthMm, units)}. ` : '';
   return [{ tone: 'muted', message: exactLength + advice }];
 }
