@@ -55,9 +55,7 @@ export function DrawingPanel(props: Props): ReactElement {
         drawing={drawing}
         height={height}
         highlightId={highlightId}
-        placeholder={
-          props.isLocked ? 'This drawing needs Pro.' : 'The drawing appears when the measurements add up.'
-        }
+        placeholder={props.isLocked ? 'This drawing needs Pro.' : 'The drawing appears with the result.'}
         onSelect={onSelect}
         onFullScreenChange={setRotationAllowed}
       />

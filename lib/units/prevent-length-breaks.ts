@@ -1,9 +1,9 @@
 /**
- * Puts a no-break space before each fraction and each `mm`, since `3 13/16″` split over two lines reads
+ * Puts a no-break space before each fraction and each `mm`, `m` or `h`, since `3 13/16″` split over two lines reads
  * as two lengths. In a sentence, inches also stay with their feet. A length alone may break there, as it
  * must in a narrow table cell.
  */
 export function preventLengthBreaks(text: string): string {
-  const joinedText = text.replace(/(\d) (?=\d+\/\d|mm\b)/g, '$1\u00A0');
+  const joinedText = text.replace(/(\d) (?=\d+\/\d|(?:mm|m|h)\b)/g, '$1\u00A0');
   return /[a-z]/i.test(text) ? joinedText.replace(/′ (?=\d)/g, '′\u00A0') : joinedText;
 }
