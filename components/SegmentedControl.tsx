@@ -1,14 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
+import { memoizeControl } from './memoize-control';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 import { createStylesHook } from './theme';
 import { Touchable } from './Touchable';
-import { useStableCallback } from './use-stable-callback';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -27,15 +27,14 @@ interface Props<Value> {
 
 interface SegmentProps {
   label: string;
-  index: number;
   isSelected: boolean;
   isLocked: boolean | undefined;
   isDense: boolean;
-  onSelect: (index: number) => void;
+  onPress: () => void;
 }
 
-const Segment = memo(function Segment(props: SegmentProps): ReactElement {
-  const { label, index, isSelected, isLocked, isDense, onSelect } = props;
+const Segment = memoizeControl(function Segment(props: SegmentProps): ReactElement {
+  const { label, isSelected, isLocked, isDense, onPress } = props;
   const styles = useStyles();
   const tone = isSelected ? 'onAccent' : 'muted';
   return (
@@ -43,7 +42,7 @@ const Segment = memo(function Segment(props: SegmentProps): ReactElement {
       role="radio"
       aria-checked={isSelected}
       aria-label={isLocked ? `${label}, needs Pro` : label}
-      onPress={() => onSelect(index)}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.segment, isDense && styles.denseSegment, isSelected && styles.selected]}>
@@ -69,22 +68,19 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const selectOption = useStableCallback((index: number) => {
-    const option = options[index];
-    playSelectionHaptic();
-    if (option) onChange(option.value);
-  });
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option, index) => (
+      {options.map((option) => (
         <Segment
           key={option.value}
           label={option.label}
-          index={index}
           isSelected={option.value === value}
           isLocked={option.isLocked}
           isDense={options.length > 3}
-          onSelect={selectOption}
+          onPress={() => {
+            playSelectionHaptic();
+            onChange(option.value);
+          }}
         />
       ))}
     </View>
