@@ -1,15 +1,14 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type HostInstance } from 'react-native';
+import { FlatList, View, type HostInstance } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { KeyboardScrollView } from '@/components/KeyboardScrollView';
 import { getActiveTarget, useKeypad } from '@/components/keypad/keypad-store';
 import { SCREEN_STYLES } from '@/components/Screen';
-import { useIsWindowShort } from '@/components/use-is-window-short';
-import { SPACING } from '@/constants/theme';
 import type { ReportRow } from '@/lib/reports/report';
 
 import { TableRow } from './results/TableRow';
+import { useListGap } from './use-list-gap';
 
 /** Keeps the active field's label, and the top of its card, in view. */
 const FIELD_SCROLL_MARGIN = 27;
@@ -27,7 +26,7 @@ interface Props {
 
 /** The scrolling body of a calculator. It virtualizes the open table and follows the active field. */
 export function CalculatorList({ children, rows, columns, selectedId, onSelect }: Props): ReactElement {
-  const isShort = useIsWindowShort();
+  const gap = useListGap();
   const listRef = useRef<FlatList<ReportRow>>(null);
   const headerRef = useRef<View>(null);
   const activeView = useKeypad((state) => getActiveTarget(state)?.view);
@@ -76,7 +75,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
         />
       )}
       ListHeaderComponent={
-        <View ref={headerRef} collapsable={false} style={isShort ? styles.tightHeader : styles.header}>
+        <View ref={headerRef} collapsable={false} style={{ gap }}>
           {children}
         </View>
       }
@@ -86,13 +85,7 @@ export function CalculatorList({ children, rows, columns, selectedId, onSelect }
       initialNumToRender={20}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={[SCREEN_STYLES.content, isShort && styles.tightContent]}
+      contentContainerStyle={[SCREEN_STYLES.content, { paddingTop: gap }]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  tightHeader: { gap: SPACING.sm },
-  tightContent: { paddingTop: SPACING.sm },
-});

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsKeypadOpen } from '@/components/keypad/keypad-store';
 import { ProgressBar } from '@/components/ProgressBar';
-import { useIsWindowShort } from '@/components/use-is-window-short';
 import { SPACING } from '@/constants/theme';
+import { useListGap } from '@/features/calculator/use-list-gap';
 
 import type { CutListPartProps } from '../cut-list-part-props';
 import { useSearchStore } from './search-store';
@@ -16,7 +16,7 @@ export function SearchStatus(props: CutListPartProps): ReactElement | null {
   const progress = useSearchStore((state) => state.progress);
   const isKeypadOpen = useIsKeypadOpen();
   // The bar lies in the list's gap under the result, so that nothing moves when a search starts or ends.
-  const gap = useIsWindowShort() ? SPACING.sm : SPACING.md;
+  const gap = useListGap();
   if (!progress || isKeypadOpen) return null;
   return (
     <View style={[styles.bar, { height: gap, marginVertical: -gap }]}>
