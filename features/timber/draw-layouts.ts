@@ -10,7 +10,7 @@ import { formatStockQuantity, getLayoutId, getStockId } from './timber-names';
 
 export const LAYOUTS_PER_PAGE = 4;
 
-/** Lengths are to scale. Heights are shares of the page's longest stock, so that labels fit in a bar. */
+/** Lengths are to scale. Heights are fractions of the page's longest stock, so that labels fit in a bar. */
 const BAR_HEIGHT_FRACTION = 0.115;
 const ROW_PITCH_FRACTION = 0.15;
 

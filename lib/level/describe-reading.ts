@@ -7,7 +7,7 @@ import { MM_PER_FOOT, type UnitSystem } from '@/lib/units/unit-preferences';
 import type { LevelReading } from './level-tracker';
 import type { Pose } from './tilt';
 
-/** An axis is named if it has this share of the slope: sin 22.5°, which gives eight equal sectors. */
+/** An axis is named if it has this fraction of the slope: sin 22.5°, which gives eight equal sectors. */
 const NAMED_AXIS_FRACTION = 0.38;
 
 /** A reading at the precision that the screen shows. Samples that display alike give equal fields. */
