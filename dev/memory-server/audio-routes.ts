@@ -1,5 +1,7 @@
 import { Hono } from 'hono';
 
+import { sumBy } from '@/lib/sum-by';
+
 import { authenticateCaller } from './accounts';
 import { ApiError, MEBIBYTE, parseValue } from './api-error';
 import { uuidSchema } from './row-schemas';
@@ -24,7 +26,7 @@ export function createAudioRoutes(server: ServerContext): Hono {
     if (file.size > MAX_CLIP_BYTES) {
       throw new ApiError(413, 'audio_too_large', `file exceeds ${MAX_CLIP_BYTES} bytes`);
     }
-    const usedBytes = [...clips.values()].reduce((total, clip) => total + clip.bytes.length, 0);
+    const usedBytes = sumBy([...clips.values()], (clip) => clip.bytes.length);
     if (!clips.has(id) && usedBytes + file.size > ACCOUNT_QUOTA_BYTES) {
       throw new ApiError(413, 'audio_quota_exceeded', `the account exceeds ${ACCOUNT_QUOTA_BYTES} bytes`);
     }

@@ -6,6 +6,7 @@ import {
   type CutListValue,
 } from '@/lib/calculators/cut-list';
 import type { Report, ReportRow } from '@/lib/reports/report';
+import { sumBy } from '@/lib/sum-by';
 import { formatCount, formatPercent } from '@/lib/units/format-number';
 import type { UnitPreferences } from '@/lib/units/unit-preferences';
 
@@ -30,7 +31,7 @@ function listOffcutRows({ inputs, value }: CutListSolution, units: UnitPreferenc
 
 export function buildCutListReport(solution: CutListSolution, units: UnitPreferences): Report {
   const { inputs, value } = solution;
-  const cutCount = value.sheets.reduce((sum, sheet) => sum + getCutPlan(inputs, sheet).cuts.length, 0);
+  const cutCount = sumBy(value.sheets, (sheet) => getCutPlan(inputs, sheet).cuts.length);
   return {
     caption: isFewestPossible(value) ? 'Fewest possible' : 'Best found',
     headline: formatCount(value.sheets.length, 'sheet'),

@@ -1,4 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@/lib/result';
+import { sumBy } from '@/lib/sum-by';
 import { M3_PER_CUBIC_FOOT, M3_PER_CUBIC_YARD, type UnitSystem } from '@/lib/units/unit-preferences';
 
 import {
@@ -94,7 +95,7 @@ export function calculateConcrete(inputs: ConcreteInputs): Result<ConcreteValue,
   if (error) return createFailure(error);
 
   const segmentVolumesM3 = inputs.segments.map(calculateSegmentVolume);
-  const netVolumeM3 = segmentVolumesM3.reduce((sum, volumeM3) => sum + volumeM3, 0);
+  const netVolumeM3 = sumBy(segmentVolumesM3, (volumeM3) => volumeM3);
   const totalVolumeM3 = netVolumeM3 * (1 + inputs.wastePercent / 100);
   return createSuccess({
     segmentVolumesM3,

@@ -1,3 +1,5 @@
+import { sumBy } from '@/lib/sum-by';
+
 import {
   checkCount,
   checkEach,
@@ -41,7 +43,7 @@ export function checkInput(input: CutListInput): CutListError | undefined {
 }
 
 export function countPieces(parts: readonly CutListPart[]): number {
-  return parts.reduce((sum, part) => sum + part.quantity, 0);
+  return sumBy(parts, (part) => part.quantity);
 }
 
 function checkSize(field: string, { widthMm, heightMm }: Size): OutOfRangeError | undefined {

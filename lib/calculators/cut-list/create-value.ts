@@ -1,3 +1,5 @@
+import { sumBy } from '@/lib/sum-by';
+
 import type { CutNode } from './cut-tree';
 import type { PackedSheet } from './packed-sheet';
 import { convertToMillimetres, convertToGridUnits } from './problem';
@@ -40,7 +42,7 @@ export function* createValue(
     collectPlacements(root, convertToGridUnits(trimMm), convertToGridUnits(trimMm), placements);
     sheets.push({ placements });
   }
-  const partAreaMm2 = parts.reduce((sum, part) => sum + part.widthMm * part.heightMm * part.quantity, 0);
+  const partAreaMm2 = sumBy(parts, (part) => part.widthMm * part.heightMm * part.quantity);
   const usedFraction = partAreaMm2 / (sheets.length * sheet.widthMm * sheet.heightMm);
   return { sheets, wastePercent: Math.max(0, 100 * (1 - usedFraction)), sheetCountLowerBound };
 }
